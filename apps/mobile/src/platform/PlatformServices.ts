@@ -1,0 +1,25 @@
+import type {
+  BrightnessService,
+  ConnectivityService,
+  DeviceService,
+  KeyValueStorage,
+  LinkService,
+  LocationService,
+} from './deviceServices';
+import type { NotificationService } from './notificationService';
+import type { PlatformComponents } from './platformComponents';
+import type { WidgetService } from './widgetService';
+
+/** Everything that depends on a native-only library. An entry point creates it. */
+export interface PlatformServices {
+  brightness: BrightnessService;
+  components: PlatformComponents;
+  connectivity: ConnectivityService;
+  device: DeviceService;
+  links: LinkService;
+  location: LocationService;
+  notifications: NotificationService;
+  secureStorage: KeyValueStorage;
+  storage: KeyValueStorage;
+  widget: WidgetService;
+}

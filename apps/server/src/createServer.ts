@@ -1,0 +1,28 @@
+import { Registry } from 'prom-client';
+import { connectDatabase } from './database/connectDatabase';
+import { createHttpServer } from './http/createHttpServer';
+import type { HttpServer } from './http/HttpServer';
+import type { ServerContext, ServerDependencies } from './ServerContext';
+
+export interface Server {
+  /** `app.close()` drains requests and releases every resource. */
+  app: HttpServer;
+  context: ServerContext;
+}
+
+export async function createServer(
+  dependencies: ServerDependencies,
+): Promise<Server> {
+  const sequelize = await connectDatabase(dependencies.settings.DATABASE_URL);
+  const context = { ...dependencies, sequelize, metrics: new Registry() };
+  const app = await createHttpServer(context);
+  // Fastify runs onClose hooks in reverse order, so the pool closes last.
+  app.addHook('onClose', () => sequelize.close());
+  try {
+    await app.ready();
+  } catch (error) {
+    await app.close();
+    throw error;
+  }
+  return { app, context };
+}

@@ -1,0 +1,4 @@
+import type { Migration } from '../Migration';
+
+/** Applied in this order. A released migration is never edited. */
+export const MIGRATIONS: Migration[] = [];

@@ -1,0 +1,23 @@
+import * as v from 'valibot';
+import type { Settings } from './parseSettings';
+import { defineIntegerSetting, defineUrlSetting } from './settingSchemas';
+
+const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
+const MAX_PORT = 65_535;
+
+export const SERVER_SETTINGS = {
+  DATABASE_URL: defineUrlSetting('postgres', 'postgresql'),
+  REGION_FILE: v.string(),
+  HOST: v.optional(v.string(), '127.0.0.1'),
+  PORT: defineIntegerSetting(3000, 1, MAX_PORT),
+  METRICS_HOST: v.optional(v.string(), '127.0.0.1'),
+  METRICS_PORT: defineIntegerSetting(9464, 1, MAX_PORT),
+  TRUSTED_PROXIES: v.optional(v.string()),
+  LOG_LEVEL: v.optional(
+    v.picklist(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`),
+    'info',
+  ),
+  REQUESTS_PER_IP_PER_MINUTE: defineIntegerSetting(1200, 1, 1e9),
+};
+
+export type ServerSettings = Settings<typeof SERVER_SETTINGS>;

@@ -1,0 +1,80 @@
+import getPort from 'get-port';
+import { createLogger } from '../apps/server/src/createLogger';
+import { createServer } from '../apps/server/src/createServer';
+import { listenOnPort } from '../apps/server/src/http/listenOnPort';
+import { loadRegionConfig } from '../apps/server/src/region/loadRegionConfig';
+import { parseSettings } from '../apps/server/src/settings/parseSettings';
+import { SERVER_SETTINGS } from '../apps/server/src/settings/serverSettings';
+import { buildTemporaryServer } from './buildTemporaryServer';
+import {
+  createDatabaseIfMissing,
+  createTemporaryDatabase,
+} from './database/databaseAdministration';
+import { createAdjustableClock } from './fakes/createAdjustableClock';
+import { createFakeServer } from './fakes/createFakeServer';
+import { registerClockControls } from './fakes/registerClockControls';
+import { startWithCleanup } from './startWithCleanup';
+
+const HOST = '127.0.0.1';
+const UNLIMITED_RATE = '1000000000';
+
+export interface DevServerOptions {
+  regionFile: string;
+  startTimeMs: number;
+  /** Defaults to a temporary database that `close` drops. */
+  databaseUrl?: string;
+  /** The API's port; the fakes use the next one. Defaults to free ports. */
+  port?: number;
+  /** Overrides server settings. */
+  environment?: NodeJS.ProcessEnv;
+}
+
+/** Starts the fakes and hands their addresses to the production `createServer`. */
+export function startDevServer(options: DevServerOptions) {
+  return startWithCleanup(async addCleanup => {
+    const region = await loadRegionConfig(options.regionFile);
+    let { databaseUrl } = options;
+    if (databaseUrl === undefined) {
+      const database = await createTemporaryDatabase();
+      addCleanup(database.dropDatabase);
+      databaseUrl = database.databaseUrl;
+    }
+    const { workerDirectory, removeBuild } = await buildTemporaryServer();
+    addCleanup(removeBuild);
+
+    const clock = createAdjustableClock(options.startTimeMs);
+    const fakeServer = await createFakeServer();
+    addCleanup(() => fakeServer.close());
+    registerClockControls(fakeServer, clock);
+    const fakesUrl = await listenOnPort(
+      fakeServer,
+      HOST,
+      options.port === undefined ? 0 : options.port + 1,
+    );
+
+    const port = options.port ?? (await getPort({ host: HOST }));
+    const environment = {
+      DATABASE_URL: databaseUrl,
+      REGION_FILE: options.regionFile,
+      LOG_LEVEL: 'warn',
+      REQUESTS_PER_IP_PER_MINUTE: UNLIMITED_RATE,
+      ...options.environment,
+    };
+    const settings = parseSettings(SERVER_SETTINGS, environment);
+    await createDatabaseIfMissing(databaseUrl);
+
+    const logger = createLogger(settings.LOG_LEVEL);
+    const server = await createServer({
+      clock,
+      logger,
+      region,
+      settings,
+      workerDirectory,
+    });
+    addCleanup(() => server.app.close());
+    const apiUrl = await listenOnPort(server.app, HOST, port);
+    return { ...server, apiUrl, fakesUrl, clock, environment };
+  });
+}
+
+export type DevServer = Awaited<ReturnType<typeof startDevServer>>;

@@ -1,0 +1,19 @@
+type Cleanup = () => unknown;
+
+/** Adds `close`, which runs the registered cleanups in reverse order. They also run when `start` rejects. */
+export async function startWithCleanup<Result extends object>(
+  start: (addCleanup: (cleanup: Cleanup) => void) => Promise<Result>,
+): Promise<Result & { close(): Promise<void> }> {
+  const cleanups: Cleanup[] = [];
+  async function close(): Promise<void> {
+    for (const cleanup of cleanups.splice(0).reverse()) {
+      await cleanup();
+    }
+  }
+  try {
+    return { ...(await start(cleanup => cleanups.push(cleanup))), close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}

@@ -1,0 +1,4 @@
+export * from './errorResponse';
+export * from './httpHeaders';
+export * from './language';
+export * from './primitives';
