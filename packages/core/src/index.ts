@@ -1,3 +1,4 @@
 export * from './common';
+export * from './fares';
 export * from './time';
 export * from './transit';
