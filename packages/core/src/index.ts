@@ -1,4 +1,5 @@
 export * from './common';
 export * from './fares';
+export * from './ticketing';
 export * from './time';
 export * from './transit';
