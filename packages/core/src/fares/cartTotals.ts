@@ -1,10 +1,5 @@
+import type { VoucherValue } from '../ticketing';
 import { divideHalfUp } from './prices';
-
-export interface VoucherTerms {
-  type: 'amount' | 'percent';
-  /** Cents for `amount`, whole percent for `percent`. */
-  value: number;
-}
 
 export interface CartTotals {
   subtotalCents: number;
@@ -17,14 +12,14 @@ export interface CartTotals {
 
 function calculateVoucherValueCents(
   subtotalCents: number,
-  { type, value }: VoucherTerms,
+  { type, value }: VoucherValue,
 ): number {
   return type === 'amount' ? value : divideHalfUp(subtotalCents * value, 100);
 }
 
 export function calculateCartTotals(
   lines: readonly { unitPriceCents: number; quantity: number }[],
-  voucher: VoucherTerms | null,
+  voucher: VoucherValue | null,
 ): CartTotals {
   const subtotalCents = lines.reduce(
     (sumCents, line) => sumCents + line.unitPriceCents * line.quantity,

@@ -1,3 +1,4 @@
+import type { Product } from '../ticketing';
 import { addDays, getLocalTime, MINUTE_MS } from '../time';
 import {
   getServiceDate,
@@ -8,10 +9,7 @@ import {
 export const DEFAULT_SINGLE_DURATION_MINUTES = 90;
 export const MAX_ADVANCE_DAYS = 30;
 
-export interface ValidityTerms {
-  kind: 'single' | 'day' | 'time';
-  durationMinutes: number | null;
-}
+export type ValidityTerms = Pick<Product, 'kind' | 'durationMinutes'>;
 
 export interface ValidityRequest {
   /** The start that the rider chose; null means "now". */
