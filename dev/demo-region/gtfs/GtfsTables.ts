@@ -1,0 +1,13 @@
+export type GtfsRow = Record<string, string | number>;
+
+/** Rows by file name, without `.txt`. The rows of one table have the same keys. */
+export type GtfsTables = Record<string, GtfsRow[]>;
+
+export const WHEELCHAIR = { unknown: 0, accessible: 1, inaccessible: 2 };
+
+export function mergeTables(parts: GtfsTables[]): GtfsTables {
+  const names = new Set(parts.flatMap(Object.keys));
+  return Object.fromEntries(
+    [...names].map(name => [name, parts.flatMap(part => part[name] ?? [])]),
+  );
+}

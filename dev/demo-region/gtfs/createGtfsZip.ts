@@ -1,0 +1,76 @@
+import { buffer } from 'node:stream/consumers';
+import { addDays } from '@taktline/core';
+import Papa from 'papaparse';
+import { ZipFile } from 'yazl';
+import type { Replica } from '../geography/replicas';
+import { createPatterns } from '../network/patterns';
+import {
+  DEMO_TIME_ZONE,
+  DEMO_WEBSITE_URL,
+  REGION_DETAILS,
+} from '../regionDetails';
+import { createLinkPatterns } from './createLinkPatterns';
+import { AGENCY_ID, createPatternTables } from './createPatternTables';
+import { createStopRows } from './createStopRows';
+import { mergeTables, type GtfsRow } from './GtfsTables';
+
+const PAST_DAY_COUNT = 7;
+const FUTURE_DAY_COUNT = 90;
+const WEEKDAYS = ['monday', 'tuesday', 'wednesday', 'thursday', 'friday'];
+const ALL_DAYS = [...WEEKDAYS, 'saturday', 'sunday'];
+
+const AGENCY_ROW = {
+  agency_id: AGENCY_ID,
+  agency_name: REGION_DETAILS.operator.name,
+  agency_url: DEMO_WEBSITE_URL,
+  agency_timezone: DEMO_TIME_ZONE,
+  agency_lang: 'en',
+};
+
+function createCalendarRow(
+  serviceId: string,
+  days: string[],
+  date: string,
+): GtfsRow {
+  return {
+    service_id: serviceId,
+    ...Object.fromEntries(
+      ALL_DAYS.map(day => [day, Number(days.includes(day))]),
+    ),
+    start_date: addDays(date, -PAST_DAY_COUNT).replaceAll('-', ''),
+    end_date: addDays(date, FUTURE_DAY_COUNT).replaceAll('-', ''),
+  };
+}
+
+/** `date` (`YYYY-MM-DD`) anchors the calendar. Equal arguments give equal bytes. */
+export function createGtfsZip(
+  date: string,
+  replicas: Replica[],
+): Promise<Buffer> {
+  const { patterns, platforms } = createPatterns();
+  const tables = mergeTables([
+    {
+      agency: [AGENCY_ROW],
+      calendar: [
+        createCalendarRow('daily', ALL_DAYS, date),
+        createCalendarRow('weekday', WEEKDAYS, date),
+      ],
+    },
+    ...replicas.flatMap(replica => [
+      { stops: createStopRows(platforms, replica) },
+      ...patterns.map(pattern => createPatternTables(pattern, replica)),
+    ]),
+    ...createLinkPatterns(patterns, replicas).map(pattern =>
+      createPatternTables(pattern, replicas[0]),
+    ),
+  ]);
+  const zipFile = new ZipFile();
+  for (const [name, rows] of Object.entries(tables)) {
+    zipFile.addBuffer(Buffer.from(`${Papa.unparse(rows)}\r\n`), `${name}.txt`, {
+      mtime: new Date(`${date}T00:00`),
+      forceDosTimestamp: true,
+    });
+  }
+  zipFile.end();
+  return buffer(zipFile.outputStream);
+}
