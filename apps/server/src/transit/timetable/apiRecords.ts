@@ -1,0 +1,68 @@
+import { TRANSIT_MODES, type Line, type StopTime } from '@taktline/core';
+import { formatEpochSeconds, formatPrediction } from './formatEpochSeconds';
+import { isStopClosed } from './isStopClosed';
+import type { RealtimeOverlay } from './RealtimeOverlay';
+import { NO_INDEX } from './sharedArrays';
+import { getStopName } from './stationRecords';
+import { getString } from './stringTable';
+import type { Timetable } from './Timetable';
+import type { TripInstance } from './TripInstance';
+
+export function createLineRecord(
+  { lines }: Timetable,
+  lineIndex: number,
+): Line {
+  return {
+    lineId: getString(lines.ids, lineIndex),
+    line: getString(lines.names, lineIndex),
+    mode: TRANSIT_MODES[lines.modeIndexes[lineIndex]],
+    lineColor: getString(lines.colors, lineIndex) || null,
+    lineTextColor: getString(lines.textColors, lineIndex) || null,
+  };
+}
+
+/** The headsign at stop `position`, else the name of the trip's last stop. */
+export function getHeadsign(
+  timetable: Timetable,
+  { stopTimes }: TripInstance,
+  position: number,
+): string {
+  const { headsignIndex } = stopTimes[position];
+  return headsignIndex === NO_INDEX
+    ? getStopName(timetable, stopTimes[stopTimes.length - 1].stopIndex)
+    : getString(timetable.headsigns, headsignIndex);
+}
+
+/** `cancelled` covers a cancelled trip, a skipped stop and a closure at the time of `event`. */
+export function createStopTimeRecord(
+  timetable: Timetable,
+  overlay: RealtimeOverlay,
+  trip: TripInstance,
+  position: number,
+  event: 'arrival' | 'departure' = 'departure',
+): StopTime {
+  const { ids, platformCodes } = timetable.stops;
+  const stopTime = trip.stopTimes[position];
+  const { stopIndex, plannedStopIndex } = stopTime;
+  const eventTime =
+    event === 'arrival'
+      ? (stopTime.predictedArrival ?? stopTime.plannedArrival)
+      : (stopTime.predictedDeparture ?? stopTime.plannedDeparture);
+  return {
+    stopId: getString(ids, stopIndex),
+    name: getStopName(timetable, stopIndex),
+    platform: getString(platformCodes, stopIndex) || null,
+    plannedPlatform:
+      plannedStopIndex === stopIndex
+        ? null
+        : getString(platformCodes, plannedStopIndex) || null,
+    plannedArrival: formatEpochSeconds(stopTime.plannedArrival),
+    plannedDeparture: formatEpochSeconds(stopTime.plannedDeparture),
+    realtimeArrival: formatPrediction(stopTime.predictedArrival),
+    realtimeDeparture: formatPrediction(stopTime.predictedDeparture),
+    cancelled:
+      trip.status !== 'running' ||
+      stopTime.isSkipped ||
+      isStopClosed(timetable, overlay.closures, trip, stopIndex, eventTime),
+  };
+}

@@ -1,0 +1,35 @@
+import { createSharedArray, NO_INDEX } from './sharedArrays';
+
+/** List `key` is `values[offsets[key]]` up to, excluding, `values[offsets[key + 1]]`. */
+export interface IndexLists {
+  offsets: Int32Array;
+  values: Int32Array;
+}
+
+export function getIndexList(lists: IndexLists, key: number): Int32Array {
+  return lists.values.subarray(lists.offsets[key], lists.offsets[key + 1]);
+}
+
+/** List `key` holds, ascending, each index with `keys[index] === key`. `NO_INDEX` keys are left out. */
+export function groupIndexesByKey(
+  keys: ArrayLike<number>,
+  keyCount: number,
+): IndexLists {
+  const offsets = createSharedArray(Int32Array, keyCount + 1);
+  for (let index = 0; index < keys.length; index++) {
+    if (keys[index] !== NO_INDEX) {
+      offsets[keys[index] + 1]++;
+    }
+  }
+  for (let key = 0; key < keyCount; key++) {
+    offsets[key + 1] += offsets[key];
+  }
+  const values = createSharedArray(Int32Array, offsets[keyCount]);
+  const nextOffsets = offsets.slice();
+  for (let index = 0; index < keys.length; index++) {
+    if (keys[index] !== NO_INDEX) {
+      values[nextOffsets[keys[index]]++] = index;
+    }
+  }
+  return { offsets, values };
+}
