@@ -1,16 +1,14 @@
 import closeWithGrace from 'close-with-grace';
-import { exitWithError, OperatorError } from '../apps/server/src/OperatorError';
+import { exitWithError } from '../apps/server/src/OperatorError';
 import { getDevDatabaseUrl } from './database/getDevDatabaseUrl';
 import { parseDevOptions } from './parseDevOptions';
 import { startDevServer } from './startDevServer';
 
 async function startDevEnvironment(): Promise<void> {
   const options = parseDevOptions();
-  if (options.region === undefined) {
-    throw new OperatorError('--region is required');
-  }
   const server = await startDevServer({
     regionFile: options.region,
+    hasTiles: true,
     startTimeMs: options.startTime ?? Date.now(),
     databaseUrl: getDevDatabaseUrl(),
     port: options.port,

@@ -10,6 +10,8 @@ import {
   createDatabaseIfMissing,
   createTemporaryDatabase,
 } from './database/databaseAdministration';
+import type { DemoRegionOptions } from './demo-region/describeDemoRegion';
+import { getDemoRegionFile } from './demo-region/getDemoRegionFile';
 import { createAdjustableClock } from './fakes/createAdjustableClock';
 import { createFakeServer } from './fakes/createFakeServer';
 import { registerClockControls } from './fakes/registerClockControls';
@@ -18,9 +20,9 @@ import { startWithCleanup } from './startWithCleanup';
 const HOST = '127.0.0.1';
 const UNLIMITED_RATE = '1000000000';
 
-export interface DevServerOptions {
-  regionFile: string;
-  startTimeMs: number;
+export interface DevServerOptions extends DemoRegionOptions {
+  /** Defaults to the generated demo region. */
+  regionFile?: string;
   /** Defaults to a temporary database that `close` drops. */
   databaseUrl?: string;
   /** The API's port; the fakes use the next one. Defaults to free ports. */
@@ -32,7 +34,8 @@ export interface DevServerOptions {
 /** Starts the fakes and hands their addresses to the production `createServer`. */
 export function startDevServer(options: DevServerOptions) {
   return startWithCleanup(async addCleanup => {
-    const region = await loadRegionConfig(options.regionFile);
+    const regionFile = options.regionFile ?? (await getDemoRegionFile(options));
+    const region = await loadRegionConfig(regionFile);
     let { databaseUrl } = options;
     if (databaseUrl === undefined) {
       const database = await createTemporaryDatabase();
@@ -55,7 +58,7 @@ export function startDevServer(options: DevServerOptions) {
     const port = options.port ?? (await getPort({ host: HOST }));
     const environment = {
       DATABASE_URL: databaseUrl,
-      REGION_FILE: options.regionFile,
+      REGION_FILE: regionFile,
       LOG_LEVEL: 'warn',
       REQUESTS_PER_IP_PER_MINUTE: UNLIMITED_RATE,
       ...options.environment,
