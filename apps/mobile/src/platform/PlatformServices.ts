@@ -1,3 +1,4 @@
+import type { BackgroundFetchService } from './backgroundFetchService';
 import type {
   BrightnessService,
   ConnectivityService,
@@ -12,6 +13,7 @@ import type { WidgetService } from './widgetService';
 
 /** Everything that depends on a native-only library. An entry point creates it. */
 export interface PlatformServices {
+  backgroundFetch: BackgroundFetchService;
   brightness: BrightnessService;
   components: PlatformComponents;
   connectivity: ConnectivityService;
