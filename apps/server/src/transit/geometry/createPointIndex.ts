@@ -1,0 +1,41 @@
+import type { Coordinates } from '@taktline/core';
+import KDBush from 'kdbush';
+import { getDistanceMeters, getRadiusBounds } from './distance';
+import type { PointArrays } from './PointArrays';
+
+export interface PointIndex {
+  /** Visits the points within `radiusMeters` of `center`, in no particular order. */
+  visitPointsWithin(
+    center: Coordinates,
+    radiusMeters: number,
+    visitPoint: (pointIndex: number, meters: number) => void,
+  ): void;
+}
+
+/** Points with a NaN latitude are left out. */
+export function createPointIndex({ lats, lons }: PointArrays): PointIndex {
+  const pointIndexes = Uint32Array.from(lats, (_lat, index) => index).filter(
+    index => !Number.isNaN(lats[index]),
+  );
+  const tree = new KDBush(pointIndexes.length);
+  pointIndexes.forEach(index => tree.add(lons[index], lats[index]));
+  tree.finish();
+  return {
+    visitPointsWithin(center, radiusMeters, visitPoint) {
+      for (const itemIndex of tree.range(
+        ...getRadiusBounds(center, radiusMeters),
+      )) {
+        const index = pointIndexes[itemIndex];
+        const meters = getDistanceMeters(
+          center.lat,
+          center.lon,
+          lats[index],
+          lons[index],
+        );
+        if (meters <= radiusMeters) {
+          visitPoint(index, meters);
+        }
+      }
+    },
+  };
+}

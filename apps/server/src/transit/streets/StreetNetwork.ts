@@ -1,0 +1,44 @@
+export const EDGE_HAS_STEPS = 1;
+/** A walk may start or end on the edge. Tunnels, for example, can only be passed through. */
+export const EDGE_IS_SNAPPABLE = 2;
+/** The edge is snappable and connects to the surrounding streets without steps. */
+export const EDGE_IS_SNAPPABLE_STEP_FREE = 4;
+
+/** An undirected graph of walkable ways. Nodes are junctions and dead ends. */
+export interface StreetGraph {
+  nodes: {
+    lats: Float64Array;
+    lons: Float64Array;
+    /** Node `n` has the arcs from `arcOffsets[n]` up to `arcOffsets[n + 1]`. */
+    arcOffsets: Uint32Array;
+  };
+  /** Each edge has one arc per direction. */
+  arcs: { toNodes: Uint32Array; edges: Uint32Array };
+  edges: {
+    fromNodes: Uint32Array;
+    toNodes: Uint32Array;
+    meters: Float32Array;
+    flags: Uint8Array;
+    /** Edge `e` has the points from `pointOffsets[e]` up to `pointOffsets[e + 1]`. */
+    pointOffsets: Uint32Array;
+  };
+  points: { lats: Float64Array; lons: Float64Array };
+  /** A Flatbush index of the edges' bounding boxes. */
+  edgeTreeData: Uint8Array;
+}
+
+/** Indexed like the timetable's stops. */
+export interface WalkStops {
+  /** NaN for a stop that has no coordinates or no trips. */
+  lats: Float64Array;
+  lons: Float64Array;
+  /** Stop `s` has the entrances from `entranceOffsets[s]` up to `entranceOffsets[s + 1]`. */
+  entranceOffsets: Uint32Array;
+  entrances: { lats: Float64Array; lons: Float64Array; hasSteps: Uint8Array };
+}
+
+export interface StreetNetwork {
+  /** Null when the region has no OSM extract. */
+  graph: StreetGraph | null;
+  stops: WalkStops;
+}
