@@ -3,6 +3,7 @@ import { connectDatabase } from './database/connectDatabase';
 import { createHttpServer } from './http/createHttpServer';
 import type { HttpServer } from './http/HttpServer';
 import type { ServerContext, ServerDependencies } from './ServerContext';
+import { registerTransit } from './transit/registerTransit';
 
 export interface Server {
   /** `app.close()` drains requests and releases every resource. */
@@ -19,6 +20,7 @@ export async function createServer(
   // Fastify runs onClose hooks in reverse order, so the pool closes last.
   app.addHook('onClose', () => sequelize.close());
   try {
+    await registerTransit(app, context);
     await app.ready();
   } catch (error) {
     await app.close();

@@ -8,12 +8,14 @@ interface NamedPoints {
 /** An index into `localityNames`. */
 type LocalityIndexes = Uint32Array;
 
-/** The searchable content of the OSM extract. Without an extract every table is empty. */
+/** The input of place search. Without an OSM extract only the station columns have rows. */
 export interface PlaceData {
   /** Element 0 is the empty string and means unknown. */
   localityNames: string[];
   /** Indexed like the timetable's stations. */
   stationLocalities: LocalityIndexes;
+  /** The mean number of departures per day at each station. */
+  stationDailyDepartures: Float32Array;
   /** One record per name and locality, with or without addresses. */
   streets: NamedPoints & {
     localities: LocalityIndexes;
