@@ -1,0 +1,102 @@
+import {
+  AlertsResponseSchema,
+  DeparturesResponseSchema,
+  JourneyResponseSchema,
+  JourneysResponseSchema,
+  PlacesResponseSchema,
+  RegionSchema,
+  StopResponseSchema,
+  StopsResponseSchema,
+  TripResponseSchema,
+  type Bounds,
+  type Coordinates,
+  type TransitMode,
+} from '@taktline/core';
+import type * as v from 'valibot';
+import type { ApiClient } from './createApiClient';
+
+export interface JourneyParameters {
+  /** `stop:<id>` or `geo:<lat>,<lon>`. */
+  from: string;
+  to: string;
+  /** ISO 8601 instant; defaults to the server's current time. */
+  time?: string;
+  arriveBy?: boolean;
+  lastConnection?: boolean;
+  modes?: TransitMode[];
+  /** Meters per second. */
+  walkSpeed?: number;
+  extraTransferSeconds?: number;
+  maxChanges?: number;
+  stepFree?: boolean;
+  cursor?: string;
+}
+
+interface PlaceParameters extends Partial<Coordinates> {
+  q: string;
+  type?: 'stop';
+}
+
+interface DepartureParameters {
+  stop: string;
+  /** A `lineId`. */
+  line?: string;
+  time?: string;
+}
+
+export function createTransitApi(client: ApiClient) {
+  const get = <Output>(
+    schema: v.GenericSchema<unknown, Output>,
+    url: string,
+    params?: object,
+    signal?: AbortSignal,
+  ) => client.request(schema, { url, params, signal });
+
+  return {
+    getRegion: () => get(RegionSchema, '/region'),
+    findPlaces: async (parameters: PlaceParameters, signal?: AbortSignal) =>
+      (await get(PlacesResponseSchema, '/places', parameters, signal)).places,
+    findNearestStops: async ({ lat, lon }: Coordinates, signal?: AbortSignal) =>
+      (await get(StopsResponseSchema, '/stops', { lat, lon }, signal)).stops,
+    findStopsInBounds: async (bounds: Bounds, signal?: AbortSignal) =>
+      (
+        await get(
+          StopsResponseSchema,
+          '/stops',
+          { bbox: bounds.join() },
+          signal,
+        )
+      ).stops,
+    getStop: async (stopId: string) =>
+      (await get(StopResponseSchema, `/stops/${encodeURIComponent(stopId)}`))
+        .stop,
+    findJourneys: (
+      { modes, ...parameters }: JourneyParameters,
+      signal?: AbortSignal,
+    ) =>
+      get(
+        JourneysResponseSchema,
+        '/journeys',
+        { ...parameters, modes: modes?.join() },
+        signal,
+      ),
+    getJourney: async (journeyId: string) =>
+      (
+        await get(
+          JourneyResponseSchema,
+          `/journeys/${encodeURIComponent(journeyId)}`,
+        )
+      ).journey,
+    getDepartures: (parameters: DepartureParameters, signal?: AbortSignal) =>
+      get(DeparturesResponseSchema, '/departures', parameters, signal),
+    getTrip: async (tripId: string, serviceDate: string) =>
+      (
+        await get(TripResponseSchema, `/trips/${encodeURIComponent(tripId)}`, {
+          serviceDate,
+        })
+      ).trip,
+    getAlerts: async () => (await get(AlertsResponseSchema, '/alerts')).alerts,
+  };
+}
+
+export type TransitApi = ReturnType<typeof createTransitApi>;

@@ -1,0 +1,41 @@
+import { queryOptions, type QueryClient } from '@tanstack/react-query';
+import { LOCATION_UNAVAILABLE } from '../constants/errorCodes';
+import type { LocationService } from '../platform/deviceServices';
+import { ApiError } from './ApiError';
+
+const POSITION_STALE_TIME_MS = 15_000;
+
+export function getLocationPermissionQuery(location: LocationService) {
+  return queryOptions({
+    queryKey: ['device', 'locationPermission'],
+    queryFn: () => location.getPermission(),
+    networkMode: 'always',
+    // The rider can change the permission in the system settings at any time.
+    staleTime: 0,
+  });
+}
+
+export function getPositionQuery(location: LocationService) {
+  return queryOptions({
+    queryKey: ['device', 'position'],
+    queryFn: () =>
+      location.getCurrentPosition().catch((error: Error) => {
+        throw new ApiError(LOCATION_UNAVAILABLE, error.message);
+      }),
+    networkMode: 'always',
+    staleTime: POSITION_STALE_TIME_MS,
+  });
+}
+
+/** Shows the system dialog unless the rider has already answered it. */
+export async function requestLocationPermission(
+  location: LocationService,
+  queryClient: QueryClient,
+) {
+  const status = await location.requestPermission();
+  queryClient.setQueryData(
+    getLocationPermissionQuery(location).queryKey,
+    status,
+  );
+  return status;
+}

@@ -1,0 +1,4 @@
+export * from './ActionMenu';
+export * from './ConfirmationModal';
+export * from './Sheet';
+export * from './toast';

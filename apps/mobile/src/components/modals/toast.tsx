@@ -1,0 +1,82 @@
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { useStyles, type Theme } from '../../theme';
+import { Text, Touchable, type LabeledAction } from '../ui';
+
+const MESSAGE_DURATION_MS = 4000;
+const ACTION_DURATION_MS = 8000;
+/** Clears the tab bar and a screen's footer. */
+const BOTTOM_OFFSET = 88;
+
+interface ToastContent {
+  message: string;
+  action?: LabeledAction;
+}
+
+export function showToast(message: string, action?: LabeledAction) {
+  Toast.show({
+    type: 'message',
+    props: { message, action } satisfies ToastContent,
+    visibilityTime: action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
+  });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+function ToastCard({ message, action }: ToastContent) {
+  const styles = useStyles(createStyles);
+  return (
+    <View role="status" style={styles.card}>
+      <Text size="label" weight="medium" color="onFill" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable
+          style={styles.action}
+          onPress={() => {
+            Toast.hide();
+            action.onPress();
+          }}
+        >
+          <Text size="label" weight="bold" color="toastAction" align="right">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+// The library keeps a hidden toast mounted, where a screen reader would still reach it.
+const TOAST_CONFIG: ToastConfig = {
+  message: ({ isVisible, props }) => isVisible && <ToastCard {...props} />,
+};
+
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      type="message"
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+    />
+  );
+}
+
+const createStyles = ({ colors, floatingShadow, radius, spacing }: Theme) =>
+  StyleSheet.create({
+    card: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      alignSelf: 'stretch',
+      gap: spacing.md,
+      marginHorizontal: spacing.lg,
+      paddingHorizontal: spacing.lg,
+      borderRadius: radius.control,
+      backgroundColor: colors.toast,
+      boxShadow: floatingShadow,
+    },
+    message: { flex: 1, paddingVertical: 14 },
+    action: { justifyContent: 'center', maxWidth: '50%' },
+  });

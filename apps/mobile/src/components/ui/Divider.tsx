@@ -1,0 +1,9 @@
+import { StyleSheet, View } from 'react-native';
+import { useStyles, type Theme } from '../../theme';
+
+export function Divider() {
+  return <View style={useStyles(createStyles).divider} />;
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({ divider: { height: 1, backgroundColor: colors.border } });

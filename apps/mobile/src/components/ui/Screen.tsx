@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStyles, useTheme, type Theme } from '../../theme';
+import { TopBar, type TopBarProps } from './TopBar';
+
+interface ScreenProps extends TopBarProps {
+  children: ReactNode;
+  /** A fixed panel under the top bar. */
+  header?: ReactNode;
+  /** A fixed panel above the keyboard and the home indicator. */
+  footer?: ReactNode;
+  /** Pass `false` for a list or a map, which then fills the body without padding. */
+  isScrollable?: boolean;
+}
+
+/** Owns the safe-area insets and keyboard avoidance of every screen. */
+export function Screen({
+  children,
+  header,
+  footer,
+  isScrollable = true,
+  ...topBarProps
+}: ScreenProps) {
+  const { spacing } = useTheme();
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const bodyInset = footer ? 0 : insets.bottom;
+  return (
+    <KeyboardAvoidingView
+      // Edge-to-edge Android does not resize the window, so both platforms need padding.
+      behavior="padding"
+      style={[
+        styles.screen,
+        {
+          paddingTop: insets.top,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
+    >
+      <TopBar {...topBarProps} />
+      {header ? <View style={styles.header}>{header}</View> : null}
+      {isScrollable ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={styles.body}
+          contentContainerStyle={[
+            styles.content,
+            { paddingBottom: spacing.lg + bodyInset },
+          ]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.body, { paddingBottom: bodyInset }]}>
+          {children}
+        </View>
+      )}
+      {footer ? (
+        <View
+          style={[
+            styles.footer,
+            { paddingBottom: Math.max(spacing.md, insets.bottom) },
+          ]}
+        >
+          {footer}
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const createStyles = ({ colors, spacing }: Theme) => {
+  const padding = {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  };
+  const panel = { ...padding, gap: spacing.sm, borderColor: colors.border };
+  return StyleSheet.create({
+    screen: { flex: 1, backgroundColor: colors.card },
+    header: { ...panel, borderBottomWidth: 1 },
+    body: { flex: 1, backgroundColor: colors.background },
+    content: { ...padding, gap: spacing.md },
+    footer: { ...panel, borderTopWidth: 1 },
+  });
+};

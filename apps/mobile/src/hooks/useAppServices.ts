@@ -1,0 +1,9 @@
+import { createContext } from 'react';
+import type { AppServices } from '../services/createAppServices';
+import { useRequiredContext } from '../utils/useRequiredContext';
+
+export const AppServicesContext = createContext<AppServices | null>(null);
+
+export function useAppServices() {
+  return useRequiredContext(AppServicesContext, 'AppServicesContext');
+}

@@ -1,0 +1,9 @@
+import type { Region } from '@taktline/core';
+import { createContext } from 'react';
+import { useRequiredContext } from '../utils/useRequiredContext';
+
+export const RegionContext = createContext<Region | null>(null);
+
+export function useRegion() {
+  return useRequiredContext(RegionContext, 'RegionContext');
+}

@@ -1,0 +1,20 @@
+export const common = {
+  back: 'Zurück',
+  cancel: 'Abbrechen',
+  close: 'Schließen',
+  done: 'Fertig',
+  save: 'Speichern',
+  undo: 'Rückgängig',
+  retry: 'Erneut versuchen',
+  loading: 'Wird geladen',
+  increase: '{{label}}: eins mehr',
+  decrease: '{{label}}: eins weniger',
+  errorTitle: 'Das hat nicht geklappt',
+  offlineHint: 'Sobald Sie wieder online sind, wird automatisch geladen.',
+  saveFailed:
+    'Speichern auf diesem Telefon fehlgeschlagen. Prüfen Sie den freien Speicher.',
+  invalidLink: 'Dieser Link konnte nicht geöffnet werden.',
+  openSettings: 'Einstellungen öffnen',
+  locationOff: 'Standort ist aus',
+  locationOffHint: 'Erlauben Sie ihn in den Einstellungen.',
+};

@@ -1,0 +1,18 @@
+export const format = {
+  today: 'Heute',
+  tomorrow: 'Morgen',
+  yesterday: 'Gestern',
+  minutes: '{{minutes}} Min.',
+  hours: '{{hours}} Std.',
+  days_one: '{{count}} Tag',
+  days_other: '{{count}} Tage',
+  spokenMinutes_one: '{{count}} Minute',
+  spokenMinutes_other: '{{count}} Minuten',
+  spokenHours_one: '{{count}} Stunde',
+  spokenHours_other: '{{count}} Stunden',
+  meters: '{{value}} m',
+  kilometers: '{{value}} km',
+  spokenMeters: '{{value}} Meter',
+  spokenKilometers: '{{value}} Kilometer',
+  timeZone: 'Zeiten in Ortszeit {{city}}',
+};

@@ -1,0 +1,18 @@
+export const format = {
+  today: 'Today',
+  tomorrow: 'Tomorrow',
+  yesterday: 'Yesterday',
+  minutes: '{{minutes}} min',
+  hours: '{{hours}} h',
+  days_one: '{{count}} day',
+  days_other: '{{count}} days',
+  spokenMinutes_one: '{{count}} minute',
+  spokenMinutes_other: '{{count}} minutes',
+  spokenHours_one: '{{count}} hour',
+  spokenHours_other: '{{count}} hours',
+  meters: '{{value}} m',
+  kilometers: '{{value}} km',
+  spokenMeters: '{{value}} meters',
+  spokenKilometers: '{{value}} kilometers',
+  timeZone: 'Times are in {{city}} time',
+};

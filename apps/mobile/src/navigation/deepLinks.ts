@@ -1,0 +1,22 @@
+import * as v from 'valibot';
+import type { ScreenName, ScreenParamList } from './types';
+
+const MAX_ID_LENGTH = 4000;
+
+const IdSchema = v.pipe(v.string(), v.nonEmpty(), v.maxLength(MAX_ID_LENGTH));
+
+type DeepLinks = {
+  [Name in ScreenName]?: {
+    /** A React Navigation path pattern. */
+    path: string;
+    /** Validates path and query parameters, and drops all others. */
+    paramsSchema: v.GenericSchema<unknown, ScreenParamList[Name]>;
+  };
+};
+
+export const DEEP_LINKS: DeepLinks = {
+  JourneyDetail: {
+    path: 'journey/:journeyId',
+    paramsSchema: v.object({ journeyId: IdSchema }),
+  },
+};

@@ -1,0 +1,30 @@
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+import type { ScreenName, StackParamList } from './types';
+
+export const Stack = createNativeStackNavigator<StackParamList>();
+
+/** `Screen` draws the top bar. */
+export const STACK_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+};
+
+type ScreenEntry = [
+  name: string,
+  definition: { component: unknown; options?: NativeStackNavigationOptions },
+];
+
+/** `Object.entries` loses the pairing of name and props, which the types in `screens.ts` enforce. */
+export function renderStackScreen([name, { component, options }]: ScreenEntry) {
+  return (
+    <Stack.Screen
+      key={name}
+      name={name as ScreenName}
+      component={component as ComponentType}
+      options={options}
+    />
+  );
+}

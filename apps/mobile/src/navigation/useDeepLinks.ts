@@ -1,0 +1,45 @@
+import {
+  StackActions,
+  type NavigationContainerRef,
+} from '@react-navigation/native';
+import { useEffect } from 'react';
+import { showToast } from '../components/modals';
+import { useAppServices } from '../hooks/useAppServices';
+import { DEEP_LINK_PREFIX } from '../utils/createDeepLink';
+import { openTab } from './openTab';
+import { parseDeepLink } from './parseDeepLink';
+import { TAB_ROOT_SCREENS } from './screens';
+import type { StackParamList, TabRootName } from './types';
+import { useBottomSheetModal } from '@gorhom/bottom-sheet';
+
+/** `navigation` is null until the navigator is ready. */
+export function useDeepLinks(
+  navigation: NavigationContainerRef<StackParamList> | null,
+) {
+  const { i18n, platform } = useAppServices();
+  const { dismissAll: dismissSheets } = useBottomSheetModal();
+
+  useEffect(() => {
+    if (!navigation) {
+      return undefined;
+    }
+    const openUrl = (url: string | null) => {
+      if (url === null || url === DEEP_LINK_PREFIX) {
+        return;
+      }
+      const route = parseDeepLink(url);
+      if (!route) {
+        showToast(i18n.t('common.invalidLink'));
+        return;
+      }
+      dismissSheets();
+      if (route.name in TAB_ROOT_SCREENS) {
+        openTab(navigation, route.name as TabRootName, route.params);
+      } else {
+        navigation.dispatch(StackActions.push(route.name, route.params));
+      }
+    };
+    void platform.links.getInitialUrl().then(openUrl);
+    return platform.links.subscribe(openUrl);
+  }, [dismissSheets, i18n, navigation, platform]);
+}

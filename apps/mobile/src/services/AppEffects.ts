@@ -1,0 +1,4 @@
+/** Runs the features' hooks that work on every screen, after the stores are read. */
+export function AppEffects() {
+  return null;
+}

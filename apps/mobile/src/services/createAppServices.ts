@@ -1,0 +1,69 @@
+import type { Region } from '@taktline/core';
+import { createApiClient } from '../api/createApiClient';
+import { createQueryClient } from '../api/createQueryClient';
+import { createTransitApi } from '../api/createTransitApi';
+import { getRegionQuery } from '../api/getRegionQuery';
+import { createFormatter } from '../i18n/createFormatter';
+import { createI18n } from '../i18n/createI18n';
+import { resolveLanguage } from '../i18n/resolveLanguage';
+import type { PlatformServices } from '../platform/PlatformServices';
+import { createSettingsStore } from '../store/settingsStore';
+import { createServerClock } from './createServerClock';
+
+export interface AppConfig {
+  apiBaseUrl: string;
+  /** The bundled copy of `GET /region`, used until the server answers. */
+  region: Region;
+}
+
+/** Independent of React, so that headless tasks share it with `App`. */
+export function createAppServices(
+  platform: PlatformServices,
+  config: AppConfig,
+) {
+  const clock = createServerClock(platform.storage, platform.device);
+  const stores = {
+    settings: createSettingsStore(platform.storage),
+  };
+
+  const getLanguage = () =>
+    resolveLanguage(
+      stores.settings.getState().language,
+      platform.device.getLanguageTags(),
+    );
+  const i18n = createI18n(getLanguage());
+  stores.settings.subscribe(() => i18n.changeLanguage(getLanguage()));
+
+  const apiClient = createApiClient({
+    baseUrl: config.apiBaseUrl,
+    getLanguage,
+    onServerTime: clock.recordServerTime,
+  });
+  const api = {
+    transit: createTransitApi(apiClient),
+  };
+  const queryClient = createQueryClient(platform.connectivity);
+  const getRegion = () =>
+    queryClient.getQueryData(getRegionQuery(api.transit).queryKey) ??
+    config.region;
+
+  return {
+    api,
+    clock,
+    config,
+    i18n,
+    platform,
+    queryClient,
+    stores,
+    getRegion,
+    getFormatter: () => createFormatter(i18n.t, getLanguage(), getRegion()),
+    /** Await it before reading a store. It never rejects, and a later call repeats failed reads. */
+    async hydrateStores() {
+      await Promise.all(
+        [clock, ...Object.values(stores)].map(store => store.hydrate()),
+      );
+    },
+  };
+}
+
+export type AppServices = ReturnType<typeof createAppServices>;

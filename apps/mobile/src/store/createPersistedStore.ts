@@ -1,0 +1,143 @@
+import * as v from 'valibot';
+import { createStore, type StoreApi } from 'zustand';
+import { persist, type PersistStorage } from 'zustand/middleware';
+import type { KeyValueStorage, Unsubscribe } from '../platform/deviceServices';
+
+const StoredValueSchema = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.object({ state: v.unknown(), version: v.number() }),
+);
+
+interface PersistedStoreOptions<State> {
+  storage: KeyValueStorage;
+  key: string;
+  version: number;
+  schema: v.GenericSchema<unknown, State>;
+  initialState: NoInfer<State>;
+  /** Converts the state of another version; `schema` validates the result. */
+  migrateState?(storedState: unknown, storedVersion: number): unknown;
+}
+
+/** Must be pure: it runs again on the stored state if that is read later. */
+type StateUpdate<State> = (state: State) => Partial<State>;
+
+export interface PersistedStore<State> extends Omit<
+  StoreApi<State>,
+  'setState'
+> {
+  /** Resolves to false when the read fails; a later call reads again. */
+  hydrate(): Promise<boolean>;
+  /** Applies `update` synchronously and resolves to whether it was written. */
+  updateState(update: StateUpdate<State>): Promise<boolean>;
+  subscribeToWriteFailures(listener: () => void): Unsubscribe;
+}
+
+function parseStoredState<State>(
+  text: string,
+  { schema, version, migrateState }: PersistedStoreOptions<State>,
+) {
+  const stored = v.parse(StoredValueSchema, text);
+  return v.parse(
+    schema,
+    stored.version === version
+      ? stored.state
+      : migrateState?.(stored.state, stored.version),
+  );
+}
+
+/** Refuses to write before a successful read, and copies an invalid value to `<key>.invalid`. */
+function createGuardedStorage<State>(
+  options: PersistedStoreOptions<State>,
+  canWrite: () => boolean,
+): PersistStorage<State> {
+  const { storage, version } = options;
+  return {
+    async getItem(key) {
+      const text = await storage.getItem(key);
+      if (text === null) {
+        return null;
+      }
+      try {
+        return { state: parseStoredState(text, options), version };
+      } catch {
+        await storage.setItem(`${key}.invalid`, text);
+        return null;
+      }
+    },
+    async setItem(key, value) {
+      if (canWrite()) {
+        await storage.setItem(key, JSON.stringify(value));
+      }
+    },
+    removeItem: key => storage.removeItem(key),
+  };
+}
+
+export function createPersistedStore<State extends object>(
+  options: PersistedStoreOptions<State>,
+): PersistedStore<State> {
+  const { key, version, initialState } = options;
+  const pendingUpdates: StateUpdate<State>[] = [];
+  const failureListeners = new Set<() => void>();
+  let isHydrated = false;
+  let hydration: Promise<boolean> | null = null;
+
+  const store = createStore<State>()(
+    persist(() => initialState, {
+      name: key,
+      version,
+      storage: createGuardedStorage(options, () => isHydrated),
+      skipHydration: true,
+      merge(storedState) {
+        isHydrated = true;
+        return pendingUpdates
+          .splice(0)
+          .reduce(
+            (state, update) => ({ ...state, ...update(state) }),
+            (storedState ?? initialState) as State,
+          );
+      },
+    }),
+  );
+
+  function hydrate() {
+    hydration ??= Promise.resolve(store.persist.rehydrate()).then(() => {
+      if (!isHydrated) {
+        hydration = null;
+      }
+      return isHydrated;
+    });
+    return hydration;
+  }
+
+  async function writeUpdate(update: StateUpdate<State>): Promise<boolean> {
+    if (isHydrated) {
+      return Promise.resolve(store.setState(update)).then(
+        () => true,
+        () => false,
+      );
+    }
+    pendingUpdates.push(update);
+    store.setState(update);
+    return (await hydrate()) && writeUpdate(state => state);
+  }
+
+  return {
+    getState: store.getState,
+    getInitialState: store.getInitialState,
+    subscribe: store.subscribe,
+    hydrate,
+    async updateState(update) {
+      const isWritten = await writeUpdate(update);
+      if (!isWritten) {
+        failureListeners.forEach(listener => listener());
+      }
+      return isWritten;
+    },
+    subscribeToWriteFailures(listener) {
+      failureListeners.add(listener);
+      return () => failureListeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,4 @@
+export * from './lineColors';
+export * from './tokens';
+export * from './useStyles';
+export * from './useTheme';
