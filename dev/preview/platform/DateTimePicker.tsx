@@ -1,0 +1,75 @@
+import { getLocalTime, resolveLocalTime } from '@taktline/core';
+import { useState, type ChangeEvent } from 'react';
+import { useWindowDimensions } from 'react-native';
+import type { DateTimePickerProps } from '../../../apps/mobile/src/platform/platformComponents';
+import { useTheme, type Theme } from '../../../apps/mobile/src/theme';
+
+function createInputStyle(theme: Theme, fontScale: number) {
+  return {
+    boxSizing: 'border-box',
+    maxWidth: '100%',
+    minHeight: theme.sizes.touchTarget,
+    padding: `0 ${theme.spacing.md}px`,
+    border: 0,
+    borderRadius: theme.radius.control,
+    background: theme.colors.control,
+    color: theme.colors.text,
+    colorScheme: theme.name,
+    fontFamily: theme.fonts.semibold,
+    fontSize: theme.typography.body.fontSize * fontScale,
+  } as const;
+}
+
+export function DateTimePicker({
+  mode,
+  label,
+  valueMs,
+  minimumMs,
+  maximumMs,
+  timeZone,
+  language,
+  onChange,
+}: DateTimePickerProps) {
+  const style = createInputStyle(useTheme(), useWindowDimensions().fontScale);
+  // Typing passes through values that are incomplete or out of range.
+  const [draftText, setDraftText] = useState<string>();
+  const localTime = getLocalTime(valueMs, timeZone);
+  const timeText = [localTime.hours, localTime.minutes]
+    .map(part => String(part).padStart(2, '0'))
+    .join(':');
+  const formatLimit = (limitMs?: number) =>
+    mode === 'date' && limitMs !== undefined
+      ? getLocalTime(limitMs, timeZone).date
+      : undefined;
+
+  function changeValue({ target }: ChangeEvent<HTMLInputElement>) {
+    setDraftText(target.validity.valid ? undefined : target.value);
+    if (target.validity.valid) {
+      const [hours, minutes] = target.value.split(':').map(Number);
+      const change =
+        mode === 'date' ? { date: target.value } : { hours, minutes };
+      const timeMs = resolveLocalTime({ ...localTime, ...change }, timeZone);
+      onChange(
+        Math.min(
+          Math.max(timeMs, minimumMs ?? -Infinity),
+          maximumMs ?? Infinity,
+        ),
+      );
+    }
+  }
+
+  return (
+    <input
+      aria-label={label}
+      lang={language}
+      max={formatLimit(maximumMs)}
+      min={formatLimit(minimumMs)}
+      onBlur={() => setDraftText(undefined)}
+      onChange={changeValue}
+      required
+      style={style}
+      type={mode}
+      value={draftText ?? (mode === 'date' ? localTime.date : timeText)}
+    />
+  );
+}
