@@ -1,0 +1,36 @@
+import type DeviceBrightness from '@adrianso/react-native-device-brightness';
+import type { BrightnessService } from '../deviceServices';
+
+export type BrightnessLibrary = Pick<
+  typeof DeviceBrightness,
+  'getBrightnessLevel' | 'setBrightnessLevel'
+>;
+
+const MAX_LEVEL = 1;
+
+export function createBrightnessService(
+  library: BrightnessLibrary,
+): BrightnessService {
+  // On Android the saved level is -1, which follows the system setting.
+  let savedLevel: number | null = null;
+  let lastChange = Promise.resolve();
+
+  async function applyBrightness(isEnabled: boolean): Promise<void> {
+    if (isEnabled) {
+      savedLevel ??= await library.getBrightnessLevel();
+      await library.setBrightnessLevel(MAX_LEVEL);
+    } else if (savedLevel !== null) {
+      await library.setBrightnessLevel(savedLevel);
+      savedLevel = null;
+    }
+  }
+
+  return {
+    setMaxBrightness(isEnabled) {
+      // Changes run in sequence, so that a restore cannot overtake the read of the level.
+      const runChange = () => applyBrightness(isEnabled);
+      lastChange = lastChange.then(runChange, runChange);
+      return lastChange;
+    },
+  };
+}

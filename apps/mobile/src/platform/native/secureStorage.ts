@@ -1,0 +1,26 @@
+import {
+  ACCESSIBLE,
+  getGenericPassword,
+  resetGenericPassword,
+  setGenericPassword,
+  STORAGE_TYPE,
+} from 'react-native-keychain';
+import type { KeyValueStorage } from '../deviceServices';
+
+export const secureStorage: KeyValueStorage = {
+  async getItem(key) {
+    const credentials = await getGenericPassword({ service: key });
+    return credentials ? credentials.password : null;
+  },
+  async setItem(key, value) {
+    await setGenericPassword(key, value, {
+      service: key,
+      // Background tasks read the keychain while the phone is locked.
+      accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+      storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
+    });
+  },
+  async removeItem(key) {
+    await resetGenericPassword({ service: key });
+  },
+};
