@@ -1,7 +1,13 @@
 import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
 import { basename, join } from 'node:path';
-import { PBXNativeTarget, PBXVariantGroup, XcodeProject } from '@bacons/xcode';
+import {
+  PBXFileReference,
+  PBXGroup,
+  PBXNativeTarget,
+  PBXVariantGroup,
+  XcodeProject,
+} from '@bacons/xcode';
 import { LANGUAGES } from '@taktline/core';
 import { parse } from 'plist';
 import {
@@ -20,15 +26,28 @@ function findTarget(project: XcodeProject, name: string): PBXNativeTarget {
   return target;
 }
 
+/** A variant group holds one file per language. */
+function getReferencePaths(reference: unknown): string[] {
+  if (PBXVariantGroup.is(reference)) {
+    const groupPath =
+      reference.getReferrers().find(PBXGroup.is)?.props.path ?? '';
+    return reference.props.children.map(({ props }) =>
+      join(MOBILE_DIRECTORY, 'ios', groupPath, props.path ?? ''),
+    );
+  }
+  assert.ok(
+    PBXFileReference.is(reference),
+    'a build file has no file reference',
+  );
+  return [reference.getRealPath()];
+}
+
 /** Returns the absolute paths of the target's sources and resources. */
 function getInputPaths(target: PBXNativeTarget): string[] {
   return [target.getSourcesBuildPhase(), target.getResourcesBuildPhase()]
     .flatMap(phase => phase.props.files)
     .flatMap(({ props }) => props.fileRef ?? [])
-    .flatMap(reference =>
-      PBXVariantGroup.is(reference) ? reference.props.children : [reference],
-    )
-    .map(reference => reference.getRealPath());
+    .flatMap(getReferencePaths);
 }
 
 /** Parses the property list that a build setting of the Release configuration names. */

@@ -24,7 +24,7 @@ for (const [name, runCheck] of Object.entries(checks)) {
   try {
     console.log(`ok    ${name}: ${await runCheck()}`);
   } catch (error) {
-    console.error(`FAIL  ${name}:`, error);
+    console.error(`FAIL  ${name}: ${(error as Error).message}`);
     process.exitCode = 1;
   }
 }

@@ -33,8 +33,8 @@ export function parseXmlFile(path: string): Document {
       readProjectFile(path),
       'text/xml',
     );
-  } catch (cause) {
-    throw new Error(`${path} is not well-formed XML`, { cause });
+  } catch (error) {
+    throw new Error(`${path}: ${(error as Error).message}`);
   }
 }
 
