@@ -6,6 +6,8 @@ export const FORBIDDEN_TRANSFER = -2;
 /** `transfer_type` 1: the departing vehicle waits. */
 export const TIMED_TRANSFER = -3;
 
+export const NO_WALK = 0xffff;
+
 /** Rules that name a line or a trip. `NO_INDEX` matches any. */
 export interface SpecificTransferRules {
   /** The rules of stop `n`, sorted by `sourceTripIdIndexes`, are rows `offsets[n]` to `offsets[n + 1]`. */
@@ -25,9 +27,12 @@ export interface TransferGraph {
   /** The target stops of each stop, itself included. An index into `values` is an edge index. */
   edges: IndexLists;
   meters: Uint16Array;
-  hasSteps: Uint8Array;
+  /** `NO_WALK` if every walk has steps. */
+  stepFreeMeters: Uint16Array;
   /** The edge's rule that names stops only, else `DEFAULT_TRANSFER`. */
   ruleSeconds: Int32Array;
+  /** 1 for an edge that occurs in `specificRules`. */
+  hasSpecificRules: Uint8Array;
   specificRules: SpecificTransferRules;
   /** In-seat transfers: the target trip id indexes of each trip id index. */
   inSeatTripIds: IndexLists;

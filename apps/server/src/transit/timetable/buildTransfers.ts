@@ -4,17 +4,16 @@ import {
   type TransferEdges,
 } from './collectTransferEdges';
 import { groupIndexesByKey, type IndexLists } from './indexLists';
-import { copyToSharedArray } from './sharedArrays';
-import type {
-  SpecificTransferRules,
-  TransferGraph,
-  Transfers,
+import { copyToSharedArray, createSharedArray } from './sharedArrays';
+import {
+  NO_WALK,
+  type SpecificTransferRules,
+  type TransferGraph,
+  type Transfers,
 } from './Transfers';
 import type { TransferRule, TransferSources } from './transferSources';
 
 type Side = 'from' | 'to';
-
-const MAX_EDGE_METERS = 0xffff;
 
 function selectValues(lists: IndexLists, column: number[]): IndexLists {
   return {
@@ -78,17 +77,25 @@ function buildTransferGraph(
   );
   const sortColumn = (column: number[]) =>
     edgesByStop.values.map(edgeIndex => Math.round(column[edgeIndex]));
+  const sortMeters = (column: number[]) =>
+    copyToSharedArray(
+      Uint16Array,
+      sortColumn(column.map(meters => Math.min(meters, NO_WALK))),
+    );
+  const specificRules = buildSpecificRules(edges, edgesByStop, source, target);
+  const hasSpecificRules = createSharedArray(Uint8Array, edges.meters.length);
+  for (const edgeIndex of specificRules.edgeIndexes) {
+    hasSpecificRules[edgeIndex] = 1;
+  }
   const listTripIds = (side: Side) =>
     inSeatTransfers.map(transfer => transfer[`${side}TripIdIndex`]);
   return {
     edges: selectValues(edgesByStop, edges[`${target}StopIndexes`]),
-    meters: copyToSharedArray(
-      Uint16Array,
-      sortColumn(edges.meters).map(meters => Math.min(meters, MAX_EDGE_METERS)),
-    ),
-    hasSteps: copyToSharedArray(Uint8Array, sortColumn(edges.hasSteps)),
+    meters: sortMeters(edges.meters),
+    stepFreeMeters: sortMeters(edges.stepFreeMeters),
     ruleSeconds: copyToSharedArray(Int32Array, sortColumn(edges.ruleSeconds)),
-    specificRules: buildSpecificRules(edges, edgesByStop, source, target),
+    hasSpecificRules,
+    specificRules,
     inSeatTripIds: selectValues(
       groupIndexesByKey(listTripIds(source), tripIdCount),
       listTripIds(target),

@@ -14,7 +14,7 @@ export interface TransferEdges {
   fromStopIndexes: number[];
   toStopIndexes: number[];
   meters: number[];
-  hasSteps: number[];
+  stepFreeMeters: number[];
   ruleSeconds: number[];
   specificRules: { rule: TransferRule; edgeIndex: number }[];
 }
@@ -46,7 +46,7 @@ export function collectTransferEdges({
     fromStopIndexes,
     toStopIndexes: stopIndexes.concat(Array.from(walks.toStopIndexes)),
     meters: zeros.concat(Array.from(walks.meters)),
-    hasSteps: zeros.concat(Array.from(walks.hasSteps)),
+    stepFreeMeters: zeros.concat(Array.from(walks.stepFreeMeters)),
     ruleSeconds: fromStopIndexes.map(() => DEFAULT_TRANSFER),
     specificRules: [],
   };
@@ -65,10 +65,11 @@ export function collectTransferEdges({
     ruleEdges.set(key, edges.meters.length);
     edges.fromStopIndexes.push(fromStopIndex);
     edges.toStopIndexes.push(toStopIndex);
-    edges.hasSteps.push(0);
+    const meters = estimateMeters(fromStopIndex, toStopIndex);
+    edges.stepFreeMeters.push(meters);
     // Beyond walking range, only the trips that a rule matches may transfer.
     edges.ruleSeconds.push(FORBIDDEN_TRANSFER);
-    return edges.meters.push(estimateMeters(fromStopIndex, toStopIndex)) - 1;
+    return edges.meters.push(meters) - 1;
   }
 
   const sortedRules = rules.toSorted(

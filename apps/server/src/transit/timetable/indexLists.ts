@@ -14,8 +14,10 @@ export function getIndexList(lists: IndexLists, key: number): Int32Array {
 export function groupIndexesByKey(
   keys: ArrayLike<number>,
   keyCount: number,
+  allocate = (length: number): Int32Array =>
+    createSharedArray(Int32Array, length),
 ): IndexLists {
-  const offsets = createSharedArray(Int32Array, keyCount + 1);
+  const offsets = allocate(keyCount + 1);
   for (let index = 0; index < keys.length; index++) {
     if (keys[index] !== NO_INDEX) {
       offsets[keys[index] + 1]++;
@@ -24,7 +26,7 @@ export function groupIndexesByKey(
   for (let key = 0; key < keyCount; key++) {
     offsets[key + 1] += offsets[key];
   }
-  const values = createSharedArray(Int32Array, offsets[keyCount]);
+  const values = allocate(offsets[keyCount]);
   const nextOffsets = offsets.slice();
   for (let index = 0; index < keys.length; index++) {
     if (keys[index] !== NO_INDEX) {
@@ -32,4 +34,12 @@ export function groupIndexesByKey(
     }
   }
   return { offsets, values };
+}
+
+/** For short-lived lists: V8 does not count a SharedArrayBuffer as memory pressure. */
+export function groupIndexesUnshared(
+  keys: ArrayLike<number>,
+  keyCount: number,
+): IndexLists {
+  return groupIndexesByKey(keys, keyCount, length => new Int32Array(length));
 }

@@ -3,8 +3,8 @@ export interface TransferWalks {
   fromStopIndexes: ArrayLike<number>;
   toStopIndexes: ArrayLike<number>;
   meters: ArrayLike<number>;
-  /** 1 if the walk has steps, else 0. */
-  hasSteps: ArrayLike<number>;
+  /** The shortest walk without steps; Infinity if there is none. */
+  stepFreeMeters: ArrayLike<number>;
 }
 
 export interface TransferRuleSide {

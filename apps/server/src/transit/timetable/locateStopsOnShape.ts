@@ -1,0 +1,42 @@
+import type { Coordinates } from '@taktline/core';
+import { SegmentProjector, type PointArrays } from '../geometry/PointArrays';
+
+/**
+ * Returns each stop's position on `shape` as a segment index plus a fraction.
+ * Minimizes the total distance subject to the stops' order, so a loop is cut
+ * at the pass that the trip is on.
+ */
+export function locateStopsOnShape(
+  stops: Coordinates[],
+  shape: PointArrays,
+): number[] {
+  const segmentCount = shape.lats.length - 1;
+  // Entry `n` is the least total with the previous stop on a segment up to `n`.
+  const totalMeters = new Float64Array(segmentCount);
+  const bestPositions = stops.map(stop => {
+    const projector = new SegmentProjector(stop);
+    const positions = new Float64Array(segmentCount);
+    let bestMeters = Infinity;
+    let bestPosition = 0;
+    for (let segment = 0; segment < segmentCount; segment++) {
+      const meters =
+        totalMeters[segment] + projector.projectOntoSegment(shape, segment);
+      if (meters < bestMeters) {
+        bestMeters = meters;
+        bestPosition = segment + projector.fraction;
+      }
+      totalMeters[segment] = bestMeters;
+      positions[segment] = bestPosition;
+    }
+    return positions;
+  });
+  let nextPosition = segmentCount;
+  return bestPositions
+    .reverse()
+    .map(positions => {
+      const segment = Math.min(Math.floor(nextPosition), segmentCount - 1);
+      nextPosition = Math.min(nextPosition, positions[segment]);
+      return nextPosition;
+    })
+    .reverse();
+}
