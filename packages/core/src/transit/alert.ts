@@ -11,6 +11,13 @@ export const AlertSchema = v.object({
   lines: v.array(LineSchema),
   /** The stations of `stopIds`. */
   stops: v.array(v.object({ id: v.string(), name: v.string() })),
+  /**
+   * One item per informed entity. A null `lineId` means every line. `stopIds`
+   * holds the station's id and its affected platforms; empty means every stop.
+   */
+  informedEntities: v.array(
+    v.object({ lineId: v.nullable(v.string()), stopIds: v.array(v.string()) }),
+  ),
   activeFrom: InstantSchema,
   activeTo: v.nullable(InstantSchema),
   periods: v.array(
