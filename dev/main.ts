@@ -14,6 +14,7 @@ async function startDevEnvironment(): Promise<void> {
       startTimeMs: options.startTime ?? Date.now(),
       databaseUrl: getDevDatabaseUrl(),
       port: options.port,
+      reportProgress: console.log,
     });
     addCleanup(server.close);
     const lines = [`API      ${server.apiUrl}`, `Fakes    ${server.fakesUrl}`];

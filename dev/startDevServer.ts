@@ -15,6 +15,7 @@ import { getDemoRegionFile } from './demo-region/getDemoRegionFile';
 import { createAdjustableClock } from './fakes/createAdjustableClock';
 import { createFakeServer } from './fakes/createFakeServer';
 import { registerClockControls } from './fakes/registerClockControls';
+import { importRegionIfChanged } from './importRegionIfChanged';
 import { startWithCleanup } from './startWithCleanup';
 
 const HOST = '127.0.0.1';
@@ -29,6 +30,8 @@ export interface DevServerOptions extends DemoRegionOptions {
   port?: number;
   /** Overrides server settings. */
   environment?: NodeJS.ProcessEnv;
+  /** Receives the progress of the timetable import. */
+  reportProgress?(message: string): void;
 }
 
 /** Starts the fakes and hands their addresses to the production `createServer`. */
@@ -65,6 +68,11 @@ export function startDevServer(options: DevServerOptions) {
     };
     const settings = parseSettings(SERVER_SETTINGS, environment);
     await createDatabaseIfMissing(databaseUrl);
+    await importRegionIfChanged(databaseUrl, region, {
+      clock,
+      workerDirectory,
+      reportProgress: message => options.reportProgress?.(message),
+    });
 
     const logger = createLogger(settings.LOG_LEVEL);
     const server = await createServer({

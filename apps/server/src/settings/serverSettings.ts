@@ -17,6 +17,8 @@ export const SERVER_SETTINGS = {
     v.picklist(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`),
     'info',
   ),
+  TIMETABLE_POLL_SECONDS: defineIntegerSetting(10, 1, 3600),
+  GTFS_RECHECK_SECONDS: defineIntegerSetting(3600, 1, 604_800),
   REQUESTS_PER_IP_PER_MINUTE: defineIntegerSetting(1200, 1, 1e9),
 };
 

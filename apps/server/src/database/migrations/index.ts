@@ -1,4 +1,5 @@
 import type { Migration } from '../Migration';
+import { createSnapshots } from './createSnapshots';
 
 /** Applied in this order. A released migration is never edited. */
-export const MIGRATIONS: Migration[] = [];
+export const MIGRATIONS: Migration[] = [createSnapshots];

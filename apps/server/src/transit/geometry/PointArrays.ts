@@ -70,3 +70,8 @@ export class SegmentProjector {
     return Math.sqrt(x * x + y * y) * METERS_PER_DEGREE;
   }
 }
+
+/** NaN stands for an unknown position. */
+export function hasCoordinates({ lat }: Coordinates): boolean {
+  return !Number.isNaN(lat);
+}

@@ -1,4 +1,5 @@
 import type { Coordinates } from '@taktline/core';
+import { around } from 'geokdbush';
 import KDBush from 'kdbush';
 import { getDistanceMeters, getRadiusBounds } from './distance';
 import type { PointArrays } from './PointArrays';
@@ -10,6 +11,10 @@ export interface PointIndex {
     radiusMeters: number,
     visitPoint: (pointIndex: number, meters: number) => void,
   ): void;
+  findNearestPoint(
+    center: Coordinates,
+    radiusMeters: number,
+  ): number | undefined;
 }
 
 /** Points with a NaN latitude are left out. */
@@ -21,6 +26,10 @@ export function createPointIndex({ lats, lons }: PointArrays): PointIndex {
   pointIndexes.forEach(index => tree.add(lons[index], lats[index]));
   tree.finish();
   return {
+    findNearestPoint: ({ lat, lon }, radiusMeters) =>
+      around(tree, lon, lat, 1, radiusMeters / 1000).map(
+        itemIndex => pointIndexes[itemIndex],
+      )[0],
     visitPointsWithin(center, radiusMeters, visitPoint) {
       for (const itemIndex of tree.range(
         ...getRadiusBounds(center, radiusMeters),

@@ -6,7 +6,7 @@ interface NamedPoints {
 }
 
 /** An index into `localityNames`. */
-type LocalityIndexes = Uint32Array;
+type LocalityIndexes = Int32Array;
 
 /** The input of place search. Without an OSM extract only the station columns have rows. */
 export interface PlaceData {
@@ -20,7 +20,7 @@ export interface PlaceData {
   streets: NamedPoints & {
     localities: LocalityIndexes;
     /** Street `s` has the addresses from `addressOffsets[s]` up to `addressOffsets[s + 1]`. */
-    addressOffsets: Uint32Array;
+    addressOffsets: Int32Array;
   };
   /** In natural order within a street. A house number is unique there and spelled as in OSM. */
   addresses: { houseNumbers: string[]; lats: Float64Array; lons: Float64Array };
@@ -28,7 +28,7 @@ export interface PlaceData {
   pointsOfInterest: NamedPoints & {
     localities: LocalityIndexes;
     /** Indexes into `categoryNames`. */
-    categories: Uint32Array;
+    categories: Int32Array;
     /** 1 when the feature has a `wikidata` or `wikipedia` tag. */
     isNotable: Uint8Array;
   };

@@ -10,17 +10,17 @@ export interface StreetGraph {
     lats: Float64Array;
     lons: Float64Array;
     /** Node `n` has the arcs from `arcOffsets[n]` up to `arcOffsets[n + 1]`. */
-    arcOffsets: Uint32Array;
+    arcOffsets: Int32Array;
   };
   /** Each edge has one arc per direction. */
-  arcs: { toNodes: Uint32Array; edges: Uint32Array };
+  arcs: { toNodes: Int32Array; edges: Int32Array };
   edges: {
-    fromNodes: Uint32Array;
-    toNodes: Uint32Array;
+    fromNodes: Int32Array;
+    toNodes: Int32Array;
     meters: Float32Array;
     flags: Uint8Array;
     /** Edge `e` has the points from `pointOffsets[e]` up to `pointOffsets[e + 1]`. */
-    pointOffsets: Uint32Array;
+    pointOffsets: Int32Array;
   };
   points: { lats: Float64Array; lons: Float64Array };
   /** A Flatbush index of the edges' bounding boxes. */
@@ -33,7 +33,7 @@ export interface WalkStops {
   lats: Float64Array;
   lons: Float64Array;
   /** Stop `s` has the entrances from `entranceOffsets[s]` up to `entranceOffsets[s + 1]`. */
-  entranceOffsets: Uint32Array;
+  entranceOffsets: Int32Array;
   entrances: { lats: Float64Array; lons: Float64Array; hasSteps: Uint8Array };
 }
 

@@ -19,9 +19,12 @@ const STEP_FREE_SNAP_TOLERANCE_METERS = 15;
 /** A stop index or a position. */
 export type WalkEndpoint = number | Coordinates;
 
+/** `hasSteps` marks a station entrance that is not step-free. */
+type StreetLink = EdgePosition & { hasSteps?: boolean };
+
 export interface WalkLocation extends Coordinates {
   /** Empty outside the extract. */
-  links: EdgePosition[];
+  links: StreetLink[];
   /** The radius around the location that contains no way. */
   unmappedRadiusMeters: number;
 }
@@ -60,7 +63,7 @@ export function createWalkLocator(
   function locateStop(stopIndex: number): WalkLocation {
     const { entranceOffsets, entrances } = stops;
     const position = getPoint(stops, stopIndex);
-    const links: EdgePosition[] = [];
+    const links: StreetLink[] = [];
     for (
       let index = entranceOffsets[stopIndex];
       index < entranceOffsets[stopIndex + 1];
@@ -69,13 +72,14 @@ export function createWalkLocator(
       const entrance = getPoint(entrances, index);
       const link = snapPosition(entrance, MAX_STOP_SNAP_METERS);
       if (link) {
+        const hasSteps = entrances.hasSteps[index] === 1;
         link.connectorMeters +=
-          avoidSteps && entrances.hasSteps[index]
+          avoidSteps && hasSteps
             ? Infinity
             : Math.round(
                 getDistanceBetween(entrance, position) * DETOUR_FACTOR,
               );
-        links.push(link);
+        links.push({ ...link, hasSteps });
       }
     }
     return links.length > 0

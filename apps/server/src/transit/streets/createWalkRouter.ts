@@ -9,7 +9,7 @@ import {
 } from './createWalkLocator';
 import type { StreetNetwork } from './StreetNetwork';
 import { StreetSearch } from './StreetSearch';
-import { traceWalkPoints } from './traceWalkPoints';
+import { traceShortestPath } from './traceShortestPath';
 
 const MIN_POINT_SPACING_METERS = 0.1;
 /** Lengths are rounded to whole meters before they are compared with `maxMeters`. */
@@ -22,6 +22,8 @@ export interface WalkOptions {
 
 export interface Walk {
   meters: number;
+  /** Null for an estimated walk. */
+  hasSteps: boolean | null;
   /** From the origin to the destination, both included. */
   points: Coordinates[];
 }
@@ -112,7 +114,11 @@ export function createWalkRouter(network: StreetNetwork): WalkRouter {
       if (!search || isUnmapped(origin, destination, straightMeters)) {
         const meters = Math.round(straightMeters * DETOUR_FACTOR);
         return meters <= maxMeters
-          ? { meters, points: createWalkPoints([origin, destination]) }
+          ? {
+              meters,
+              hasSteps: null,
+              points: createWalkPoints([origin, destination]),
+            }
           : null;
       }
       search.runSearch(
@@ -125,10 +131,15 @@ export function createWalkRouter(network: StreetNetwork): WalkRouter {
       if (meters > maxMeters || meters === Infinity) {
         return null;
       }
-      const wayPoints = traceWalkPoints(search, origin, destination);
+      const { points, hasSteps } = traceShortestPath(
+        search,
+        origin,
+        destination,
+      );
       return {
         meters,
-        points: createWalkPoints([origin, ...wayPoints, destination]),
+        hasSteps,
+        points: createWalkPoints([origin, ...points, destination]),
       };
     },
   };

@@ -18,6 +18,8 @@ export interface Stops {
   lats: Float64Array;
   lons: Float64Array;
   stationIndexes: Int32Array;
+  /** The stop that `parent_station` names, or `NO_INDEX`. */
+  parentIndexes: Int32Array;
   /** Equal for stops of one fare zone; `NO_INDEX` without a zone. */
   zoneIndexes: Int32Array;
   /** Inherited from `parent_station` where blank. */

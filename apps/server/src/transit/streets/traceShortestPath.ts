@@ -1,7 +1,7 @@
 import type { Coordinates } from '@taktline/core';
 import { getSegmentMeters, interpolateSegment } from '../geometry/PointArrays';
 import type { WalkLocation } from './createWalkLocator';
-import type { StreetGraph } from './StreetNetwork';
+import { EDGE_HAS_STEPS, type StreetGraph } from './StreetNetwork';
 import type { StreetSearch } from './StreetSearch';
 
 /** Returns the part of an edge between two offsets, in the direction of travel. */
@@ -31,14 +31,14 @@ function sliceEdge(
   return fromMeters > toMeters ? slice.reverse() : slice;
 }
 
-/** Returns the way points of the shortest path, following parent edges back from `destination`. */
-export function traceWalkPoints(
+/** Follows the parent edges back from `destination`. */
+export function traceShortestPath(
   search: StreetSearch,
   origin: WalkLocation,
   destination: WalkLocation,
-): Coordinates[] {
+): { points: Coordinates[]; hasSteps: boolean } {
   const { graph, nodeMeters, parentEdges } = search;
-  const { fromNodes, toNodes, meters } = graph.edges;
+  const { fromNodes, toNodes, meters, flags } = graph.edges;
   const totalMeters = search.getMetersTo(destination);
   const endLink = destination.links.find(
     link =>
@@ -57,6 +57,7 @@ export function traceWalkPoints(
     nodeMeters[fromNodes[edgeIndex]] + offsetMeters === endMeters;
 
   const points: Coordinates[] = [];
+  let pathFlags = flags[edgeIndex];
   while (!startLink) {
     const node = (leadsToStartNode ? fromNodes : toNodes)[edgeIndex];
     points.push(
@@ -70,11 +71,17 @@ export function traceWalkPoints(
     const parentEdge = parentEdges[node];
     startLink = parentEdge < 0 ? origin.links[~parentEdge] : undefined;
     edgeIndex = startLink?.edgeIndex ?? parentEdge;
+    pathFlags |= flags[edgeIndex];
     leadsToStartNode = toNodes[edgeIndex] === node;
     offsetMeters = leadsToStartNode ? meters[edgeIndex] : 0;
   }
   points.push(
     ...sliceEdge(graph, edgeIndex, offsetMeters, startLink.offsetMeters),
   );
-  return points.reverse();
+  return {
+    points: points.reverse(),
+    hasSteps: Boolean(
+      pathFlags & EDGE_HAS_STEPS || startLink.hasSteps || endLink.hasSteps,
+    ),
+  };
 }

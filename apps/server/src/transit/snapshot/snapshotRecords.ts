@@ -1,0 +1,100 @@
+import { setTimeout } from 'node:timers/promises';
+import { QueryTypes } from 'sequelize';
+import type { CompiledSnapshot } from '../import/compilerMessages';
+import type { ImportSources } from '../import/ImportSources';
+import { writeCompiledSnapshot, writeSources } from './snapshotFiles';
+import type {
+  LockedSnapshotStore,
+  SnapshotRow,
+  SnapshotStore,
+} from './snapshotModels';
+
+const RETAINED_SNAPSHOT_COUNT = 5;
+const LOCK_RETRY_INTERVAL_MS = 500;
+
+interface SnapshotContent extends CompiledSnapshot {
+  sources: ImportSources;
+  sourceHash: string;
+  importedAt: Date;
+}
+
+/**
+ * Runs `runWrites` in one transaction while no other process imports or rolls
+ * back. Polling for the lock keeps the wait abortable and holds no connection.
+ */
+export async function runWithImportLock<Result>(
+  store: SnapshotStore,
+  runWrites: (lockedStore: LockedSnapshotStore) => Promise<Result>,
+  signal?: AbortSignal,
+): Promise<Result> {
+  for (;;) {
+    const outcome = await store.sequelize.transaction(async transaction => {
+      const [{ isLocked }] = await store.sequelize.query<{ isLocked: boolean }>(
+        `SELECT pg_try_advisory_xact_lock(hashtext('taktline.import')) AS "isLocked"`,
+        { type: QueryTypes.SELECT, transaction },
+      );
+      return isLocked && { result: await runWrites({ ...store, transaction }) };
+    });
+    if (outcome) {
+      return outcome.result;
+    }
+    await setTimeout(LOCK_RETRY_INTERVAL_MS, undefined, { signal });
+  }
+}
+
+/** Newest first. */
+export function listSnapshotRows({
+  snapshotRows,
+  transaction,
+}: SnapshotStore): Promise<SnapshotRow[]> {
+  return snapshotRows.findAll({ order: [['id', 'DESC']], transaction });
+}
+
+export function findActiveSnapshotRow({
+  snapshotRows,
+  transaction,
+}: SnapshotStore): Promise<SnapshotRow | null> {
+  return snapshotRows.findOne({ where: { status: 'active' }, transaction });
+}
+
+export async function activateSnapshotRow(
+  { snapshotRows, transaction }: LockedSnapshotStore,
+  id: number,
+): Promise<void> {
+  await snapshotRows.update(
+    { status: 'replaced' },
+    { where: { status: 'active' }, transaction },
+  );
+  await snapshotRows.update(
+    { status: 'active' },
+    { where: { id }, transaction },
+  );
+}
+
+/** Stores and activates a snapshot, prunes the oldest ones, and returns its id. */
+export async function addActiveSnapshot(
+  store: LockedSnapshotStore,
+  { sources, bytes, sourceHash, summary, importedAt }: SnapshotContent,
+): Promise<number> {
+  const { snapshotRows, transaction } = store;
+  const { id } = await snapshotRows.create(
+    { sourceHash, summary, importedAt, status: 'replaced' },
+    { transaction },
+  );
+  await writeSources(store, id, sources);
+  await writeCompiledSnapshot(store, id, bytes);
+  await activateSnapshotRow(store, id);
+  // Rolled-back snapshots go first, so that they cannot displace the last good one.
+  const prunedRows = (await listSnapshotRows(store))
+    .sort(
+      (first, second) =>
+        Number(first.status === 'rolled_back') -
+        Number(second.status === 'rolled_back'),
+    )
+    .slice(RETAINED_SNAPSHOT_COUNT);
+  await snapshotRows.destroy({
+    where: { id: prunedRows.map(row => row.id) },
+    transaction,
+  });
+  return id;
+}
