@@ -1,5 +1,5 @@
 import { queryOptions, type QueryClient } from '@tanstack/react-query';
-import { LOCATION_UNAVAILABLE } from '../constants/errorCodes';
+import { LOCATION_DENIED, LOCATION_UNAVAILABLE } from '../constants/errorCodes';
 import type { LocationService } from '../platform/deviceServices';
 import { ApiError } from './ApiError';
 
@@ -38,4 +38,16 @@ export async function requestLocationPermission(
     status,
   );
   return status;
+}
+
+/** Reuses a recent fix, and never requests the permission. */
+export async function fetchPosition(
+  location: LocationService,
+  queryClient: QueryClient,
+) {
+  const status = await location.getPermission();
+  if (status !== 'granted') {
+    throw new ApiError(LOCATION_DENIED, `The location permission is ${status}`);
+  }
+  return queryClient.fetchQuery(getPositionQuery(location));
 }

@@ -2,8 +2,12 @@ import * as v from 'valibot';
 import type { ScreenName, ScreenParamList } from './types';
 
 const MAX_ID_LENGTH = 4000;
+const MAX_TEXT_LENGTH = 200;
 
 const IdSchema = v.pipe(v.string(), v.nonEmpty(), v.maxLength(MAX_ID_LENGTH));
+const OptionalTextSchema = v.optional(
+  v.pipe(v.string(), v.maxLength(MAX_TEXT_LENGTH)),
+);
 
 type DeepLinks = {
   [Name in ScreenName]?: {
@@ -17,6 +21,17 @@ type DeepLinks = {
 export const DEEP_LINKS: DeepLinks = {
   JourneyDetail: {
     path: 'journey/:journeyId',
-    paramsSchema: v.object({ journeyId: IdSchema }),
+    paramsSchema: v.object({
+      journeyId: IdSchema,
+      fromName: OptionalTextSchema,
+      toName: OptionalTextSchema,
+    }),
+  },
+  SearchLink: {
+    path: 'search',
+    paramsSchema: v.object({
+      from: OptionalTextSchema,
+      to: OptionalTextSchema,
+    }),
   },
 };

@@ -3,12 +3,11 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { JourneyEndpoint } from '../utils/journeyEndpoint';
-import type { TimeSelection } from '../utils/timeSelection';
+import type { JourneyEndpoints, JourneySearch } from '../utils/journeySearch';
 
 /** The first screen of each tab. */
 export type TabRootParamList = {
-  Planner: { from?: JourneyEndpoint; to?: JourneyEndpoint } | undefined;
+  Planner: Partial<JourneyEndpoints> | undefined;
   Departures: { stopId?: string } | undefined;
   Map: undefined;
   Shop: undefined;
@@ -19,16 +18,19 @@ export type TabRootParamList = {
 export type SharedParamList = {
   /** The chosen place becomes `from` or `to` of `Planner`, or `stopId` of `Departures`. */
   PlaceSearch: { target: 'from' | 'to' | 'stop' };
-  JourneyResults: {
-    from: JourneyEndpoint;
-    to: JourneyEndpoint;
-    time?: TimeSelection;
-  };
-  /** `from` and `to` name the endpoints, which the journey only has as coordinates. */
-  JourneyDetail: {
+  JourneyResults: JourneySearch;
+  /** The journey has only the coordinates of an address; the other parameters supply its name. */
+  JourneyDetail: Partial<JourneyEndpoints> & {
     journeyId: string;
-    from?: JourneyEndpoint;
-    to?: JourneyEndpoint;
+    fromName?: string;
+    toName?: string;
+  };
+  SearchLink: { from?: string; to?: string };
+  Trip: {
+    tripId: string;
+    serviceDate: string;
+    fromStopId?: string;
+    toStopId?: string;
   };
 };
 

@@ -7,7 +7,10 @@ import { createFormatter } from '../i18n/createFormatter';
 import { createI18n } from '../i18n/createI18n';
 import { resolveLanguage } from '../i18n/resolveLanguage';
 import type { PlatformServices } from '../platform/PlatformServices';
+import { createRecentPlacesStore } from '../store/recentPlacesStore';
+import { createRoutingOptionsStore } from '../store/routingOptionsStore';
 import { createSettingsStore } from '../store/settingsStore';
+import { createTrackedJourneyStore } from '../store/trackedJourneyStore';
 import { createServerClock } from './createServerClock';
 
 export interface AppConfig {
@@ -23,7 +26,10 @@ export function createAppServices(
 ) {
   const clock = createServerClock(platform.storage, platform.device);
   const stores = {
+    recentPlaces: createRecentPlacesStore(platform.storage),
+    routingOptions: createRoutingOptionsStore(platform.storage),
     settings: createSettingsStore(platform.storage),
+    trackedJourney: createTrackedJourneyStore(platform.storage),
   };
 
   const getLanguage = () =>

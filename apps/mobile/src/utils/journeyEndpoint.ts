@@ -33,6 +33,13 @@ export function getEndpointKey(endpoint: JourneyEndpoint): string {
     : formatGeoParameter(endpoint);
 }
 
+export function isSameEndpoint(
+  first: JourneyEndpoint,
+  second: JourneyEndpoint,
+) {
+  return getEndpointKey(first) === getEndpointKey(second);
+}
+
 export function getEndpointName(
   t: TFunction,
   endpoint: JourneyEndpoint,

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useStyles, type ColorName, type Theme } from '../../theme';
+import { useStyles, useTheme, type ColorName, type Theme } from '../../theme';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -13,8 +13,9 @@ interface IconButtonProps {
   onPress(): void;
   variant?: 'plain' | 'neutral' | 'floating';
   color?: ColorName;
-  /** Shown as a red bubble when above 0. */
+  /** Shown as a bubble when above 0. */
   count?: number;
+  countColor?: 'dangerFill' | 'primaryFill';
   isFilled?: boolean;
   isDisabled?: boolean;
 }
@@ -26,9 +27,11 @@ export function IconButton({
   variant = 'plain',
   color,
   count = 0,
+  countColor = 'dangerFill',
   isFilled,
   isDisabled,
 }: IconButtonProps) {
+  const { colors } = useTheme();
   const styles = useStyles(createStyles);
   return (
     <Touchable
@@ -44,7 +47,7 @@ export function IconButton({
         isFilled={isFilled}
       />
       {count > 0 && (
-        <View style={styles.count}>
+        <View style={[styles.count, { backgroundColor: colors[countColor] }]}>
           <Text
             size="caption"
             weight="bold"
@@ -76,6 +79,5 @@ const createStyles = ({ colors, floatingShadow, radius, spacing }: Theme) =>
       alignItems: 'center',
       paddingHorizontal: spacing.xs,
       borderRadius: radius.pill,
-      backgroundColor: colors.dangerFill,
     },
   });

@@ -9,6 +9,9 @@ export const errors = {
   rate_limited: 'Zu viele Versuche. Bitte warten Sie einen Moment.',
   stop_not_found:
     'Diese Haltestelle steht nicht mehr im Fahrplan. Bitte suchen Sie erneut nach ihr.',
+  place_not_found: 'Ein Ort aus diesem Link wurde nicht gefunden.',
+  journey_not_found:
+    'Diese Verbindung steht nicht mehr im Fahrplan. Bitte suchen Sie erneut.',
   outside_region:
     'Im Umkreis von 5 km um Start oder Ziel gibt es keine Haltestelle. Wählen Sie einen Ort im Verbundgebiet.',
 };

@@ -8,6 +8,9 @@ export const errors = {
   rate_limited: 'Too many attempts. Please wait a moment and try again.',
   stop_not_found:
     'This stop is no longer in the timetable. Please search for it again.',
+  place_not_found: 'A place in this link could not be found.',
+  journey_not_found:
+    'This connection is no longer in the timetable. Please search again.',
   outside_region:
     'There is no stop within 5 km of the start or the destination. Choose a place in the network area.',
 };

@@ -1,10 +1,17 @@
-import { Screen, Skeleton } from '../../../components/ui';
 import { MainActions } from '../../../components/common/MainActions';
+import { useLocationPermission } from '../../../hooks/useLocationPermission';
+import type { ScreenProps } from '../../../navigation/types';
+import { TrackedJourneyCard } from '../components/TrackedJourneyCard';
+import { useSearchForm } from '../hooks/useSearchForm';
+import { PlannerView } from './PlannerScreen.view';
 
-export function PlannerScreen() {
+export function PlannerScreen({ route }: ScreenProps<'Planner'>) {
   return (
-    <Screen title="Taktline" titleColor="primary" actions={<MainActions />}>
-      <Skeleton />
-    </Screen>
+    <PlannerView
+      form={useSearchForm(route.params)}
+      isLocationDenied={useLocationPermission().status === 'denied'}
+      actions={<MainActions />}
+      statusCards={<TrackedJourneyCard />}
+    />
   );
 }

@@ -1,0 +1,91 @@
+import type { Journey } from '@taktline/core';
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, SectionHeader } from '../../../components/ui';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useStyles, type Theme } from '../../../theme';
+import { getTransitLegs } from '../../../utils/transitLeg';
+import { getJourneyTimes, getLegStartMs } from '../utils/journeyTimes';
+import { JourneyCard } from './JourneyCard';
+
+/** Null when the direction has no further page. */
+type PageControl = { isLoading: boolean; onPress(): void } | null;
+
+export interface JourneyListProps {
+  journeys: Journey[];
+  /** A journey on another day than this one gets a day heading. */
+  searchTimeMs: number;
+  nowMs: number;
+  lastJourneyId: string | undefined;
+  isStepFree: boolean;
+  previousPage: PageControl;
+  nextPage: PageControl;
+  onOpenJourney(journey: Journey): void;
+}
+
+function hasDeparted(journey: Journey, nowMs: number) {
+  const [firstLeg] = getTransitLegs(journey);
+  return (
+    firstLeg !== undefined &&
+    !firstLeg.cancelled &&
+    getLegStartMs(firstLeg) < nowMs
+  );
+}
+
+export function JourneyList({
+  journeys,
+  searchTimeMs,
+  nowMs,
+  lastJourneyId,
+  isStepFree,
+  previousPage,
+  nextPage,
+  onOpenJourney,
+}: JourneyListProps) {
+  const { t } = useTranslation();
+  const { formatDay, isSameDay } = useFormatter();
+  const styles = useStyles(createStyles);
+  const getDepartureMs = (journey: Journey | undefined) =>
+    journey ? getJourneyTimes(journey).departure.timeMs : searchTimeMs;
+  return (
+    <View style={styles.list}>
+      {previousPage && (
+        <Button
+          {...previousPage}
+          label={t('results.earlier')}
+          variant="tinted"
+          isCompact
+        />
+      )}
+      {journeys.map((journey, index) => (
+        <Fragment key={journey.id}>
+          {!isSameDay(
+            getDepartureMs(journey),
+            getDepartureMs(journeys[index - 1]),
+          ) && (
+            <SectionHeader title={formatDay(getDepartureMs(journey), nowMs)} />
+          )}
+          <JourneyCard
+            journey={journey}
+            hasDeparted={hasDeparted(journey, nowMs)}
+            isLastJourney={journey.id === lastJourneyId}
+            isStepFree={isStepFree}
+            onPress={onOpenJourney}
+          />
+        </Fragment>
+      ))}
+      {nextPage && (
+        <Button
+          {...nextPage}
+          label={t('results.later')}
+          variant="tinted"
+          isCompact
+        />
+      )}
+    </View>
+  );
+}
+
+const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({ list: { gap: spacing.sm } });

@@ -1,0 +1,74 @@
+import type { Place } from '@taktline/core';
+import Landmark from 'lucide-react-native/icons/landmark';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Signpost from 'lucide-react-native/icons/signpost';
+import { Fragment, memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  Card,
+  Divider,
+  Icon,
+  ListRow,
+  MODE_ICONS,
+  Row,
+  type IconComponent,
+} from '../../../components/ui';
+import { joinLabels } from '../../../utils/transitLabels';
+
+const PLACE_ICONS = { stop: Signpost, address: MapPin, poi: Landmark };
+
+interface PlaceListProps {
+  places: Place[];
+  /** Replaces the icon of each place's type. */
+  icon?: IconComponent;
+  onSelect(place: Place): void;
+}
+
+export const PlaceList = memo(function PlaceListContent({
+  places,
+  icon,
+  onSelect,
+}: PlaceListProps) {
+  const { t } = useTranslation();
+  return (
+    <Card isList>
+      {places.map((place, index) => {
+        const details = [t(`placeSearch.types.${place.type}`), place.locality];
+        const modeNames = place.modes.map(mode => t(`transit.modes.${mode}`));
+        return (
+          <Fragment key={`${place.type}:${place.id}`}>
+            {index > 0 && <Divider />}
+            <ListRow
+              title={place.name}
+              subtitle={joinLabels(details, ' · ')}
+              accessibilityLabel={joinLabels([
+                place.name,
+                ...details,
+                ...modeNames,
+              ])}
+              icon={icon ?? PLACE_ICONS[place.type]}
+              onPress={() => onSelect(place)}
+              trailing={
+                <Row gap="xs" canWrap style={styles.modes}>
+                  {place.modes.map(mode => (
+                    <Icon
+                      key={mode}
+                      icon={MODE_ICONS[mode]}
+                      size={16}
+                      color="textSecondary"
+                    />
+                  ))}
+                </Row>
+              }
+            />
+          </Fragment>
+        );
+      })}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  modes: { justifyContent: 'flex-end', maxWidth: '25%' },
+});

@@ -1,0 +1,133 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import Search from 'lucide-react-native/icons/search';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  Button,
+  Card,
+  IconButton,
+  Row,
+  SegmentedControl,
+  Text,
+} from '../../../components/ui';
+import { useRegion } from '../../../hooks/useRegion';
+import { useStyles, type Theme } from '../../../theme';
+import { isSameEndpoint } from '../../../utils/journeyEndpoint';
+import type { RoutingOptions } from '../../../utils/routingOptions';
+import { joinLabels } from '../../../utils/transitLabels';
+import { useTimeSelectionLabels } from '../hooks/useTimeSelectionLabels';
+import { describeRoutingOptions } from '../utils/searchLabels';
+import { resolveTimeInput, type TimeInput } from '../utils/timeInput';
+import { EndpointFields, type EndpointFieldsProps } from './EndpointFields';
+import { ModeFilter } from './ModeFilter';
+import { RoutingOptionsSheet } from './RoutingOptionsSheet';
+import { TimeSheet } from './TimeSheet';
+
+export interface SearchFormProps extends EndpointFieldsProps {
+  timeInput: TimeInput;
+  options: RoutingOptions;
+  nowMs: number;
+  onChangeTimeInput(input: TimeInput): void;
+  onChangeOptions(changedOptions: Partial<RoutingOptions>): void;
+  onSearch(): void;
+}
+
+export function SearchForm({
+  timeInput,
+  options,
+  nowMs,
+  onChangeTimeInput,
+  onChangeOptions,
+  onSearch,
+  ...endpointProps
+}: SearchFormProps) {
+  const { t } = useTranslation();
+  const { timeZone } = useRegion();
+  const styles = useStyles(createStyles);
+  const [openSheet, setOpenSheet] = useState<'time' | 'options' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+  const timeLabel = useTimeSelectionLabels(
+    resolveTimeInput(timeInput, nowMs, timeZone),
+    nowMs,
+  ).short;
+  const optionLabels = describeRoutingOptions(t, options);
+  const { from, to } = endpointProps;
+  const hasEqualEndpoints =
+    from !== null && to !== null && isSameEndpoint(from, to);
+
+  return (
+    <Card style={styles.card}>
+      <EndpointFields {...endpointProps} />
+      {hasEqualEndpoints && (
+        <Text role="alert" aria-live="polite" size="label" color="danger">
+          {t('planner.equalEndpoints')}
+        </Text>
+      )}
+      <Row canWrap style={styles.timeRow}>
+        <SegmentedControl<'depart' | 'arrive'>
+          label={t('planner.time.direction')}
+          options={[
+            { value: 'depart', label: t('planner.time.depart') },
+            { value: 'arrive', label: t('planner.time.arrive') },
+          ]}
+          value={timeInput.type === 'arrive' ? 'arrive' : 'depart'}
+          onChange={type => onChangeTimeInput({ ...timeInput, type })}
+          style={styles.direction}
+        />
+        <Row style={styles.growing}>
+          <Button
+            variant="neutral"
+            isCompact
+            icon={Calendar}
+            label={timeLabel}
+            accessibilityLabel={t('planner.time.button', { time: timeLabel })}
+            onPress={() => setOpenSheet('time')}
+            style={styles.growing}
+          />
+          <IconButton
+            variant="neutral"
+            icon={SlidersHorizontal}
+            label={joinLabels([t('planner.options.title'), ...optionLabels])}
+            count={optionLabels.length}
+            countColor="primaryFill"
+            onPress={() => setOpenSheet('options')}
+          />
+        </Row>
+      </Row>
+      <ModeFilter
+        excludedModes={options.excludedModes}
+        onChange={excludedModes => onChangeOptions({ excludedModes })}
+      />
+      <Button
+        icon={Search}
+        label={t('planner.search')}
+        isDisabled={hasEqualEndpoints}
+        onPress={onSearch}
+      />
+      <TimeSheet
+        isOpen={openSheet === 'time'}
+        input={timeInput}
+        nowMs={nowMs}
+        onChange={onChangeTimeInput}
+        onClose={closeSheet}
+      />
+      <RoutingOptionsSheet
+        isOpen={openSheet === 'options'}
+        options={options}
+        onChange={onChangeOptions}
+        onClose={closeSheet}
+      />
+    </Card>
+  );
+}
+
+const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    card: { gap: spacing.sm, paddingTop: spacing.sm },
+    timeRow: { rowGap: spacing.sm },
+    // Takes nearly all free space while it shares its line with the time button.
+    direction: { flexGrow: 100 },
+    growing: { flexGrow: 1, flexShrink: 1 },
+  });

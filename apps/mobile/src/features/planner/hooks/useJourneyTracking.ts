@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { showToast } from '../../../components/modals';
+import { useAppServices } from '../../../hooks/useAppServices';
+import type { TrackedJourney } from '../../../store/trackedJourneyStore';
+import { syncJourneyNotifications } from '../tracking/syncJourneyNotifications';
+
+export function useJourneyTracking() {
+  const { t } = useTranslation();
+  const services = useAppServices();
+  const { platform, stores } = services;
+  const { tracked } = useStore(stores.trackedJourney);
+
+  async function setTracked(nextTracked: TrackedJourney | null) {
+    await stores.trackedJourney.updateState(() => ({ tracked: nextTracked }));
+    await syncJourneyNotifications(services);
+  }
+
+  return {
+    tracked,
+    /** Replaces the tracked journey. */
+    async trackJourney(
+      details: Omit<TrackedJourney, 'notifiedInterruptionKey'>,
+    ) {
+      const permission = await platform.notifications.requestPermission();
+      await setTracked({ ...details, notifiedInterruptionKey: null });
+      if (permission === 'granted') {
+        showToast(t('tracking.started'));
+      } else {
+        showToast(t('tracking.startedWithoutReminders'), {
+          label: t('common.openSettings'),
+          onPress: () => platform.links.openSettings(),
+        });
+      }
+    },
+    async stopTracking() {
+      await setTracked(null);
+      showToast(t('tracking.stopped'), {
+        label: t('common.undo'),
+        onPress: () => setTracked(tracked),
+      });
+    },
+  };
+}

@@ -1,0 +1,44 @@
+import { MIN_PLACE_QUERY_LENGTH, MINUTE_MS } from '@taktline/core';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useDebounce } from 'use-debounce';
+import { getQueryErrorCode } from '../../../api/getQueryErrorCode';
+import { useAppServices } from '../../../hooks/useAppServices';
+import { useCurrentPosition } from '../../../hooks/useCurrentPosition';
+
+const DEBOUNCE_MS = 120;
+
+/** About one kilometer: enough to rank by distance, and too coarse to identify a home. */
+const roundCoordinate = (degrees: number) => Number(degrees.toFixed(2));
+
+export function usePlaceSearch(text: string, type: 'stop' | undefined) {
+  const { api } = useAppServices();
+  const position = useCurrentPosition().data;
+  const trimmedText = text.trim();
+  const [queryText] = useDebounce(trimmedText, DEBOUNCE_MS);
+  const coarsePosition = position && {
+    lat: roundCoordinate(position.lat),
+    lon: roundCoordinate(position.lon),
+  };
+  const query = useQuery({
+    // The key omits the position, so that a new fix never reorders the list under the rider's finger.
+    queryKey: ['places', queryText, type],
+    queryFn: ({ signal }) =>
+      api.transit.findPlaces({ q: queryText, type, ...coarsePosition }, signal),
+    enabled: queryText.length >= MIN_PLACE_QUERY_LENGTH,
+    placeholderData: keepPreviousData,
+    staleTime: 5 * MINUTE_MS,
+  });
+  const errorCode = getQueryErrorCode(query);
+  const places = query.isPlaceholderData && errorCode ? undefined : query.data;
+  const isCurrent = queryText === trimmedText && !query.isPlaceholderData;
+
+  return {
+    search:
+      trimmedText.length >= MIN_PLACE_QUERY_LENGTH
+        ? { places, errorCode }
+        : null,
+    /** The first result for exactly `text`. */
+    bestMatch: isCurrent ? places?.[0] : undefined,
+    refetch: query.refetch,
+  };
+}

@@ -1,0 +1,92 @@
+import Bell from 'lucide-react-native/icons/bell';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Share2 from 'lucide-react-native/icons/share-2';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip, IconButton, Screen } from '../../../components/ui';
+import { InterruptionBanner } from '../components/InterruptionBanner';
+import { JourneyHeader } from '../components/JourneyHeader';
+import {
+  JourneyTimeline,
+  type JourneyTimelineProps,
+} from '../components/timeline/JourneyTimeline';
+import { findInterruption, type Interruption } from '../utils/interruption';
+import { getJourneyTimes } from '../utils/journeyTimes';
+
+interface JourneyDetailViewProps extends JourneyTimelineProps {
+  nowMs: number;
+  isTracked: boolean;
+  /** Follows the share button in the top bar. */
+  favoriteButton?: ReactNode;
+  /** Precedes the follow button in the header. */
+  mapButton?: ReactNode;
+  /** Banners above the timeline: the age of cached data, and alerts. */
+  notices?: ReactNode;
+  /** The ticket action. */
+  footer?: ReactNode;
+  onToggleTracking(): void;
+  onShare(): void;
+  onShowAlternatives(interruption: Interruption): void;
+  onBack(): void;
+}
+
+export function JourneyDetailView({
+  journey,
+  nowMs,
+  isTracked,
+  favoriteButton,
+  mapButton,
+  notices,
+  footer,
+  onToggleTracking,
+  onShare,
+  onShowAlternatives,
+  onBack,
+  ...timelineProps
+}: JourneyDetailViewProps) {
+  const { t } = useTranslation();
+  const interruption = findInterruption(journey);
+  const canTrack = isTracked || getJourneyTimes(journey).arrival.timeMs > nowMs;
+  return (
+    <Screen
+      title={t('journey.title')}
+      onBack={onBack}
+      actions={
+        <>
+          <IconButton
+            icon={Share2}
+            label={t('journey.share')}
+            onPress={onShare}
+          />
+          {favoriteButton}
+        </>
+      }
+      header={
+        <JourneyHeader journey={journey} nowMs={nowMs}>
+          {mapButton}
+          {canTrack && (
+            <Chip
+              icon={isTracked ? BellRing : Bell}
+              label={t(isTracked ? 'tracking.active' : 'tracking.start')}
+              accessibilityLabel={t(
+                isTracked ? 'tracking.stop' : 'tracking.start',
+              )}
+              isSelected={isTracked}
+              onPress={onToggleTracking}
+            />
+          )}
+        </JourneyHeader>
+      }
+      footer={footer}
+    >
+      {interruption && (
+        <InterruptionBanner
+          interruption={interruption}
+          onShowAlternatives={onShowAlternatives}
+        />
+      )}
+      {notices}
+      <JourneyTimeline {...timelineProps} journey={journey} />
+    </Screen>
+  );
+}

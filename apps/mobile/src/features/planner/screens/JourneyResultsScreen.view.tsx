@@ -1,0 +1,120 @@
+import type { Journey } from '@taktline/core';
+import RouteOff from 'lucide-react-native/icons/route-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { LocationBanner } from '../../../components/common/LocationBanner';
+import { TimeZoneNote } from '../../../components/common/TimeZoneNote';
+import {
+  EmptyState,
+  ErrorState,
+  Screen,
+  Skeleton,
+  Text,
+} from '../../../components/ui';
+import { LOCATION_DENIED } from '../../../constants/errorCodes';
+import { useRegion } from '../../../hooks/useRegion';
+import { getEndpointName } from '../../../utils/journeyEndpoint';
+import type { JourneySearch } from '../../../utils/journeySearch';
+import type { RoutingOptions } from '../../../utils/routingOptions';
+import { joinLabels } from '../../../utils/transitLabels';
+import { JourneyList, type JourneyListProps } from '../components/JourneyList';
+import { useTimeSelectionLabels } from '../hooks/useTimeSelectionLabels';
+import {
+  describeExcludedModes,
+  describeRoutingOptions,
+} from '../utils/searchLabels';
+
+interface JourneyResultsViewProps extends Omit<
+  JourneyListProps,
+  'journeys' | 'searchTimeMs' | 'isStepFree'
+> {
+  search: JourneySearch;
+  options: RoutingOptions;
+  journeys: Journey[] | undefined;
+  errorCode: string | null;
+  actions?: ReactNode;
+  /** Shown above the list when `journeys` come from the cache. */
+  cacheNotice?: ReactNode;
+  onResetOptions(): void;
+  onRetry(): void;
+  onBack(): void;
+}
+
+export function JourneyResultsView({
+  search: { from, to, time = { type: 'now' } },
+  options,
+  journeys,
+  errorCode,
+  actions,
+  cacheNotice,
+  onResetOptions,
+  onRetry,
+  onBack,
+  ...listProps
+}: JourneyResultsViewProps) {
+  const { t } = useTranslation();
+  const { modes } = useRegion();
+  const timeLabel = useTimeSelectionLabels(time, listProps.nowMs).long;
+  const optionLabels = [
+    ...describeExcludedModes(t, options, modes),
+    ...describeRoutingOptions(t, options),
+  ];
+  const hasOptions = optionLabels.length > 0;
+  const searchTimeMs = time.type === 'now' ? listProps.nowMs : time.timeMs;
+  const names = { from: getEndpointName(t, from), to: getEndpointName(t, to) };
+
+  return (
+    <Screen
+      title={t('results.title')}
+      onBack={onBack}
+      actions={actions}
+      header={
+        <View>
+          <Text
+            role="heading"
+            aria-label={t('results.spokenRoute', names)}
+            weight="bold"
+          >
+            {names.from} → {names.to}
+          </Text>
+          <Text size="caption" color="textSecondary">
+            {joinLabels([timeLabel, ...optionLabels], ' · ')}
+          </Text>
+          <TimeZoneNote timeMs={searchTimeMs} />
+        </View>
+      }
+    >
+      {errorCode === LOCATION_DENIED && <LocationBanner />}
+      {!journeys &&
+        (errorCode ? (
+          <ErrorState errorCode={errorCode} onRetry={onRetry} />
+        ) : (
+          <Skeleton cardCount={4} />
+        ))}
+      {journeys && cacheNotice}
+      {journeys?.length === 0 && (
+        <EmptyState
+          icon={RouteOff}
+          title={t('results.empty')}
+          message={t(
+            hasOptions ? 'results.emptyWithOptionsHint' : 'results.emptyHint',
+          )}
+          action={
+            hasOptions
+              ? { label: t('results.resetOptions'), onPress: onResetOptions }
+              : { label: t('results.changeSearch'), onPress: onBack }
+          }
+        />
+      )}
+      {journeys && (
+        <JourneyList
+          {...listProps}
+          journeys={journeys}
+          searchTimeMs={searchTimeMs}
+          isStepFree={options.isStepFree}
+        />
+      )}
+    </Screen>
+  );
+}

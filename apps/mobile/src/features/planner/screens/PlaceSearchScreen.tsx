@@ -1,0 +1,92 @@
+import type { Place } from '@taktline/core';
+import Clock from 'lucide-react-native/icons/clock';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { showToast } from '../../../components/modals';
+import { useAppServices } from '../../../hooks/useAppServices';
+import { useLocationPermission } from '../../../hooks/useLocationPermission';
+import { openTab } from '../../../navigation/openTab';
+import type { ScreenProps } from '../../../navigation/types';
+import { addRecentPlace } from '../../../store/recentPlacesStore';
+import { CURRENT_LOCATION } from '../../../utils/journeyEndpoint';
+import { usePlaceSearch } from '../hooks/usePlaceSearch';
+import { PlaceSearchView } from './PlaceSearchScreen.view';
+
+export function PlaceSearchScreen({
+  navigation,
+  route,
+}: ScreenProps<'PlaceSearch'>) {
+  const { target } = route.params;
+  const { t } = useTranslation();
+  const { platform, stores } = useAppServices();
+  const { requestPermission } = useLocationPermission();
+  const [text, setText] = useState('');
+  const { search, bestMatch, refetch } = usePlaceSearch(
+    text,
+    target === 'stop' ? 'stop' : undefined,
+  );
+  const recentPlaces = useStore(stores.recentPlaces, state => state.places);
+
+  const selectPlace = useCallback(
+    (place: Place) => {
+      void stores.recentPlaces.updateState(({ places }) => ({
+        places: addRecentPlace(places, place),
+      }));
+      if (target === 'stop') {
+        openTab(navigation, 'Departures', { stopId: place.id });
+      } else {
+        openTab(navigation, 'Planner', { [target]: place });
+      }
+    },
+    [navigation, stores, target],
+  );
+
+  async function selectCurrentLocation() {
+    if ((await requestPermission()) === 'granted') {
+      openTab(navigation, 'Planner', { [target]: CURRENT_LOCATION });
+    } else {
+      showToast(t('common.locationOff'), {
+        label: t('common.openSettings'),
+        onPress: () => platform.links.openSettings(),
+      });
+    }
+  }
+
+  function clearRecentPlaces() {
+    const setPlaces = (places: Place[]) =>
+      stores.recentPlaces.updateState(() => ({ places }));
+    void setPlaces([]);
+    showToast(t('placeSearch.recentsCleared'), {
+      label: t('common.undo'),
+      onPress: () => setPlaces(recentPlaces),
+    });
+  }
+
+  return (
+    <PlaceSearchView
+      target={target}
+      text={text}
+      search={search}
+      suggestionSections={[
+        {
+          title: t('placeSearch.recents'),
+          icon: Clock,
+          places: recentPlaces.filter(
+            place => target !== 'stop' || place.type === 'stop',
+          ),
+          action: {
+            label: t('placeSearch.clearRecents'),
+            onPress: clearRecentPlaces,
+          },
+        },
+      ]}
+      onChangeText={setText}
+      onSubmit={() => bestMatch && selectPlace(bestMatch)}
+      onSelectPlace={selectPlace}
+      onSelectCurrentLocation={selectCurrentLocation}
+      onRetry={refetch}
+      onBack={navigation.goBack}
+    />
+  );
+}

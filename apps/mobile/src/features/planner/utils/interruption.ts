@@ -1,0 +1,104 @@
+import { MINUTE_MS, type Journey } from '@taktline/core';
+import type { TFunction } from 'i18next';
+import { createStopPlace } from '../../../utils/journeyEndpoint';
+import type {
+  JourneyEndpoints,
+  JourneySearch,
+} from '../../../utils/journeySearch';
+import { describeLine } from '../../../utils/transitLabels';
+import { getTransitLegs, type TransitLeg } from '../../../utils/transitLeg';
+import { getLegEndMs, getLegStartMs } from './journeyTimes';
+import { getTransferStatus } from './transferStatus';
+
+/** A search from a stop reaches all of its platforms at once, so the transfer time is added here. */
+const MIN_TRANSFER_MS = 2 * MINUTE_MS;
+
+/** The reason why a journey cannot be completed as planned. */
+export interface Interruption {
+  reason:
+    | 'cancelled'
+    | 'skippedBoardingStop'
+    | 'missedTransfer'
+    | 'skippedAlightingStop';
+  leg: TransitLeg;
+  previousLeg: TransitLeg | undefined;
+}
+
+function getInterruptionReason(
+  leg: TransitLeg,
+  nextLeg: TransitLeg | undefined,
+): Interruption['reason'] | null {
+  const isBoardingSkipped = !leg.inSeatTransfer && leg.stopTimes[0]?.cancelled;
+  const isAlightingSkipped =
+    !nextLeg?.inSeatTransfer && leg.stopTimes.at(-1)?.cancelled;
+  if (
+    leg.cancelled &&
+    Boolean(isBoardingSkipped) === Boolean(isAlightingSkipped)
+  ) {
+    return 'cancelled';
+  }
+  if (isBoardingSkipped) {
+    return 'skippedBoardingStop';
+  }
+  if (getTransferStatus(leg) === 'missed') {
+    return 'missedTransfer';
+  }
+  return isAlightingSkipped ? 'skippedAlightingStop' : null;
+}
+
+export function findInterruption(journey: Journey): Interruption | null {
+  const legs = getTransitLegs(journey);
+  for (const [legIndex, leg] of legs.entries()) {
+    const reason = getInterruptionReason(leg, legs[legIndex + 1]);
+    if (reason) {
+      return { reason, leg, previousLeg: legs[legIndex - 1] };
+    }
+  }
+  return null;
+}
+
+export function describeInterruption(
+  t: TFunction,
+  { reason, leg }: Interruption,
+) {
+  const { name } = reason === 'skippedAlightingStop' ? leg.to : leg.from;
+  return t(`journey.interruptions.${reason}`, {
+    line: describeLine(t, leg),
+    stop: name,
+  });
+}
+
+/** A search from the last point that the rider still reaches, at the time of reaching it. */
+export function getAlternativeSearch(
+  journey: Journey,
+  { reason, leg, previousLeg }: Interruption,
+  endpoints: JourneyEndpoints,
+  nowMs: number,
+): JourneySearch {
+  const createSearch = (
+    from: JourneySearch['from'],
+    timeMs: number,
+  ): JourneySearch => ({
+    from,
+    // The rider moves, so a destination of "current location" keeps its original position.
+    to: endpoints.to.type === 'currentLocation' ? journey.to : endpoints.to,
+    time: timeMs > nowMs ? { type: 'depart', timeMs } : { type: 'now' },
+  });
+
+  if (reason === 'skippedAlightingStop' && getLegStartMs(leg) < nowMs) {
+    return createSearch({ type: 'currentLocation' }, nowMs);
+  }
+  if (previousLeg) {
+    const stop = createStopPlace({
+      ...previousLeg.to,
+      id: previousLeg.toStopId,
+    });
+    return createSearch(stop, getLegEndMs(previousLeg) + MIN_TRANSFER_MS);
+  }
+  const departureMs = Date.parse(journey.departPlanned);
+  const origin =
+    departureMs > nowMs
+      ? endpoints.from
+      : createStopPlace({ ...leg.from, id: leg.fromStopId });
+  return createSearch(origin, departureMs);
+}
