@@ -1,8 +1,10 @@
 import getPort from 'get-port';
+import * as v from 'valibot';
 import { createLogger } from '../apps/server/src/createLogger';
 import { createServer } from '../apps/server/src/createServer';
 import { listenOnPort } from '../apps/server/src/http/listenOnPort';
 import { loadRegionConfig } from '../apps/server/src/region/loadRegionConfig';
+import { TariffSchema } from '../apps/server/src/region/tariffSchema';
 import { parseSettings } from '../apps/server/src/settings/parseSettings';
 import { SERVER_SETTINGS } from '../apps/server/src/settings/serverSettings';
 import { buildTemporaryServer } from './buildTemporaryServer';
@@ -17,9 +19,11 @@ import { createFakeServer } from './fakes/createFakeServer';
 import { registerClockControls } from './fakes/registerClockControls';
 import { importRegionIfChanged } from './importRegionIfChanged';
 import { startWithCleanup } from './startWithCleanup';
+import { DEMO_TARIFF } from './ticketing/demoTariff';
+import { registerDemoVouchers } from './ticketing/registerDemoVouchers';
+import { startTicketingFakes } from './ticketing/startTicketingFakes';
 
 const HOST = '127.0.0.1';
-const UNLIMITED_RATE = '1000000000';
 
 export interface DevServerOptions extends DemoRegionOptions {
   /** Defaults to the generated demo region. */
@@ -39,6 +43,7 @@ export function startDevServer(options: DevServerOptions) {
   return startWithCleanup(async addCleanup => {
     const regionFile = options.regionFile ?? (await getDemoRegionFile(options));
     const region = await loadRegionConfig(regionFile);
+    region.tariff ??= v.parse(TariffSchema, DEMO_TARIFF);
     let { databaseUrl } = options;
     if (databaseUrl === undefined) {
       const database = await createTemporaryDatabase();
@@ -48,22 +53,27 @@ export function startDevServer(options: DevServerOptions) {
     const { workerDirectory, removeBuild } = await buildTemporaryServer();
     addCleanup(removeBuild);
 
+    const port = options.port ?? (await getPort({ host: HOST }));
     const clock = createAdjustableClock(options.startTimeMs);
     const fakeServer = await createFakeServer();
     addCleanup(() => fakeServer.close());
     registerClockControls(fakeServer, clock);
+    const ticketingFakes = await startTicketingFakes(
+      fakeServer,
+      `http://${HOST}:${port}`,
+    );
+    const seedDemoVouchers = registerDemoVouchers(fakeServer);
     const fakesUrl = await listenOnPort(
       fakeServer,
       HOST,
       options.port === undefined ? 0 : options.port + 1,
     );
 
-    const port = options.port ?? (await getPort({ host: HOST }));
     const environment = {
       DATABASE_URL: databaseUrl,
       REGION_FILE: regionFile,
       LOG_LEVEL: 'warn',
-      REQUESTS_PER_IP_PER_MINUTE: UNLIMITED_RATE,
+      ...ticketingFakes.createEnvironment(fakesUrl),
       ...options.environment,
     };
     const settings = parseSettings(SERVER_SETTINGS, environment);
@@ -83,6 +93,7 @@ export function startDevServer(options: DevServerOptions) {
       workerDirectory,
     });
     addCleanup(() => server.app.close());
+    await seedDemoVouchers(server.context.sequelize);
     const apiUrl = await listenOnPort(server.app, HOST, port);
     return { ...server, apiUrl, fakesUrl, clock, environment };
   });

@@ -2,6 +2,7 @@ import { Registry } from 'prom-client';
 import { connectDatabase } from './database/connectDatabase';
 import { createHttpServer } from './http/createHttpServer';
 import type { HttpServer } from './http/HttpServer';
+import { registerTicketing } from './registerTicketing';
 import type { ServerContext, ServerDependencies } from './ServerContext';
 import { registerTransit } from './transit/registerTransit';
 
@@ -20,7 +21,8 @@ export async function createServer(
   // Fastify runs onClose hooks in reverse order, so the pool closes last.
   app.addHook('onClose', () => sequelize.close());
   try {
-    await registerTransit(app, context);
+    const { getTimeZone } = await registerTransit(app, context);
+    await registerTicketing(app, context, getTimeZone);
     await app.ready();
   } catch (error) {
     await app.close();

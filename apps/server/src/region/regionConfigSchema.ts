@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
 import { OperatorSchema, TransitModeSchema } from '@taktline/core';
 import * as v from 'valibot';
+import { TariffSchema } from './tariffSchema';
 
 export function isUrlSource(source: string): boolean {
   return /^https?:\/\//i.test(source);
@@ -54,6 +55,7 @@ export function createRegionConfigSchema(baseDirectory: string) {
     ),
     operator: v.optional(v.strictObject(OperatorSchema.entries)),
     attributions: v.optional(v.array(TextSchema), []),
+    tariff: v.optional(TariffSchema),
     gtfsSource: SourceSchema,
     osmPath: v.optional(PathSchema),
     zonePolygonsPath: v.optional(PathSchema),

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import type { Settings } from './parseSettings';
 import { defineIntegerSetting, defineUrlSetting } from './settingSchemas';
+import { TICKETING_SETTINGS } from './ticketingSettings';
 
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
 const MAX_PORT = 65_535;
@@ -20,6 +21,7 @@ export const SERVER_SETTINGS = {
   TIMETABLE_POLL_SECONDS: defineIntegerSetting(10, 1, 3600),
   GTFS_RECHECK_SECONDS: defineIntegerSetting(3600, 1, 604_800),
   REQUESTS_PER_IP_PER_MINUTE: defineIntegerSetting(1200, 1, 1e9),
+  ...TICKETING_SETTINGS,
 };
 
 export type ServerSettings = Settings<typeof SERVER_SETTINGS>;

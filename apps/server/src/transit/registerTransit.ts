@@ -7,10 +7,11 @@ import { watchActiveSnapshot } from './snapshot/watchActiveSnapshot';
 export async function registerTransit(
   app: HttpServer,
   context: ServerContext,
-): Promise<void> {
+): Promise<{ getTimeZone(): string }> {
   const snapshots = new SnapshotHolder();
   registerRegionRoutes(app, context.region, snapshots, []);
 
   // Loads the first snapshot, so every `deriveState` call must precede it.
   await watchActiveSnapshot(app, context, snapshots);
+  return { getTimeZone: () => snapshots.getSnapshot().timetable.timeZone };
 }

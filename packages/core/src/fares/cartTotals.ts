@@ -1,4 +1,4 @@
-import type { VoucherValue } from '../ticketing';
+import type { VoucherTerms } from '../ticketing';
 import { divideHalfUp } from './prices';
 
 export interface CartTotals {
@@ -12,14 +12,14 @@ export interface CartTotals {
 
 function calculateVoucherValueCents(
   subtotalCents: number,
-  { type, value }: VoucherValue,
+  { type, value }: VoucherTerms,
 ): number {
   return type === 'amount' ? value : divideHalfUp(subtotalCents * value, 100);
 }
 
 export function calculateCartTotals(
   lines: readonly { unitPriceCents: number; quantity: number }[],
-  voucher: VoucherValue | null,
+  voucher: VoucherTerms | null,
 ): CartTotals {
   const subtotalCents = lines.reduce(
     (sumCents, line) => sumCents + line.unitPriceCents * line.quantity,

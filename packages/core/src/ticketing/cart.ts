@@ -41,6 +41,8 @@ export const VoucherTermsSchema = v.object({
   value: IntegerSchema,
 });
 
+export type VoucherTerms = v.InferOutput<typeof VoucherTermsSchema>;
+
 const CartSchema = v.object({
   /** In the order of the request. */
   items: v.array(

@@ -1,0 +1,10 @@
+import { createHash, createHmac } from 'node:crypto';
+
+export function hashText(text: string): string {
+  return createHash('sha256').update(text).digest('base64url');
+}
+
+/** For values so few that a plain hash could be reversed by trying them all. */
+export function hashWithSecret(secret: string, text: string): string {
+  return createHmac('sha256', secret).update(text).digest('base64url');
+}

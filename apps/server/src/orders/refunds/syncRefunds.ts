@@ -1,0 +1,65 @@
+import type { OrderRow } from '../../database/models/orderModel';
+import type { PayPalRefund } from '../../payments/payPalSchemas';
+import { lockOrder } from '../lockOrder';
+import type { PaymentContext } from '../OrderContext';
+import { createRefund } from './createRefund';
+import { revokeOrderTickets } from './revokeOrderTickets';
+
+/**
+ * Records what PayPal has paid back. Whatever exceeds the stored refunds was
+ * started at PayPal; comparing sums keeps the webhook of a refund of our own,
+ * however early it arrives, from counting as such.
+ *
+ * `reversal` comes from a verified webhook, since PayPal's order may not list it.
+ */
+export async function syncRefunds(
+  context: PaymentContext,
+  { id: orderId, paymentId }: OrderRow,
+  reversal?: PayPalRefund,
+): Promise<void> {
+  const { getNow, models, paypal, sequelize } = context;
+  const payment = paymentId === null ? null : await paypal.getOrder(paymentId);
+  const paypalRefunds = [
+    ...(payment?.refunds ?? []).filter(({ id }) => id !== reversal?.id),
+    ...(reversal ? [{ ...reversal, status: 'COMPLETED' }] : []),
+  ];
+  const returnedCents = paypalRefunds
+    .filter(({ status }) => status === 'COMPLETED')
+    .reduce((sumCents, { amount }) => sumCents + amount.cents, 0);
+
+  await sequelize.transaction(async transaction => {
+    const order = await lockOrder(context, orderId, transaction);
+    const isFullyReturned = returnedCents >= order.capturedCents;
+    const maxCents = returnedCents - order.refundedCents;
+    const externalRefund = await createRefund(
+      context,
+      order,
+      { reason: 'payment_reversed', maxCents },
+      transaction,
+    );
+    if (externalRefund && isFullyReturned) {
+      await revokeOrderTickets(context, orderId, transaction);
+    }
+    const pendingRefunds = await models.Refund.findAll({
+      where: { orderId, completedAt: null },
+      transaction,
+    });
+    for (const refund of pendingRefunds) {
+      const match = paypalRefunds.find(
+        ({ custom_id: customId, status }) =>
+          customId === refund.id && ['COMPLETED', 'PENDING'].includes(status),
+      );
+      const isCompleted =
+        isFullyReturned ||
+        refund.id === externalRefund?.id ||
+        match?.status === 'COMPLETED';
+      await refund.update(
+        {
+          ...(match && { paypalRefundId: match.id }),
+          ...(isCompleted && { completedAt: getNow(), nextAttemptAt: null }),
+        },
+        { transaction },
+      );
+    }
+  });
+}

@@ -1,0 +1,38 @@
+import { Gauge, type Registry } from 'prom-client';
+import type { DatabaseContext } from '../database/createDatabaseContext';
+import { UNRESOLVED_PAYMENT_CONDITION } from './unresolvedPayment';
+
+/** The counts cover all instances. They are NaN while the database is unreachable. */
+export function registerOrderMetrics(
+  metrics: Registry,
+  { models }: DatabaseContext,
+): void {
+  const registerGauge = (
+    name: string,
+    help: string,
+    countRows: () => Promise<number>,
+  ) =>
+    new Gauge({
+      name,
+      help,
+      registers: [metrics],
+      async collect() {
+        this.set(await countRows().catch(() => NaN));
+      },
+    });
+  registerGauge(
+    'taktline_unresolved_payments',
+    'Orders whose capture is pending or of unknown outcome',
+    () => models.Order.count({ where: UNRESOLVED_PAYMENT_CONDITION }),
+  );
+  registerGauge(
+    'taktline_pending_refunds',
+    'Refunds that PayPal has not completed',
+    () => models.Refund.count({ where: { completedAt: null } }),
+  );
+  registerGauge(
+    'taktline_queued_mails',
+    'Receipts and refund notices that the SMTP server has not accepted',
+    () => models.QueuedMail.count(),
+  );
+}

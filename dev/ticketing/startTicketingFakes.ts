@@ -1,0 +1,46 @@
+import formBody from '@fastify/formbody';
+import type { HttpServer } from '../../apps/server/src/http/HttpServer';
+import { WEBHOOK_PATH } from '../../apps/server/src/orders/routes/registerWebhookRoute';
+import {
+  CLIENT_ID,
+  CLIENT_SECRET,
+  createFakePayPal,
+} from '../fakes/paypal/createFakePayPal';
+import { WEBHOOK_ID } from '../fakes/paypal/createWebhookSender';
+import { registerApprovalPage } from '../fakes/paypal/registerApprovalPage';
+import { registerPayPalApi } from '../fakes/paypal/registerPayPalApi';
+import { registerPayPalControls } from '../fakes/paypal/registerPayPalControls';
+import { startFakeMail } from '../fakes/startFakeMail';
+
+const UNLIMITED_RATE = '1000000000';
+
+/** Adds the fake PayPal and SMTP servers to `fakeServer`, which must not be listening yet. */
+export async function startTicketingFakes(
+  fakeServer: HttpServer,
+  apiUrl: string,
+) {
+  const mail = await startFakeMail(fakeServer);
+  const paypal = createFakePayPal(apiUrl + WEBHOOK_PATH);
+  await fakeServer.register(formBody);
+  registerApprovalPage(fakeServer, paypal);
+  registerPayPalControls(fakeServer, paypal);
+  fakeServer.register(async (scope: HttpServer) =>
+    registerPayPalApi(scope, paypal),
+  );
+
+  /** The server settings that point at the fakes and lift the per-IP limits. */
+  const createEnvironment = (fakesUrl: string) => ({
+    PUBLIC_BASE_URL: apiUrl,
+    SERVER_SECRET: 'development-only-secret-0123456789',
+    SMTP_URL: mail.smtpUrl,
+    MAIL_FROM: 'Taktline <tickets@taktline.test>',
+    PAYPAL_API_URL: fakesUrl,
+    PAYPAL_CLIENT_ID: CLIENT_ID,
+    PAYPAL_CLIENT_SECRET: CLIENT_SECRET,
+    PAYPAL_WEBHOOK_ID: WEBHOOK_ID,
+    REQUESTS_PER_IP_PER_MINUTE: UNLIMITED_RATE,
+    SIGN_IN_REQUESTS_PER_IP_PER_HOUR: UNLIMITED_RATE,
+    UNKNOWN_VOUCHERS_PER_IP_PER_HOUR: UNLIMITED_RATE,
+  });
+  return { mail, paypal, createEnvironment };
+}
