@@ -16,6 +16,7 @@ import type { DemoRegionOptions } from './demo-region/describeDemoRegion';
 import { getDemoRegionFile } from './demo-region/getDemoRegionFile';
 import { createAdjustableClock } from './fakes/createAdjustableClock';
 import { createFakeServer } from './fakes/createFakeServer';
+import { registerFakeRealtimeFeed } from './fakes/realtime/registerFakeRealtimeFeed';
 import { registerClockControls } from './fakes/registerClockControls';
 import { importRegionIfChanged } from './importRegionIfChanged';
 import { startWithCleanup } from './startWithCleanup';
@@ -63,6 +64,9 @@ export function startDevServer(options: DevServerOptions) {
       `http://${HOST}:${port}`,
     );
     const seedDemoVouchers = registerDemoVouchers(fakeServer);
+    const realtimeFeed = options.regionFile
+      ? undefined
+      : registerFakeRealtimeFeed(fakeServer, clock);
     const fakesUrl = await listenOnPort(
       fakeServer,
       HOST,
@@ -88,12 +92,13 @@ export function startDevServer(options: DevServerOptions) {
     const server = await createServer({
       clock,
       logger,
-      region,
+      region: { ...region, ...realtimeFeed?.getSources(fakesUrl) },
       settings,
       workerDirectory,
     });
     addCleanup(() => server.app.close());
     await seedDemoVouchers(server.context.sequelize);
+    await realtimeFeed?.connectServer(server.transit);
     const apiUrl = await listenOnPort(server.app, HOST, port);
     return { ...server, apiUrl, fakesUrl, clock, environment };
   });

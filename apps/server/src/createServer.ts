@@ -5,11 +5,13 @@ import type { HttpServer } from './http/HttpServer';
 import { registerTicketing } from './registerTicketing';
 import type { ServerContext, ServerDependencies } from './ServerContext';
 import { registerTransit } from './transit/registerTransit';
+import type { TransitServices } from './transit/TransitServices';
 
 export interface Server {
   /** `app.close()` drains requests and releases every resource. */
   app: HttpServer;
   context: ServerContext;
+  transit: TransitServices;
 }
 
 export async function createServer(
@@ -21,12 +23,16 @@ export async function createServer(
   // Fastify runs onClose hooks in reverse order, so the pool closes last.
   app.addHook('onClose', () => sequelize.close());
   try {
-    const { getTimeZone } = await registerTransit(app, context);
-    await registerTicketing(app, context, getTimeZone);
+    const transit = await registerTransit(app, context);
+    await registerTicketing(
+      app,
+      context,
+      () => transit.snapshots.getSnapshot().timetable.timeZone,
+    );
     await app.ready();
+    return { app, context, transit };
   } catch (error) {
     await app.close();
     throw error;
   }
-  return { app, context };
 }

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import type { Settings } from './parseSettings';
+import { REALTIME_SETTINGS } from './realtimeSettings';
 import { defineIntegerSetting, defineUrlSetting } from './settingSchemas';
 import { TICKETING_SETTINGS } from './ticketingSettings';
 
@@ -21,6 +22,7 @@ export const SERVER_SETTINGS = {
   TIMETABLE_POLL_SECONDS: defineIntegerSetting(10, 1, 3600),
   GTFS_RECHECK_SECONDS: defineIntegerSetting(3600, 1, 604_800),
   REQUESTS_PER_IP_PER_MINUTE: defineIntegerSetting(1200, 1, 1e9),
+  ...REALTIME_SETTINGS,
   ...TICKETING_SETTINGS,
 };
 

@@ -1,5 +1,6 @@
 import type { Migration } from '../Migration';
 import { createAccounts } from './createAccounts';
+import { createOperatorAlerts } from './createOperatorAlerts';
 import { createOrders } from './createOrders';
 import { createTickets } from './createTickets';
 import { createSnapshots } from './createSnapshots';
@@ -10,4 +11,5 @@ export const MIGRATIONS: Migration[] = [
   createOrders,
   createTickets,
   createSnapshots,
+  createOperatorAlerts,
 ];

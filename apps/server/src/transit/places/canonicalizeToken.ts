@@ -1,0 +1,50 @@
+function mapSpellings(groups: string[][]): Map<string, string> {
+  return new Map(
+    groups.flatMap(group => group.map(spelling => [spelling, group[0]])),
+  );
+}
+
+/** Whole words. The first spelling of a group is the canonical one. */
+const ABBREVIATIONS = mapSpellings([
+  ['hauptbahnhof', 'hbf'],
+  ['abzweig', 'abzw', 'abzweigung'],
+  ['st', 'street', 'sankt', 'saint'],
+  ['dr', 'drive', 'doktor'],
+  ['avenue', 'ave'],
+  ['boulevard', 'blvd'],
+  ['highway', 'hwy'],
+  ['lane', 'ln'],
+  ['road', 'rd'],
+  ['centre', 'center', 'ctr'],
+]);
+
+/** Words that are written both joined to the preceding word and apart from it. */
+const SUFFIXES = mapSpellings([
+  ['strasse', 'str', 'strase'],
+  ['platz', 'pl', 'plass', 'plassen'],
+  ['bahnhof', 'bhf', 'bf'],
+  ['gate', 'gata', 'gaten', 'gt'],
+  ['vei', 'veien', 'veg', 'vegen', 'vn'],
+  ['allee'],
+  ['gasse'],
+  ['weg'],
+]);
+const COMPOUND_PATTERN = new RegExp(
+  `(?<=..)(?:${[...SUFFIXES.keys()].join('|')})$`,
+);
+
+export function isSuffixWord(word: string): boolean {
+  return SUFFIXES.has(word);
+}
+
+/** Returns one or two canonical words: `hauptstr` gives `haupt` and `strasse`. */
+export function canonicalizeToken(token: string): string[] {
+  const word = SUFFIXES.get(token) ?? ABBREVIATIONS.get(token) ?? token;
+  const suffixIndex = word.search(COMPOUND_PATTERN);
+  return suffixIndex < 0
+    ? [word]
+    : [
+        word.slice(0, suffixIndex),
+        ...canonicalizeToken(word.slice(suffixIndex)),
+      ];
+}

@@ -1,0 +1,111 @@
+import type { Place } from '@taktline/core';
+import { getPoint } from '../geometry/PointArrays';
+import type { PlaceData } from '../snapshot/PlaceData';
+import type { Snapshot } from '../snapshot/Snapshot';
+import {
+  calculateStationImportances,
+  listServedStations,
+} from '../stops/stationImportance';
+import { getString } from '../timetable/stringTable';
+
+/** A searchable name. An `address` entry is a whole street. */
+export interface PlaceEntry {
+  type: Place['type'];
+  /** The row in the table of stations, streets or points of interest. */
+  sourceIndex: number;
+  name: string;
+  locality: string;
+  lat: number;
+  lon: number;
+  /** Added to the text score; from 0 for a shop to 3 for the busiest station. */
+  importance: number;
+}
+
+/** The first matching pattern applies. */
+const CATEGORY_IMPORTANCES: [RegExp, number][] = [
+  [/^place=(city|town)$|^aeroway=aerodrome$/, 1],
+  [
+    /^place=|=(hospital|university|stadium|zoo|castle|attraction|museum|mall|townhall)$/,
+    0.7,
+  ],
+  [
+    /=(theatre|cinema|library|college|school|park|sports_centre|place_of_worship|peak)$/,
+    0.4,
+  ],
+];
+const NOTABLE_IMPORTANCE = 0.6;
+
+function listStationEntries(snapshot: Snapshot): PlaceEntry[] {
+  const {
+    timetable: { stations },
+    places,
+  } = snapshot;
+  const importances = calculateStationImportances(snapshot);
+  return listServedStations(snapshot).map(sourceIndex => ({
+    type: 'stop',
+    sourceIndex,
+    name: getString(stations.names, sourceIndex),
+    locality: places.localityNames[places.stationLocalities[sourceIndex]],
+    importance: 1 + 2 * importances[sourceIndex],
+    ...getPoint(stations, sourceIndex),
+  }));
+}
+
+/** Of the streets with one name, a long one in the largest locality comes first. */
+function listStreetEntries({
+  streets,
+  localityNames,
+}: PlaceData): PlaceEntry[] {
+  const streetCounts = new Uint32Array(localityNames.length);
+  for (const localityIndex of streets.localities) {
+    streetCounts[localityIndex] += Number(localityNames[localityIndex] !== '');
+  }
+  const maxCount = streetCounts.reduce((max, count) => Math.max(max, count), 1);
+  return streets.names.map((name, sourceIndex) => {
+    const localityIndex = streets.localities[sourceIndex];
+    const addressCount =
+      streets.addressOffsets[sourceIndex + 1] -
+      streets.addressOffsets[sourceIndex];
+    return {
+      type: 'address',
+      sourceIndex,
+      name,
+      locality: localityNames[localityIndex],
+      importance:
+        0.4 +
+        0.6 * Math.sqrt(streetCounts[localityIndex] / maxCount) +
+        0.3 * Math.min(1, addressCount / 50),
+      ...getPoint(streets, sourceIndex),
+    };
+  });
+}
+
+function listPointOfInterestEntries({
+  pointsOfInterest,
+  categoryNames,
+  localityNames,
+}: PlaceData): PlaceEntry[] {
+  const categoryImportances = categoryNames.map(
+    category =>
+      CATEGORY_IMPORTANCES.find(([pattern]) => pattern.test(category))?.[1] ??
+      0,
+  );
+  return pointsOfInterest.names.map((name, sourceIndex) => ({
+    type: 'poi',
+    sourceIndex,
+    name,
+    locality: localityNames[pointsOfInterest.localities[sourceIndex]],
+    importance:
+      categoryImportances[pointsOfInterest.categories[sourceIndex]] +
+      NOTABLE_IMPORTANCE * pointsOfInterest.isNotable[sourceIndex],
+    ...getPoint(pointsOfInterest, sourceIndex),
+  }));
+}
+
+export function listPlaceEntries(snapshot: Snapshot): PlaceEntry[] {
+  return [
+    ...listStationEntries(snapshot),
+    ...listStreetEntries(snapshot.places),
+    ...listPointOfInterestEntries(snapshot.places),
+  ];
+}

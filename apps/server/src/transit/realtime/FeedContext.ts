@@ -1,0 +1,17 @@
+import type { Timetable } from '../timetable/Timetable';
+import type { MatchCounts } from './MatchCounts';
+
+export const MAX_PREDICTION_AGE_SECONDS = 300;
+
+/** Times are epoch seconds. */
+export interface FeedContext {
+  timetable: Timetable;
+  currentTime: number;
+  /** When the producer created the message. */
+  messageTime: number;
+  counts: MatchCounts;
+}
+
+export function isStale(timestamp: number, currentTime: number): boolean {
+  return currentTime - timestamp > MAX_PREDICTION_AGE_SECONDS;
+}

@@ -1,0 +1,48 @@
+import { compileFeedAlerts } from '../alerts/compileFeedAlerts';
+import type { Timetable } from '../timetable/Timetable';
+import { compileTripUpdates } from './compileTripUpdates';
+import { decodeFeedMessage } from './decodeFeedMessage';
+import type { FeedContext } from './FeedContext';
+import type { FeedEntity } from './feedTypes';
+import type { MatchCounts } from './MatchCounts';
+import type { CompiledFeed, FeedContents, FeedKind } from './RealtimeState';
+import { compileVehiclePositions } from './vehiclePositions';
+
+const COMPILERS: {
+  [Kind in FeedKind]: (
+    context: FeedContext,
+    entities: FeedEntity[],
+  ) => FeedContents[Kind];
+} = {
+  tripUpdates: compileTripUpdates,
+  alerts: compileFeedAlerts,
+  vehiclePositions: compileVehiclePositions,
+};
+
+/** Times are epoch seconds. */
+export interface FeedTask<Kind extends FeedKind> {
+  kind: Kind;
+  bytes: Uint8Array;
+  /** When these bytes were first read. It replaces a missing or future header timestamp. */
+  receivedTime: number;
+  currentTime: number;
+  timetable: Timetable;
+}
+
+/** Decodes a message and matches it to the timetable. Runs in the realtime worker. */
+export function compileFeed<Kind extends FeedKind>({
+  kind,
+  bytes,
+  receivedTime,
+  currentTime,
+  timetable,
+}: FeedTask<Kind>): CompiledFeed<Kind> {
+  const { header, entity: entities = [] } = decodeFeedMessage(bytes);
+  const messageTime = Math.min(header.timestamp || Infinity, receivedTime);
+  const counts: MatchCounts = {};
+  const content = COMPILERS[kind](
+    { timetable, currentTime, messageTime, counts },
+    entities.filter(entity => !entity.isDeleted),
+  );
+  return { content, messageTime, counts };
+}

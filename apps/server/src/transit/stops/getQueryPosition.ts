@@ -1,0 +1,24 @@
+import type { Coordinates } from '@taktline/core';
+import { ApiError } from '../../http/ApiError';
+
+/** Throws 400 when the query has only one of `lat` and `lon`. */
+export function getQueryPosition({
+  lat,
+  lon,
+}: Partial<Coordinates>): Coordinates | undefined {
+  if (lat !== undefined && lon !== undefined) {
+    return { lat, lon };
+  }
+  if (lat === lon) {
+    return undefined;
+  }
+  const parameter = lat === undefined ? 'lat' : 'lon';
+  throw new ApiError(
+    400,
+    'invalid_request',
+    `Parameter "${parameter}" is required`,
+    {
+      details: { parameter },
+    },
+  );
+}

@@ -1,0 +1,1 @@
+export { compileFeed as default } from '../transit/realtime/compileFeed';
