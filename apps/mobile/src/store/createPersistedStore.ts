@@ -91,36 +91,39 @@ export function createPersistedStore<State extends object>(
       skipHydration: true,
       merge(storedState) {
         isHydrated = true;
-        return pendingUpdates
-          .splice(0)
-          .reduce(
-            (state, update) => ({ ...state, ...update(state) }),
-            (storedState ?? initialState) as State,
-          );
+        return pendingUpdates.reduce(
+          (state, update) => ({ ...state, ...update(state) }),
+          (storedState ?? initialState) as State,
+        );
       },
     }),
   );
 
-  function hydrate() {
-    hydration ??= Promise.resolve(store.persist.rehydrate()).then(() => {
-      if (!isHydrated) {
-        hydration = null;
-      }
-      return isHydrated;
-    });
-    return hydration;
+  const writeState = (update: StateUpdate<State>) =>
+    Promise.resolve(store.setState(update)).then(
+      () => true,
+      () => false,
+    );
+
+  async function readState() {
+    await store.persist.rehydrate();
+    if (!isHydrated) {
+      hydration = null;
+    } else if (pendingUpdates.splice(0).length > 0) {
+      await writeState(state => state);
+    }
+    return isHydrated;
   }
 
-  async function writeUpdate(update: StateUpdate<State>): Promise<boolean> {
+  const hydrate = () => (hydration ??= readState());
+
+  async function writeUpdate(update: StateUpdate<State>) {
     if (isHydrated) {
-      return Promise.resolve(store.setState(update)).then(
-        () => true,
-        () => false,
-      );
+      return writeState(update);
     }
     pendingUpdates.push(update);
     store.setState(update);
-    return (await hydrate()) && writeUpdate(state => state);
+    return (await hydrate()) && writeState(state => state);
   }
 
   return {

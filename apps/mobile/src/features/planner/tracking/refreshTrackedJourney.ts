@@ -2,15 +2,17 @@ import { MINUTE_MS } from '@taktline/core';
 import { getJourneyQuery } from '../../../api/journeyQueries';
 import type { AppServices } from '../../../services/createAppServices';
 import type { TrackedJourney } from '../../../store/trackedJourneyStore';
-import { getJourneyTimes } from '../utils/journeyTimes';
+import { getLegEndMs } from '../utils/journeyTimes';
 import { syncJourneyNotifications } from './syncJourneyNotifications';
 
 /** Covers a delay that an offline device has not received. */
 const RETENTION_AFTER_ARRIVAL_MS = 20 * MINUTE_MS;
 
+/** After a missed transfer, a delayed leg can end later than the last one. */
 export function hasTrackingExpired({ journey }: TrackedJourney, nowMs: number) {
   return (
-    nowMs > getJourneyTimes(journey).arrival.timeMs + RETENTION_AFTER_ARRIVAL_MS
+    nowMs >
+    Math.max(...journey.legs.map(getLegEndMs)) + RETENTION_AFTER_ARRIVAL_MS
   );
 }
 

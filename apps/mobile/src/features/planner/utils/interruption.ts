@@ -1,6 +1,9 @@
 import { MINUTE_MS, type Journey } from '@taktline/core';
 import type { TFunction } from 'i18next';
-import { createStopPlace } from '../../../utils/journeyEndpoint';
+import {
+  createStopPlace,
+  CURRENT_LOCATION,
+} from '../../../utils/journeyEndpoint';
 import type {
   JourneyEndpoints,
   JourneySearch,
@@ -86,7 +89,21 @@ export function getAlternativeSearch(
   });
 
   if (reason === 'skippedAlightingStop' && getLegStartMs(leg) < nowMs) {
-    return createSearch({ type: 'currentLocation' }, nowMs);
+    const servedStop = leg.stopTimes.findLast(stopTime => !stopTime.cancelled);
+    const arrivalMs = servedStop
+      ? Date.parse(servedStop.realtimeArrival ?? servedStop.plannedArrival)
+      : 0;
+    // A stop time has no position. The search uses `id`, so the alighting stop's position suffices.
+    return servedStop && arrivalMs > nowMs
+      ? createSearch(
+          createStopPlace({
+            ...leg.to,
+            id: servedStop.stopId,
+            name: servedStop.name,
+          }),
+          arrivalMs + MIN_TRANSFER_MS,
+        )
+      : createSearch(CURRENT_LOCATION, nowMs);
   }
   if (previousLeg) {
     const stop = createStopPlace({

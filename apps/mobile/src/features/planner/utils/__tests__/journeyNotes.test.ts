@@ -1,0 +1,61 @@
+import {
+  createDirectJourney,
+  createTransferJourney,
+  SAMPLE_JOURNEYS,
+} from '../../../../../../../dev/fakes/app/samples/sampleJourneys';
+import { SAMPLE_LINES } from '../../../../../../../dev/fakes/app/samples/sampleLines';
+import {
+  getSampleInstant,
+  SAMPLE_TIME_MS,
+} from '../../../../../../../dev/fakes/app/samples/sampleTime';
+import { findLastJourney } from '../findLastJourney';
+import { getJourneyNotes } from '../journeyNotes';
+import { getBadgeTime } from '../journeyTimes';
+
+const getNotes = (journey, isStepFree = false) =>
+  getJourneyNotes(journey, { isLastJourney: false, isStepFree });
+const createJourneyWithBus = changes =>
+  createTransferJourney({ changeBus: leg => ({ ...leg, ...changes }) });
+
+test.each([
+  [{ slackSeconds: 180 }, []],
+  [{ slackSeconds: 179 }, ['tightTransfer']],
+  [{ slackSeconds: -1 }, ['missedTransfer']],
+  [{ slackSeconds: -1, inSeatTransfer: true }, []],
+  [{ cancelled: true, alertIds: ['alert-1'] }, ['cancelled', 'disruption']],
+])('a second leg with %j yields the notes %j', (changes, expected) => {
+  expect(getNotes(createJourneyWithBus(changes))).toEqual(expected);
+});
+
+test.each([
+  [true, 'stepFree'],
+  [null, 'stepFreeUnknown'],
+  [false, 'notStepFree'],
+])(
+  'a journey is step-free only if every leg is known to be (stepFree %s)',
+  (stepFree, expected) => {
+    expect(getNotes(createJourneyWithBus({ stepFree }), true)).toEqual([
+      expected,
+    ]);
+  },
+);
+
+test('a journey without a prediction is scheduled, and a walk has no status', () => {
+  expect(getBadgeTime(SAMPLE_JOURNEYS.scheduled).status).toBe('scheduled');
+  expect(getBadgeTime(SAMPLE_JOURNEYS.walk)).toBeNull();
+});
+
+test('a late arrival overrides a departure on time', () => {
+  expect(
+    getBadgeTime(createJourneyWithBus({ realtimeEnd: getSampleInstant(35) })),
+  ).toMatchObject({ status: 'late', delayMinutes: 4 });
+});
+
+test('the last journey is neither cancelled, a walk, nor in the next service day', () => {
+  const { scheduled, cancelled, walk, nextDay } = SAMPLE_JOURNEYS;
+  const afterMidnight = createDirectJourney(SAMPLE_LINES.bus12, 18 * 60);
+  const findLast = journeys =>
+    findLastJourney(journeys, SAMPLE_TIME_MS, 'Europe/Berlin');
+  expect(findLast([scheduled, cancelled, walk, nextDay])).toBe(scheduled);
+  expect(findLast([scheduled, afterMidnight, nextDay])).toBe(afterMidnight);
+});
