@@ -5,6 +5,7 @@ const UNTRANSPILED_PACKAGES = [
   '@shopify/flash-list',
   '@gorhom',
   'lucide-react-native',
+  'uuid',
 ];
 
 module.exports = {

@@ -64,6 +64,14 @@ export class Phone {
     await this.setForeground(true);
   }
 
+  /** Fails unless the app has enabled background fetch. */
+  async runBackgroundFetch() {
+    await expect
+      .poll(() => this.getState())
+      .toMatchObject({ isBackgroundFetchEnabled: true });
+    await this.page.evaluate(() => window.phoneControls!.runBackgroundFetch());
+  }
+
   /** Changes the true time: the server's clock and the device clock, in airplane mode too. No timer fires. */
   async changeClock(change: { time: string } | { advanceMinutes: number }) {
     await this.page.request.post(`${FAKES_PATH}/clock`, {

@@ -46,6 +46,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     async ({ devServer }, provide) => {
       const backend = new Backend(devServer);
       await backend.callFakes('/clock', { time: START_TIME });
+      await backend.callFakes('/realtime/reset', {});
       await provide(backend);
     },
     { auto: true },

@@ -23,6 +23,12 @@ export function AppPanel() {
         <button onClick={resumeApp}>Resume</button>
         <button onClick={restartApp}>Restart</button>
         <button onClick={reinstallApp}>Reinstall</button>
+        <button
+          disabled={!phone.isBackgroundFetchEnabled}
+          onClick={() => getPhoneControls()?.runBackgroundFetch()}
+        >
+          Run background fetch
+        </button>
       </div>
       <TextForm
         label="Deep link"

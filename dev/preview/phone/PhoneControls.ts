@@ -7,6 +7,7 @@ export interface PhoneControls {
   setForeground(isForeground: boolean): void;
   /** Reads the server's clock, which the device clock follows. */
   synchronizeClock(): Promise<void>;
+  runBackgroundFetch(): Promise<void>;
 }
 
 declare global {

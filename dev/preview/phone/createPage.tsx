@@ -1,5 +1,6 @@
 import type { Region } from '@taktline/core';
 import { App } from '../../../apps/mobile/App';
+import { runBackgroundFetch } from '../../../apps/mobile/src/runBackgroundFetch';
 import { createAppServices } from '../../../apps/mobile/src/services/createAppServices';
 import { createFakePlatform } from '../../fakes/app/createFakePlatform';
 import type { PhoneStore } from '../../fakes/app/phoneStore';
@@ -36,6 +37,7 @@ export async function createPage(region: Region, store: PhoneStore) {
     openLink,
     setForeground,
     synchronizeClock,
+    runBackgroundFetch: () => runBackgroundFetch(services),
   } satisfies PhoneControls;
   return <App services={services} />;
 }

@@ -44,6 +44,14 @@ interface DepartureParameters {
   time?: string;
 }
 
+export interface TripReference {
+  tripId: string;
+  serviceDate: string;
+  /** With `plannedDeparture`, selects one run of a frequency-based trip. */
+  fromStopId?: string;
+  plannedDeparture?: string;
+}
+
 export function createTransitApi(client: ApiClient) {
   const get = <Output>(
     schema: v.GenericSchema<unknown, Output>,
@@ -89,10 +97,17 @@ export function createTransitApi(client: ApiClient) {
       ).journey,
     getDepartures: (parameters: DepartureParameters, signal?: AbortSignal) =>
       get(DeparturesResponseSchema, '/departures', parameters, signal),
-    getTrip: async (tripId: string, serviceDate: string) =>
+    getTrip: async ({
+      tripId,
+      serviceDate,
+      fromStopId,
+      plannedDeparture,
+    }: TripReference) =>
       (
         await get(TripResponseSchema, `/trips/${encodeURIComponent(tripId)}`, {
           serviceDate,
+          stop: fromStopId,
+          planned: plannedDeparture,
         })
       ).trip,
     getAlerts: async () => (await get(AlertsResponseSchema, '/alerts')).alerts,

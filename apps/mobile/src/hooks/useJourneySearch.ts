@@ -19,14 +19,14 @@ function selectJourneys({ pages }: JourneyPages) {
   return [...new Map(journeys.map(journey => [journey.id, journey])).values()];
 }
 
-/** Searches with the rider's routing options. `data` holds the journeys of all loaded pages. */
-export function useJourneySearch({
+/** The query options for a search with the rider's routing options. */
+export function useJourneySearchQuery({
   from,
   to,
   time = { type: 'now' },
 }: JourneySearch) {
   const { api, platform, queryClient, stores } = useAppServices();
-  const query = getJourneySearchQuery(
+  return getJourneySearchQuery(
     api.transit,
     () => fetchPosition(platform.location, queryClient),
     { from, to },
@@ -36,6 +36,21 @@ export function useJourneySearch({
       useRegion().modes,
     ),
   );
+}
+
+/** `data` holds the journeys of all loaded pages. */
+export function useJourneys(query: ReturnType<typeof useJourneySearchQuery>) {
+  return useInfiniteQuery({
+    ...query,
+    ...useRefreshWhileFocused(),
+    select: selectJourneys,
+  });
+}
+
+/** For the screen that pages through the results. */
+export function useJourneySearch(search: JourneySearch) {
+  const { queryClient } = useAppServices();
+  const query = useJourneySearchQuery(search);
 
   // A refetch starts at the first cached page, so a repeated search would resume at an outdated cursor.
   const dropAdjacentPages = useEffectEvent(() => {
@@ -60,9 +75,5 @@ export function useJourneySearch({
     return () => dropAdjacentPages();
   }, [queryHash]);
 
-  return useInfiniteQuery({
-    ...query,
-    ...useRefreshWhileFocused(),
-    select: selectJourneys,
-  });
+  return useJourneys(query);
 }

@@ -19,6 +19,14 @@ type DeepLinks = {
 };
 
 export const DEEP_LINKS: DeepLinks = {
+  AlertDetail: {
+    path: 'alert/:alertId',
+    paramsSchema: v.object({ alertId: IdSchema }),
+  },
+  Departures: {
+    path: 'stop/:stopId',
+    paramsSchema: v.object({ stopId: IdSchema }),
+  },
   JourneyDetail: {
     path: 'journey/:journeyId',
     paramsSchema: v.object({

@@ -3,6 +3,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { TripReference } from '../api/createTransitApi';
 import type { JourneyEndpoints, JourneySearch } from '../utils/journeySearch';
 
 /** The first screen of each tab. */
@@ -26,12 +27,12 @@ export type SharedParamList = {
     toName?: string;
   };
   SearchLink: { from?: string; to?: string };
-  Trip: {
-    tripId: string;
-    serviceDate: string;
-    fromStopId?: string;
-    toStopId?: string;
-  };
+  Trip: TripReference & { toStopId?: string };
+  StopDepartures: { stopId: string };
+  /** `alertIds` limits the list. */
+  Disruptions: { alertIds?: string[] } | undefined;
+  AlertDetail: { alertId: string };
+  Favorites: undefined;
 };
 
 export type TabRootName = keyof TabRootParamList;

@@ -1,12 +1,15 @@
 import type { Region } from '@taktline/core';
 import { createApiClient } from '../api/createApiClient';
 import { createQueryClient } from '../api/createQueryClient';
+import { createQueryPersistence } from '../api/createQueryPersistence';
 import { createTransitApi } from '../api/createTransitApi';
 import { getRegionQuery } from '../api/getRegionQuery';
 import { createFormatter } from '../i18n/createFormatter';
 import { createI18n } from '../i18n/createI18n';
 import { resolveLanguage } from '../i18n/resolveLanguage';
 import type { PlatformServices } from '../platform/PlatformServices';
+import { createAlertNotificationStore } from '../store/alertNotificationStore';
+import { createFavoritesStore } from '../store/favoritesStore';
 import { createRecentPlacesStore } from '../store/recentPlacesStore';
 import { createRoutingOptionsStore } from '../store/routingOptionsStore';
 import { createSettingsStore } from '../store/settingsStore';
@@ -26,6 +29,8 @@ export function createAppServices(
 ) {
   const clock = createServerClock(platform.storage, platform.device);
   const stores = {
+    alertNotifications: createAlertNotificationStore(platform.storage),
+    favorites: createFavoritesStore(platform.storage),
     recentPlaces: createRecentPlacesStore(platform.storage),
     routingOptions: createRoutingOptionsStore(platform.storage),
     settings: createSettingsStore(platform.storage),
@@ -49,6 +54,10 @@ export function createAppServices(
     transit: createTransitApi(apiClient),
   };
   const queryClient = createQueryClient(platform.connectivity);
+  const queryPersistence = createQueryPersistence(
+    queryClient,
+    platform.storage,
+  );
   const getRegion = () =>
     queryClient.getQueryData(getRegionQuery(api.transit).queryKey) ??
     config.region;
@@ -60,13 +69,16 @@ export function createAppServices(
     i18n,
     platform,
     queryClient,
+    queryPersistence,
     stores,
     getRegion,
     getFormatter: () => createFormatter(i18n.t, getLanguage(), getRegion()),
     /** Await it before reading a store. It never rejects, and a later call repeats failed reads. */
     async hydrateStores() {
       await Promise.all(
-        [clock, ...Object.values(stores)].map(store => store.hydrate()),
+        [clock, queryPersistence, ...Object.values(stores)].map(store =>
+          store.hydrate(),
+        ),
       );
     },
   };

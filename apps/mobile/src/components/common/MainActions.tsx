@@ -1,4 +1,32 @@
+import Star from 'lucide-react-native/icons/star';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+import { useAlerts } from '../../hooks/useAlerts';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { IconButton } from '../ui';
+
 /** The top-bar actions of a tab's first screen: Favorites, Disruptions, Account. */
 export function MainActions() {
-  return <></>;
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const alertCount = useAlerts().data?.length ?? 0;
+  return (
+    <>
+      <IconButton
+        icon={Star}
+        label={t('favorites.title')}
+        onPress={() => navigation.navigate('Favorites')}
+      />
+      <IconButton
+        icon={TriangleAlert}
+        label={
+          alertCount > 0
+            ? t('disruptions.titleWithCount', { count: alertCount })
+            : t('disruptions.title')
+        }
+        count={alertCount}
+        onPress={() => navigation.navigate('Disruptions')}
+      />
+    </>
+  );
 }

@@ -12,6 +12,7 @@ export const errors = {
   place_not_found: 'Ein Ort aus diesem Link wurde nicht gefunden.',
   journey_not_found:
     'Diese Verbindung steht nicht mehr im Fahrplan. Bitte suchen Sie erneut.',
+  trip_not_found: 'Diese Fahrt steht nicht mehr im Fahrplan.',
   outside_region:
     'Im Umkreis von 5 km um Start oder Ziel gibt es keine Haltestelle. Wählen Sie einen Ort im Verbundgebiet.',
 };

@@ -11,6 +11,7 @@ export const errors = {
   place_not_found: 'A place in this link could not be found.',
   journey_not_found:
     'This connection is no longer in the timetable. Please search again.',
+  trip_not_found: 'This trip is no longer in the timetable.',
   outside_region:
     'There is no stop within 5 km of the start or the destination. Choose a place in the network area.',
 };

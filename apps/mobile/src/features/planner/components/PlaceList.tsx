@@ -20,6 +20,8 @@ const PLACE_ICONS = { stop: Signpost, address: MapPin, poi: Landmark };
 
 interface PlaceListProps {
   places: Place[];
+  /** The rider's own names for `places`, by index; empty where there is none. */
+  labels?: string[];
   /** Replaces the icon of each place's type. */
   icon?: IconComponent;
   onSelect(place: Place): void;
@@ -27,6 +29,7 @@ interface PlaceListProps {
 
 export const PlaceList = memo(function PlaceListContent({
   places,
+  labels,
   icon,
   onSelect,
 }: PlaceListProps) {
@@ -34,19 +37,19 @@ export const PlaceList = memo(function PlaceListContent({
   return (
     <Card isList>
       {places.map((place, index) => {
-        const details = [t(`placeSearch.types.${place.type}`), place.locality];
+        const label = labels?.[index];
+        const title = label || place.name;
+        const details = label
+          ? [place.name]
+          : [t(`placeSearch.types.${place.type}`), place.locality];
         const modeNames = place.modes.map(mode => t(`transit.modes.${mode}`));
         return (
           <Fragment key={`${place.type}:${place.id}`}>
             {index > 0 && <Divider />}
             <ListRow
-              title={place.name}
+              title={title}
               subtitle={joinLabels(details, ' · ')}
-              accessibilityLabel={joinLabels([
-                place.name,
-                ...details,
-                ...modeNames,
-              ])}
+              accessibilityLabel={joinLabels([title, ...details, ...modeNames])}
               icon={icon ?? PLACE_ICONS[place.type]}
               onPress={() => onSelect(place)}
               trailing={

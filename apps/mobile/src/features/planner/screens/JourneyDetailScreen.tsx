@@ -1,7 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { getQueryErrorCode } from '../../../api/getQueryErrorCode';
+import { AlertBanner } from '../../../components/common/AlertBanner';
+import { CachedDataBanner } from '../../../components/common/CachedDataBanner';
+import { ConnectionStar } from '../../../components/common/favorites/ConnectionStar';
+import { useAlertBanner } from '../../../hooks/useAlertBanner';
 import { useAppServices } from '../../../hooks/useAppServices';
+import { useDataStatus } from '../../../hooks/useDataStatus';
 import { useServerTime } from '../../../hooks/useServerTime';
 import type { ScreenProps } from '../../../navigation/types';
 import { getEndpointName } from '../../../utils/journeyEndpoint';
@@ -22,12 +26,14 @@ export function JourneyDetailScreen({
   const { trackJourney, stopTracking } = useJourneyTracking();
   const { isStepFree } = useStore(stores.routingOptions);
   const nowMs = useServerTime();
+  const status = useDataStatus(query);
+  const alertBanner = useAlertBanner(detail?.journey.alertIds);
 
   if (!detail) {
     return (
       <PendingView
         title={t('journey.title')}
-        errorCode={getQueryErrorCode(query)}
+        errorCode={status.errorCode}
         onRetry={query.refetch}
         onBack={navigation.goBack}
       />
@@ -49,6 +55,13 @@ export function JourneyDetailScreen({
       nowMs={nowMs}
       isStepFree={isStepFree}
       isTracked={isTracked}
+      favoriteButton={<ConnectionStar {...endpoints} journeys={[journey]} />}
+      notices={
+        <>
+          <CachedDataBanner status={status} />
+          <AlertBanner {...alertBanner} />
+        </>
+      }
       onToggleTracking={isTracked ? stopTracking : startTracking}
       onShare={() =>
         platform.links.shareText(
@@ -61,11 +74,18 @@ export function JourneyDetailScreen({
           getAlternativeSearch(journey, interruption, endpoints, nowMs),
         )
       }
-      onOpenTrip={({ tripId, serviceDate, fromStopId, toStopId }) =>
+      onOpenTrip={({
+        tripId,
+        serviceDate,
+        fromStopId,
+        plannedStart,
+        toStopId,
+      }) =>
         navigation.navigate('Trip', {
           tripId,
           serviceDate,
           fromStopId,
+          plannedDeparture: plannedStart,
           toStopId,
         })
       }

@@ -1,9 +1,11 @@
 import type { Journey } from '@taktline/core';
 import { useCallback, useEffect, useRef } from 'react';
 import { useStore } from 'zustand';
-import { getQueryErrorCode } from '../../../api/getQueryErrorCode';
 import { getJourneyQuery } from '../../../api/journeyQueries';
+import { CachedDataBanner } from '../../../components/common/CachedDataBanner';
+import { ConnectionStar } from '../../../components/common/favorites/ConnectionStar';
 import { useAppServices } from '../../../hooks/useAppServices';
+import { useDataStatus } from '../../../hooks/useDataStatus';
 import { useJourneySearch } from '../../../hooks/useJourneySearch';
 import { useRegion } from '../../../hooks/useRegion';
 import { useServerTime } from '../../../hooks/useServerTime';
@@ -21,7 +23,8 @@ export function JourneyResultsScreen({
   const { api, queryClient, stores } = useAppServices();
   const { timeZone } = useRegion();
   const query = useJourneySearch(route.params);
-  const errorCode = getQueryErrorCode(query);
+  const status = useDataStatus(query);
+  const { errorCode } = status;
   const journeys = query.data;
   const lastJourney =
     journeys && time?.type === 'last'
@@ -53,6 +56,8 @@ export function JourneyResultsScreen({
       options={useStore(stores.routingOptions)}
       journeys={journeys}
       errorCode={errorCode}
+      actions={<ConnectionStar from={from} to={to} journeys={journeys} />}
+      cacheNotice={<CachedDataBanner status={status} />}
       nowMs={useServerTime()}
       lastJourneyId={lastJourney?.id}
       previousPage={

@@ -1,4 +1,5 @@
-import { ErrorState, Screen, Skeleton } from '../../../components/ui';
+import { PendingState } from '../../../components/common/PendingState';
+import { Screen } from '../../../components/ui';
 
 interface PendingViewProps {
   title: string;
@@ -16,11 +17,7 @@ export function PendingView({
 }: PendingViewProps) {
   return (
     <Screen title={title} onBack={onBack}>
-      {errorCode ? (
-        <ErrorState errorCode={errorCode} onRetry={onRetry} />
-      ) : (
-        <Skeleton />
-      )}
+      <PendingState errorCode={errorCode} onRetry={onRetry} />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import type { Place } from '@taktline/core';
 import Clock from 'lucide-react-native/icons/clock';
+import Star from 'lucide-react-native/icons/star';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -9,7 +10,10 @@ import { useLocationPermission } from '../../../hooks/useLocationPermission';
 import { openTab } from '../../../navigation/openTab';
 import type { ScreenProps } from '../../../navigation/types';
 import { addRecentPlace } from '../../../store/recentPlacesStore';
-import { CURRENT_LOCATION } from '../../../utils/journeyEndpoint';
+import {
+  createStopPlace,
+  CURRENT_LOCATION,
+} from '../../../utils/journeyEndpoint';
 import { usePlaceSearch } from '../hooks/usePlaceSearch';
 import { PlaceSearchView } from './PlaceSearchScreen.view';
 
@@ -27,6 +31,7 @@ export function PlaceSearchScreen({
     target === 'stop' ? 'stop' : undefined,
   );
   const recentPlaces = useStore(stores.recentPlaces, state => state.places);
+  const favoriteStations = useStore(stores.favorites, state => state.stations);
 
   const selectPlace = useCallback(
     (place: Place) => {
@@ -69,6 +74,14 @@ export function PlaceSearchScreen({
       text={text}
       search={search}
       suggestionSections={[
+        {
+          title: t('favorites.title'),
+          icon: Star,
+          places: favoriteStations.map(({ stopId, stopName, lat, lon }) =>
+            createStopPlace({ id: stopId, name: stopName, lat, lon }),
+          ),
+          labels: favoriteStations.map(station => station.label),
+        },
         {
           title: t('placeSearch.recents'),
           icon: Clock,

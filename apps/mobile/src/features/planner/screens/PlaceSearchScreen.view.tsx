@@ -24,6 +24,7 @@ interface SuggestionSection {
   title: string;
   icon: IconComponent;
   places: Place[];
+  labels?: string[];
   action?: LabeledAction;
 }
 
@@ -62,10 +63,10 @@ function Suggestions({
       )}
       {suggestionSections
         .filter(({ places }) => places.length > 0)
-        .map(({ title, icon, places, action }) => (
+        .map(({ title, action, ...listProps }) => (
           <Fragment key={title}>
             <SectionHeader title={title} action={action} />
-            <PlaceList places={places} icon={icon} onSelect={onSelectPlace} />
+            <PlaceList {...listProps} onSelect={onSelectPlace} />
           </Fragment>
         ))}
     </>

@@ -1,3 +1,4 @@
+import { FavoritesStrip } from '../../../components/common/favorites/FavoritesStrip';
 import { MainActions } from '../../../components/common/MainActions';
 import { useLocationPermission } from '../../../hooks/useLocationPermission';
 import type { ScreenProps } from '../../../navigation/types';
@@ -10,6 +11,7 @@ export function PlannerScreen({ route }: ScreenProps<'Planner'>) {
     <PlannerView
       form={useSearchForm(route.params)}
       isLocationDenied={useLocationPermission().status === 'denied'}
+      favorites={<FavoritesStrip />}
       actions={<MainActions />}
       statusCards={<TrackedJourneyCard />}
     />

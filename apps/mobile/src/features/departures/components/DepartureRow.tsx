@@ -1,0 +1,86 @@
+import type { Departure } from '@taktline/core';
+import isEqual from 'fast-deep-equal';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { CountdownLabel } from '../../../components/common/CountdownLabel';
+import { Icon, LineBadge, Row, Text, Touchable } from '../../../components/ui';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { useStyles, type Theme } from '../../../theme';
+import type { Countdown } from '../../../utils/countdown';
+import { describeDeparture } from '../utils/describeDeparture';
+import { DepartureCaption } from './DepartureCaption';
+
+interface DepartureRowProps {
+  departure: Departure;
+  countdown: Countdown;
+  onPress(departure: Departure): void;
+}
+
+function DepartureRowContent({
+  departure,
+  countdown,
+  onPress,
+}: DepartureRowProps) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
+
+  const details = (
+    <View style={!isLargeText && styles.details}>
+      <Row gap="xs">
+        <Text
+          weight="semibold"
+          color={departure.cancelled ? 'textSecondary' : 'text'}
+          isStruck={departure.cancelled}
+        >
+          {departure.destination}
+        </Text>
+        {departure.alertIds.length > 0 && (
+          <Icon icon={TriangleAlert} size={14} color="warning" isActive />
+        )}
+      </Row>
+      <DepartureCaption departure={departure} time={countdown.time} />
+    </View>
+  );
+  return (
+    <Touchable
+      aria-label={describeDeparture(t, formatter, departure, countdown)}
+      onPress={() => onPress(departure)}
+      style={styles.row}
+    >
+      <Row isSpread>
+        <View style={styles.line}>
+          <LineBadge line={departure} />
+        </View>
+        {!isLargeText && details}
+        {departure.cancelled ? (
+          <Text size="label" weight="semibold" color="danger">
+            {t('transit.cancelled')}
+          </Text>
+        ) : (
+          <CountdownLabel countdown={countdown} />
+        )}
+      </Row>
+      {isLargeText && details}
+    </Touchable>
+  );
+}
+
+/** Compared by value: when the first departure leaves, the others change index and lose their identity in the query cache. */
+export const DepartureRow = memo(DepartureRowContent, isEqual);
+
+const createStyles = ({ colors, spacing }: Theme) =>
+  StyleSheet.create({
+    row: {
+      gap: spacing.xs,
+      paddingVertical: spacing.md,
+      borderTopWidth: 1,
+      borderTopColor: colors.border,
+    },
+    line: { alignItems: 'flex-start', minWidth: 62, maxWidth: '40%' },
+    details: { flex: 1 },
+  });

@@ -1,0 +1,71 @@
+import type { Departure, Stop } from '@taktline/core';
+import { useQuery } from '@tanstack/react-query';
+import { useCallback, useState } from 'react';
+import { getQueryErrorCode } from '../../../api/getQueryErrorCode';
+import { getStopQuery } from '../../../api/stopQueries';
+import { FavoriteStar } from '../../../components/common/favorites/FavoriteStar';
+import { PendingState } from '../../../components/common/PendingState';
+import { useAlertBanner } from '../../../hooks/useAlertBanner';
+import { useAppServices } from '../../../hooks/useAppServices';
+import { useDataStatus } from '../../../hooks/useDataStatus';
+import { useServerTime } from '../../../hooks/useServerTime';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useDepartures } from '../hooks/useDepartures';
+import { useStationStar } from '../hooks/useStationStar';
+import { StopDeparturesView } from './StopDepartures.view';
+
+function StationDepartures({ stop }: { stop: Stop }) {
+  const navigation = useAppNavigation();
+  const [lineId, setLineId] = useState<string | null>(null);
+  const { query, lines } = useDepartures(stop.id, lineId);
+  const star = useStationStar(stop, lines);
+  const alertIds = query.data?.departures.flatMap(
+    departure => departure.alertIds,
+  );
+  const openTrip = useCallback(
+    ({ tripId, serviceDate, stopId, planned }: Departure) =>
+      navigation.push('Trip', {
+        tripId,
+        serviceDate,
+        fromStopId: stopId,
+        plannedDeparture: planned,
+      }),
+    [navigation],
+  );
+
+  return (
+    <StopDeparturesView
+      stopName={stop.name}
+      response={query.data}
+      status={useDataStatus(query)}
+      nowMs={useServerTime()}
+      lines={lines ?? []}
+      lineId={lineId}
+      alertBanner={useAlertBanner(alertIds)}
+      actions={<FavoriteStar {...star} />}
+      onSelectLine={setLineId}
+      onOpenTrip={openTrip}
+      onRetry={query.refetch}
+    />
+  );
+}
+
+interface StopDeparturesProps {
+  /** The id of a station or of one of its platforms. */
+  stopId: string;
+  /** Saves waiting for the request that resolves `stopId`. */
+  knownStop?: Stop;
+}
+
+export function StopDepartures({ stopId, knownStop }: StopDeparturesProps) {
+  const query = useQuery(getStopQuery(useAppServices(), stopId));
+  const stop = query.data ?? knownStop;
+  return stop ? (
+    <StationDepartures key={stop.id} stop={stop} />
+  ) : (
+    <PendingState
+      errorCode={getQueryErrorCode(query)}
+      onRetry={query.refetch}
+    />
+  );
+}

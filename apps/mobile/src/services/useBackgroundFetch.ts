@@ -1,0 +1,20 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { useAppServices } from '../hooks/useAppServices';
+
+/** Requests wake-ups only while `runBackgroundFetch` has work to do. */
+export function useBackgroundFetch() {
+  const { platform, stores } = useAppServices();
+  const isNotifying = useStore(
+    stores.alertNotifications,
+    state => state.isEnabled,
+  );
+  const isTracking = useStore(
+    stores.trackedJourney,
+    state => state.tracked !== null,
+  );
+  const isEnabled = isNotifying || isTracking;
+  useEffect(() => {
+    void platform.backgroundFetch.setEnabled(isEnabled);
+  }, [platform, isEnabled]);
+}

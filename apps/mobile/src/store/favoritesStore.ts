@@ -1,0 +1,72 @@
+import {
+  CoordinatesSchema,
+  InstantSchema,
+  IntegerSchema,
+} from '@taktline/core';
+import * as v from 'valibot';
+import type { KeyValueStorage } from '../platform/deviceServices';
+import { JourneyEndpointSchema } from '../utils/journeyEndpoint';
+import { ServedLineSchema } from '../utils/servedLines';
+import { createPersistedStore } from './createPersistedStore';
+
+const SHARED_ENTRIES = {
+  id: v.string(),
+  /** Empty until the rider renames the favorite. */
+  label: v.string(),
+  /** Equals the index in its list. */
+  sortIndex: IntegerSchema,
+  /** Lets a background task match alerts without a search or a position. */
+  servedLines: v.array(ServedLineSchema),
+};
+
+const FavoriteConnectionSchema = v.object({
+  ...SHARED_ENTRIES,
+  kind: v.literal('connections'),
+  fromPlace: JourneyEndpointSchema,
+  toPlace: JourneyEndpointSchema,
+  createdAt: InstantSchema,
+});
+
+const FavoriteStationSchema = v.object({
+  ...SHARED_ENTRIES,
+  kind: v.literal('stations'),
+  stopId: v.string(),
+  // The name and the position find the station in a timetable with new ids.
+  stopName: v.string(),
+  ...CoordinatesSchema.entries,
+});
+
+/** One invalid item is dropped and leaves the others. */
+function createLenientListSchema<Item>(itemSchema: v.GenericSchema<Item>) {
+  return v.pipe(
+    v.array(v.unknown()),
+    v.transform(items =>
+      items
+        .filter(item => v.is(itemSchema, item))
+        .map((item, sortIndex) => ({ ...item, sortIndex })),
+    ),
+  );
+}
+
+const FavoritesSchema = v.object({
+  connections: createLenientListSchema(FavoriteConnectionSchema),
+  stations: createLenientListSchema(FavoriteStationSchema),
+});
+
+export type FavoriteConnection = v.InferOutput<typeof FavoriteConnectionSchema>;
+export type FavoriteStation = v.InferOutput<typeof FavoriteStationSchema>;
+export type Favorite = FavoriteConnection | FavoriteStation;
+export type FavoriteKind = Favorite['kind'];
+export type Favorites = v.InferOutput<typeof FavoritesSchema>;
+
+export function createFavoritesStore(storage: KeyValueStorage) {
+  return createPersistedStore({
+    storage,
+    key: 'favorites',
+    version: 1,
+    schema: FavoritesSchema,
+    initialState: { connections: [], stations: [] },
+  });
+}
+
+export type FavoritesStore = ReturnType<typeof createFavoritesStore>;

@@ -1,0 +1,11 @@
+/** How far a view can trust the data that it shows. */
+export interface DataStatus {
+  /** Why the latest request failed or cannot start; null otherwise. */
+  errorCode: string | null;
+  /** When the data arrived, on the clock of `Date.now`. */
+  updatedAtMs: number;
+  /** False for cached data, on which countdowns stop. */
+  isCurrent: boolean;
+  /** The data is outdated and its refresh is taking long. */
+  isRefreshSlow: boolean;
+}

@@ -1,0 +1,41 @@
+import {
+  MINUTE_MS,
+  type Departure,
+  type DeparturesResponse,
+  type Journey,
+  type Line,
+} from '@taktline/core';
+import { getTransitLegs } from './transitLeg';
+
+export type NextDeparture = Line & Pick<Departure, 'planned' | 'realtime'>;
+
+/** A departure reads "now" for the rest of its minute. */
+const hasLeft = (instant: string, nowMs: number) =>
+  Math.floor(Date.parse(instant) / MINUTE_MS) < Math.floor(nowMs / MINUTE_MS);
+
+export function findStationDeparture(
+  { departures, nextDeparture }: DeparturesResponse,
+  nowMs: number,
+): NextDeparture | undefined {
+  return (nextDeparture ? [nextDeparture] : departures).find(
+    ({ cancelled, planned, realtime }) =>
+      !cancelled && !hasLeft(realtime ?? planned, nowMs),
+  );
+}
+
+/** The first vehicle of the first journey that runs and that the rider can still set out for. */
+export function findConnectionDeparture(
+  journeys: Journey[],
+  nowMs: number,
+): NextDeparture | undefined {
+  const [leg] = journeys
+    .filter(
+      ({ departPlanned, departRealtime, legs }) =>
+        !hasLeft(departRealtime ?? departPlanned, nowMs) &&
+        !legs.some(({ cancelled }) => cancelled),
+    )
+    .flatMap(getTransitLegs);
+  return (
+    leg && { ...leg, planned: leg.plannedStart, realtime: leg.realtimeStart }
+  );
+}
