@@ -21,6 +21,8 @@ export const SERVER_SETTINGS = {
   ),
   TIMETABLE_POLL_SECONDS: defineIntegerSetting(10, 1, 3600),
   GTFS_RECHECK_SECONDS: defineIntegerSetting(3600, 1, 604_800),
+  ROUTING_WORKERS: defineIntegerSetting(2, 1, 64),
+  MAX_PENDING_SEARCHES: defineIntegerSetting(200, 1, 10_000),
   REQUESTS_PER_IP_PER_MINUTE: defineIntegerSetting(1200, 1, 1e9),
   ...REALTIME_SETTINGS,
   ...TICKETING_SETTINGS,

@@ -2,6 +2,7 @@ import type { HttpServer } from '../http/HttpServer';
 import type { ServerContext } from '../ServerContext';
 import { registerAlertRoutes } from './alerts/registerAlertRoutes';
 import { registerDepartureRoutes } from './departures/registerDepartureRoutes';
+import { registerJourneyRoutes } from './journeys/http/registerJourneyRoutes';
 import { registerPlaceRoutes } from './places/registerPlaceRoutes';
 import { registerRealtime } from './realtime/registerRealtime';
 import { registerRegionRoutes } from './region/registerRegionRoutes';
@@ -20,6 +21,7 @@ export async function registerTransit(
   const services = { clock: context.clock, realtime, snapshots };
   registerPlaceRoutes(app, snapshots);
   registerStopRoutes(app, snapshots);
+  registerJourneyRoutes(app, context, services);
   registerDepartureRoutes(app, services);
   registerTripRoutes(app, services);
   registerAlertRoutes(app, services);

@@ -1,4 +1,4 @@
-import polylineCodec from '@googlemaps/polyline-codec';
+import polylineCodec from '@mapbox/polyline';
 import type { Coordinates } from '@taktline/core';
 
 /** Leaves out 0, 0, the position of a stop without coordinates. */

@@ -1,0 +1,100 @@
+import { join } from 'node:path';
+import { Piscina } from 'piscina';
+import { ApiError } from '../../../http/ApiError';
+import type { ServerContext } from '../../../ServerContext';
+import type { JourneyRealtime } from '../JourneyContext';
+import type { RoutingSnapshot } from '../JourneyPlanner';
+import type {
+  RoutingRequest,
+  RoutingResult,
+  RoutingTask,
+} from '../routingMessages';
+
+const RETRY_AFTER_SECONDS = 2;
+
+/** The routing workers of one snapshot. */
+export class RoutingPool {
+  private readonly workers: Piscina<RoutingTask, RoutingResult>;
+  private readonly maxPendingCount: number;
+  private readonly pendingRequests = new Set<Promise<string>>();
+  private realtime: JourneyRealtime | undefined;
+  private realtimeVersion = 0;
+  /** How many more tasks carry the current realtime state unasked. */
+  private attachmentCount = 0;
+
+  constructor(
+    { settings, workerDirectory, logger }: ServerContext,
+    { timetable, streets }: RoutingSnapshot,
+  ) {
+    this.maxPendingCount = settings.MAX_PENDING_SEARCHES;
+    this.workers = new Piscina({
+      filename: join(workerDirectory, 'routingWorker.js'),
+      name: 'runRoutingTask',
+      minThreads: settings.ROUTING_WORKERS,
+      maxThreads: settings.ROUTING_WORKERS,
+      workerData: { timetable, streets } satisfies RoutingSnapshot,
+      recordTiming: false,
+    });
+    this.workers.on('error', error =>
+      logger.error({ err: error }, 'routing worker failed'),
+    );
+  }
+
+  /** Resolves to the response body. Throws 503 `overloaded` at `MAX_PENDING_SEARCHES`. */
+  async runRequest(
+    request: RoutingRequest,
+    { overlay, alertIndex }: JourneyRealtime,
+  ): Promise<string> {
+    if (
+      this.pendingRequests.size >= this.maxPendingCount &&
+      request.type !== 'prepare'
+    ) {
+      throw new ApiError(
+        503,
+        'overloaded',
+        `${this.maxPendingCount} journey searches are pending`,
+        {
+          retryAfterSeconds: RETRY_AFTER_SECONDS,
+        },
+      );
+    }
+    if (
+      overlay !== this.realtime?.overlay ||
+      alertIndex !== this.realtime.alertIndex
+    ) {
+      this.realtime = { overlay, alertIndex };
+      this.realtimeVersion++;
+      this.attachmentCount = this.workers.maxThreads;
+    }
+    const response = this.runTask(request, this.attachmentCount-- > 0);
+    this.pendingRequests.add(response);
+    try {
+      return await response;
+    } finally {
+      this.pendingRequests.delete(response);
+    }
+  }
+
+  async close(): Promise<void> {
+    await Promise.allSettled(this.pendingRequests);
+    await this.workers.destroy();
+  }
+
+  /** Piscina cannot address a worker, so one that lacks the realtime state asks for the task again with it. */
+  private async runTask(
+    request: RoutingRequest,
+    attachesRealtime: boolean,
+  ): Promise<string> {
+    const result = await this.workers.run({
+      request,
+      realtimeVersion: this.realtimeVersion,
+      realtime: attachesRealtime ? this.realtime : undefined,
+    });
+    if (result.type === 'error') {
+      throw new ApiError(...result.error);
+    }
+    return result.type === 'success'
+      ? result.json
+      : this.runTask(request, true);
+  }
+}

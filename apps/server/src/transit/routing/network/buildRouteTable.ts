@@ -1,0 +1,121 @@
+import { groupIndexesUnshared } from '../../timetable/indexLists';
+import {
+  CAN_ALIGHT,
+  CAN_BOARD,
+  type Timetable,
+} from '../../timetable/Timetable';
+import type { RouteTable } from './RouteTable';
+import type { Run, RunGroup } from './RunGroup';
+
+type TimeColumns = Pick<RouteTable, 'arrivals' | 'departures'>;
+
+/** Splits `group` so that no run overtakes another, which boarding by binary search requires. */
+function splitIntoRoutes(
+  group: RunGroup,
+  { arrivals, departures }: TimeColumns,
+): RunGroup[] {
+  function staysBehind(leader: Run, follower: Run): boolean {
+    const headway = follower.startTime - leader.startTime;
+    const rowDelta = follower.timeOffset - leader.timeOffset;
+    const endRow = leader.timeOffset + group.stopIndexes.length;
+    for (let row = leader.timeOffset; rowDelta !== 0 && row < endRow; row++) {
+      if (
+        headway + arrivals[row + rowDelta] < arrivals[row] ||
+        headway + departures[row + rowDelta] < departures[row]
+      ) {
+        return false;
+      }
+    }
+    return true;
+  }
+  const getDeparture = (run: Run) => run.startTime + departures[run.timeOffset];
+  group.runs.sort((left, right) => getDeparture(left) - getDeparture(right));
+  const routes: RunGroup[] = [];
+  for (const run of group.runs) {
+    const route = routes.find(({ runs }) =>
+      staysBehind(runs[runs.length - 1], run),
+    );
+    if (route) {
+      route.runs.push(run);
+    } else {
+      routes.push({ ...group, runs: [run] });
+    }
+  }
+  return routes;
+}
+
+function createOffsets(lengths: number[]): Int32Array {
+  const offsets = new Int32Array(lengths.length + 1);
+  lengths.forEach((length, index) => {
+    offsets[index + 1] = offsets[index] + length;
+  });
+  return offsets;
+}
+
+function buildRouteStopColumns(routes: RunGroup[]) {
+  const routeStopOffsets = createOffsets(
+    routes.map(route => route.stopIndexes.length),
+  );
+  const routeStopCount = routeStopOffsets[routes.length];
+  const routeIndexes = new Int32Array(routeStopCount);
+  const stopIndexes = new Int32Array(routeStopCount);
+  const stopFlags = new Uint8Array(routeStopCount);
+  routes.forEach((route, routeIndex) => {
+    const start = routeStopOffsets[routeIndex];
+    const end = routeStopOffsets[routeIndex + 1];
+    routeIndexes.fill(routeIndex, start, end);
+    stopIndexes.set(route.stopIndexes, start);
+    stopFlags.set(route.stopFlags, start);
+    stopFlags[start] &= ~CAN_ALIGHT;
+    stopFlags[end - 1] &= ~CAN_BOARD;
+  });
+  return { routeStopOffsets, routeIndexes, stopIndexes, stopFlags };
+}
+
+function buildRunColumns(routes: RunGroup[]) {
+  const runOffsets = createOffsets(routes.map(route => route.runs.length));
+  const createColumn = () => new Int32Array(runOffsets[routes.length]);
+  const columns = {
+    runOffsets,
+    startTimes: createColumn(),
+    timeOffsets: createColumn(),
+    tripIndexes: createColumn(),
+    serviceDays: createColumn(),
+    overlayTripIndexes: createColumn(),
+    isReplaced: new Uint8Array(runOffsets[routes.length]),
+  };
+  let runIndex = 0;
+  for (const route of routes) {
+    for (const run of route.runs) {
+      columns.startTimes[runIndex] = run.startTime;
+      columns.timeOffsets[runIndex] = run.timeOffset;
+      columns.tripIndexes[runIndex] = run.tripIndex;
+      columns.serviceDays[runIndex] = run.serviceDay;
+      columns.overlayTripIndexes[runIndex++] = run.overlayTripIndex;
+    }
+  }
+  return columns;
+}
+
+export function buildRouteTable(
+  { stops, trips }: Timetable,
+  groups: RunGroup[],
+  times: TimeColumns,
+): RouteTable {
+  const routes = groups.flatMap(group => splitIntoRoutes(group, times));
+  const routeStops = buildRouteStopColumns(routes);
+  const runs = buildRunColumns(routes);
+  return {
+    lineIndexes: Int32Array.from(routes, route => route.runs[0].lineIndex),
+    attributeMasks: Uint8Array.from(routes, route => route.attributeMask),
+    routeStopsByStop: groupIndexesUnshared(
+      routeStops.stopIndexes,
+      stops.lats.length,
+    ),
+    runsByTrip: groupIndexesUnshared(runs.tripIndexes, trips.idIndexes.length),
+    arrivals: times.arrivals,
+    departures: times.departures,
+    ...routeStops,
+    ...runs,
+  };
+}

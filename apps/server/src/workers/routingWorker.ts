@@ -1,0 +1,48 @@
+import { workerData } from 'node:worker_threads';
+import { ApiError } from '../http/ApiError';
+import { JourneyPlanner } from '../transit/journeys/JourneyPlanner';
+import type {
+  RoutingRequest,
+  RoutingResult,
+  RoutingTask,
+} from '../transit/journeys/routingMessages';
+
+const planner = new JourneyPlanner(workerData);
+let realtimeVersion = 0;
+
+function answerRequest(request: RoutingRequest): object {
+  switch (request.type) {
+    case 'prepare':
+      planner.prepareRoutes(request.time);
+      return {};
+    case 'plan':
+      return planner.planJourneys(request.query);
+    case 'refresh':
+      return { journey: planner.refreshJourney(request.reference) };
+  }
+}
+
+export function runRoutingTask(task: RoutingTask): RoutingResult {
+  if (task.realtimeVersion > realtimeVersion) {
+    if (!task.realtime) {
+      return { type: 'realtimeMissing' };
+    }
+    planner.realtime = task.realtime;
+    realtimeVersion = task.realtimeVersion;
+  }
+  try {
+    return {
+      type: 'success',
+      json: JSON.stringify(answerRequest(task.request)),
+    };
+  } catch (error) {
+    // Cloning an Error to another thread drops its own properties.
+    if (error instanceof ApiError) {
+      return {
+        type: 'error',
+        error: [error.statusCode, error.code, error.message, error.options],
+      };
+    }
+    throw error;
+  }
+}
