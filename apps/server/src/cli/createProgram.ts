@@ -1,6 +1,8 @@
 import { Command } from 'commander';
 import type { CliContext } from './CliContext';
 import { runWithDatabase } from './runWithDatabase';
+import { addRegionCommands } from './transit/addRegionCommands';
+import { addTimetableCommands } from './transit/addTimetableCommands';
 
 export function createProgram(context: CliContext): Command {
   const program = new Command('taktline')
@@ -16,5 +18,7 @@ export function createProgram(context: CliContext): Command {
         context.printLine('The database is up to date.'),
       ),
     );
+  addRegionCommands(program, context);
+  addTimetableCommands(program, context);
   return program;
 }

@@ -1,6 +1,8 @@
-import type { Migration } from '../Migration';
+import { defineSqlMigration } from '../defineSqlMigration';
 
-const SQL = `
+export const createSnapshots = defineSqlMigration(
+  'create-snapshots',
+  `
   CREATE TABLE snapshots (
     id serial PRIMARY KEY,
     source_hash text NOT NULL,
@@ -19,10 +21,5 @@ const SQL = `
     PRIMARY KEY (snapshot_id, file_name, chunk_index)
   );
   ALTER TABLE snapshot_chunks ALTER gzipped_bytes SET STORAGE EXTERNAL;
-  `;
-
-export const createSnapshots: Migration = {
-  name: 'create-snapshots',
-  up: ({ context: { queryInterface, transaction } }) =>
-    queryInterface.sequelize.query(SQL, { transaction }),
-};
+  `,
+);

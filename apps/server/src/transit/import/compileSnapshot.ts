@@ -1,6 +1,7 @@
 import { hasCoordinates } from '../geometry/PointArrays';
 import { getValidity } from '../snapshot/getValidity';
 import type { Snapshot } from '../snapshot/Snapshot';
+import { estimateWalkMeters } from '../streets/createWalkLocator';
 import { buildTransfers } from '../timetable/buildTransfers';
 import type { Timetable } from '../timetable/Timetable';
 import { buildCalendar } from './compile/buildCalendar';
@@ -8,10 +9,7 @@ import { buildLineTable } from './compile/buildLineTable';
 import { buildStopTables } from './compile/buildStopTables';
 import { buildStreetNetwork } from './compile/buildStreetNetwork';
 import { buildTripTables } from './compile/buildTripTables';
-import {
-  estimateWalkMeters,
-  findTransferWalks,
-} from './compile/findTransferWalks';
+import { findTransferWalks } from './compile/findTransferWalks';
 import { groupTripsIntoPatterns } from './compile/groupTripsIntoPatterns';
 import { measureStopService } from './compile/measureStopService';
 import { GtfsFeed, type GtfsFiles } from './feed/GtfsFeed';

@@ -11,7 +11,7 @@ import { findReplacementProblem } from './replacementRules';
 
 interface RollbackOptions {
   /** Defaults to the newest earlier timetable that was not rolled back. */
-  targetId?: number;
+  targetId?: string;
   force?: boolean;
   timeMs: number;
 }
@@ -29,7 +29,7 @@ export async function rollBackTimetable(
   const targetRow = rows.find(({ id, status }) =>
     targetId === undefined
       ? id < activeRow.id && status === 'replaced'
-      : id === targetId,
+      : String(id) === targetId,
   );
   if (!targetRow) {
     throw new OperatorError(

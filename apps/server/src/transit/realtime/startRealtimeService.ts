@@ -11,7 +11,7 @@ import { HOUR_SECONDS } from '../timetable/serviceDays';
 import type { Timetable } from '../timetable/Timetable';
 import type { FeedTask } from './compileFeed';
 import { FeedSubscription } from './FeedSubscription';
-import { readFeedSource } from './readFeedSource';
+import { readFeedSource } from '../readFeedSource';
 import type { CompiledFeed, FeedKind } from './RealtimeState';
 import { RealtimeStore } from './RealtimeStore';
 

@@ -45,7 +45,7 @@ export function encodeSnapshot(snapshot: Snapshot): Buffer {
 }
 
 /** The typed arrays of the result view `buffer`. */
-export function decodeSnapshot(buffer: SharedArrayBuffer): Snapshot {
+export function decodeSnapshot(buffer: ArrayBufferLike): Snapshot {
   const bytes = Buffer.from(buffer);
   const jsonEnd = bytes.length - LENGTH_BYTES;
   const json = bytes.toString(

@@ -1,18 +1,11 @@
 import {
   DataTypes,
   type CreationOptional,
-  type InferAttributes,
-  type InferCreationAttributes,
-  type Model,
   type Sequelize,
   type Transaction,
 } from 'sequelize';
+import type { Row } from '../../database/models/Row';
 import type { ImportSummary } from '../import/ImportSummary';
-
-type Row<Self extends Model> = Model<
-  InferAttributes<Self>,
-  InferCreationAttributes<Self>
->;
 
 const { BLOB, DATE, INTEGER, TEXT } = DataTypes;
 

@@ -1,8 +1,9 @@
-import { setTimeout } from 'node:timers/promises';
 import { SECOND_MS } from '@taktline/core';
 import type { HttpServer } from '../../http/HttpServer';
 import { isUrlSource } from '../../region/regionConfigSchema';
 import type { ServerContext } from '../../ServerContext';
+import { startPolling } from '../../startPolling';
+import type { ImportContext } from '../import/importTimetable';
 import { recheckGtfsSource } from '../import/recheckGtfsSource';
 import { recompileSnapshot } from './recompileSnapshot';
 import { registerValidityMetric } from './registerValidityMetric';
@@ -19,14 +20,6 @@ export async function watchActiveSnapshot(
 ): Promise<void> {
   const { logger, region, settings } = context;
   const store = defineSnapshotModels(context.sequelize);
-  const abortController = new AbortController();
-  const { signal } = abortController;
-  const importContext = {
-    ...context,
-    signal,
-    reportProgress: (step: string) =>
-      logger.info({ step }, 'importing the timetable'),
-  };
   let loadedId: number | undefined;
 
   /** Returns the active snapshot's id if it has to be recompiled first. */
@@ -44,47 +37,46 @@ export async function watchActiveSnapshot(
     return undefined;
   }
 
-  async function synchronizeSnapshot(): Promise<void> {
-    const outdatedId = await loadActiveSnapshot();
-    if (outdatedId !== undefined) {
-      await recompileSnapshot(store, outdatedId, importContext);
-      await loadActiveSnapshot();
-    }
-  }
-
-  async function repeatTask(
-    name: string,
+  function scheduleTask(
+    taskName: string,
     intervalSeconds: number,
-    runTask: () => Promise<void>,
-  ): Promise<void> {
-    while (!signal.aborted) {
-      await runTask().catch(
-        err => signal.aborted || logger.error({ err }, `${name} failed`),
-      );
-      await setTimeout(intervalSeconds * SECOND_MS, undefined, {
-        signal,
-      }).catch(() => undefined);
-    }
+    runTask: (importContext: ImportContext) => Promise<void>,
+  ): void {
+    const reportProgress = (progress: string) =>
+      logger.info({ progress }, taskName);
+    const poller = startPolling(
+      signal =>
+        runTask({ ...context, signal, reportProgress }).catch(err => {
+          if (!signal.aborted) {
+            logger.error({ err }, `${taskName} failed`);
+          }
+        }),
+      intervalSeconds * SECOND_MS,
+    );
+    app.addHook('onClose', poller.stopPolling);
   }
 
   registerValidityMetric(context, snapshots);
+  app.addHook('onClose', () => snapshots.releaseSnapshot());
   if ((await loadActiveSnapshot()) === undefined && !snapshots.hasSnapshot()) {
     logger.warn('no timetable is active; run "timetable import"');
   }
-  const tasks = [
-    repeatTask(
-      'timetable synchronization',
-      settings.TIMETABLE_POLL_SECONDS,
-      synchronizeSnapshot,
-    ),
-    isUrlSource(region.gtfsSource) &&
-      repeatTask('gtfsSource recheck', settings.GTFS_RECHECK_SECONDS, () =>
-        recheckGtfsSource(store, region, importContext),
-      ),
-  ];
-  app.addHook('onClose', async () => {
-    abortController.abort();
-    await Promise.all(tasks);
-    await snapshots.releaseSnapshot();
-  });
+  scheduleTask(
+    'timetable synchronization',
+    settings.TIMETABLE_POLL_SECONDS,
+    async importContext => {
+      const outdatedId = await loadActiveSnapshot();
+      if (outdatedId !== undefined) {
+        await recompileSnapshot(store, outdatedId, importContext);
+        await loadActiveSnapshot();
+      }
+    },
+  );
+  if (isUrlSource(region.gtfsSource)) {
+    scheduleTask(
+      'gtfsSource recheck',
+      settings.GTFS_RECHECK_SECONDS,
+      importContext => recheckGtfsSource(store, region, importContext),
+    );
+  }
 }

@@ -29,9 +29,11 @@ export interface StreetGraph {
 
 /** Indexed like the timetable's stops. */
 export interface WalkStops {
-  /** NaN for a stop that has no coordinates or no trips. */
+  /** NaN unless the stop is a platform of a served station and has coordinates. */
   lats: Float64Array;
   lons: Float64Array;
+  /** 1 where `wheelchair_boarding` is 1. */
+  isWheelchairAccessible: Uint8Array;
   /** Stop `s` has the entrances from `entranceOffsets[s]` up to `entranceOffsets[s + 1]`. */
   entranceOffsets: Int32Array;
   entrances: { lats: Float64Array; lons: Float64Array; hasSteps: Uint8Array };

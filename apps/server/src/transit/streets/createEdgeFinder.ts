@@ -5,6 +5,8 @@ import { getSegmentMeters, SegmentProjector } from '../geometry/PointArrays';
 import type { StreetGraph } from './StreetNetwork';
 
 const INITIAL_RADIUS_METERS = 40;
+/** Ways this much farther than the nearest one count too: a stop is on a road and on its sidewalk. */
+const TOLERANCE_METERS = 12;
 
 export interface EdgePosition {
   edgeIndex: number;
@@ -14,75 +16,72 @@ export interface EdgePosition {
   connectorMeters: number;
 }
 
-/** Finds the nearest position on an edge that has `requiredFlag`. */
-export type EdgeFinder = (
+/** Projects `position` onto the nearest edges that have `requiredFlag`, nearest first. */
+type EdgeFinder = (
   position: Coordinates,
   maxMeters: number,
   requiredFlag: number,
-) => EdgePosition | undefined;
+) => EdgePosition[];
 
-export function createEdgeFinder({
-  edges,
-  points,
-  edgeTreeData,
-}: StreetGraph): EdgeFinder {
-  const edgeTree = Flatbush.from(edgeTreeData.buffer, edgeTreeData.byteOffset);
-
-  const findWithinRadius: EdgeFinder = (
-    position,
-    radiusMeters,
-    requiredFlag,
-  ) => {
-    const projector = new SegmentProjector(position);
-    let nearestMeters = radiusMeters;
-    let nearestEdge = -1;
-    let nearestSegment = 0;
-    let nearestFraction = 0;
-    for (const edgeIndex of edgeTree.search(
-      ...getRadiusBounds(position, radiusMeters),
-    )) {
-      if (!(edges.flags[edgeIndex] & requiredFlag)) {
-        continue;
-      }
-      const lastPoint = edges.pointOffsets[edgeIndex + 1] - 1;
-      for (
-        let index = edges.pointOffsets[edgeIndex];
-        index < lastPoint;
-        index++
-      ) {
-        const meters = projector.projectOntoSegment(points, index);
-        if (meters < nearestMeters) {
-          nearestMeters = meters;
-          nearestEdge = edgeIndex;
-          nearestSegment = index;
-          nearestFraction = projector.fraction;
-        }
-      }
+function projectOntoEdge(
+  { edges, points }: StreetGraph,
+  edgeIndex: number,
+  projector: SegmentProjector,
+): EdgePosition {
+  let nearestMeters = Infinity;
+  let nearestSegment = 0;
+  let nearestFraction = 0;
+  const firstPoint = edges.pointOffsets[edgeIndex];
+  for (
+    let index = firstPoint;
+    index < edges.pointOffsets[edgeIndex + 1] - 1;
+    index++
+  ) {
+    const meters = projector.projectOntoSegment(points, index);
+    if (meters < nearestMeters) {
+      nearestMeters = meters;
+      nearestSegment = index;
+      nearestFraction = projector.fraction;
     }
-    if (nearestEdge < 0) {
-      return undefined;
-    }
-    let offsetMeters =
-      nearestFraction * getSegmentMeters(points, nearestSegment);
-    for (
-      let index = edges.pointOffsets[nearestEdge];
-      index < nearestSegment;
-      index++
-    ) {
-      offsetMeters += getSegmentMeters(points, index);
-    }
-    // Sums of single-precision values are exact, so a walk has one length in both directions.
-    return {
-      edgeIndex: nearestEdge,
-      offsetMeters: Math.fround(offsetMeters),
-      connectorMeters: Math.fround(nearestMeters),
-    };
+  }
+  let offsetMeters = nearestFraction * getSegmentMeters(points, nearestSegment);
+  for (let index = firstPoint; index < nearestSegment; index++) {
+    offsetMeters += getSegmentMeters(points, index);
+  }
+  // Sums of single-precision values are exact, so a walk has one length in both directions.
+  return {
+    edgeIndex,
+    offsetMeters: Math.fround(offsetMeters),
+    connectorMeters: Math.fround(nearestMeters),
   };
+}
 
-  return (position, maxMeters, requiredFlag) =>
-    findWithinRadius(
-      position,
-      Math.min(maxMeters, INITIAL_RADIUS_METERS),
-      requiredFlag,
-    ) ?? findWithinRadius(position, maxMeters, requiredFlag);
+export function createEdgeFinder(graph: StreetGraph): EdgeFinder {
+  const edgeTree = Flatbush.from(
+    graph.edgeTreeData.buffer,
+    graph.edgeTreeData.byteOffset,
+  );
+  return (position, maxMeters, requiredFlag) => {
+    const projector = new SegmentProjector(position);
+    for (let radiusMeters = INITIAL_RADIUS_METERS; ; radiusMeters *= 2) {
+      const candidates = edgeTree
+        .search(
+          ...getRadiusBounds(position, radiusMeters),
+          edgeIndex => graph.edges.flags[edgeIndex] & requiredFlag,
+        )
+        .map(edgeIndex => projectOntoEdge(graph, edgeIndex, projector))
+        .sort(
+          (first, second) => first.connectorMeters - second.connectorMeters,
+        );
+      const limitMeters = Math.min(
+        maxMeters,
+        (candidates[0]?.connectorMeters ?? Infinity) + TOLERANCE_METERS,
+      );
+      if (limitMeters <= radiusMeters) {
+        return candidates.filter(
+          candidate => candidate.connectorMeters <= limitMeters,
+        );
+      }
+    }
+  };
 }

@@ -3,7 +3,7 @@ import { createPointIndex } from '../geometry/createPointIndex';
 import { getDistanceBetween } from '../geometry/distance';
 import {
   createWalkLocator,
-  DETOUR_FACTOR,
+  estimateWalkMeters,
   type WalkEndpoint,
   type WalkLocation,
 } from './createWalkLocator';
@@ -90,7 +90,7 @@ export function createWalkRouter(network: StreetNetwork): WalkRouter {
           const destination = locateEndpoint(stopIndex);
           const meters = Math.round(
             !search || isUnmapped(origin, destination, straightMeters)
-              ? straightMeters * DETOUR_FACTOR
+              ? estimateWalkMeters(origin, destination)
               : search.getMetersTo(destination),
           );
           if (meters <= maxMeters) {
@@ -112,7 +112,7 @@ export function createWalkRouter(network: StreetNetwork): WalkRouter {
       const destination = locateEndpoint(destinationEndpoint);
       const straightMeters = getDistanceBetween(origin, destination);
       if (!search || isUnmapped(origin, destination, straightMeters)) {
-        const meters = Math.round(straightMeters * DETOUR_FACTOR);
+        const meters = estimateWalkMeters(origin, destination);
         return meters <= maxMeters
           ? {
               meters,

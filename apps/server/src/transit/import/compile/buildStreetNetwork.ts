@@ -1,7 +1,7 @@
 import { createPointArrays, hasCoordinates } from '../../geometry/PointArrays';
 import type { StreetGraph, StreetNetwork } from '../../streets/StreetNetwork';
 import { createModeMask } from '../../timetable/modeMasks';
-import { WHEELCHAIR_NO } from '../../timetable/Timetable';
+import { WHEELCHAIR_NO, WHEELCHAIR_YES } from '../../timetable/Timetable';
 import { createOffsets, groupBy } from '../collections/grouping';
 import { LOCATION_ENTRANCE, type GtfsStop } from '../gtfs/readStops';
 import { markSnappableEdges } from '../osm/markSnappableEdges';
@@ -41,6 +41,9 @@ export function buildStreetNetwork(
     graph,
     stops: {
       ...createPointArrays(positions),
+      isWheelchairAccessible: Uint8Array.from(stops, stop =>
+        Number(stop.wheelchairBoarding === WHEELCHAIR_YES),
+      ),
       entranceOffsets: createOffsets(stopEntrances.map(list => list.length)),
       entrances: {
         ...createPointArrays(entrances),

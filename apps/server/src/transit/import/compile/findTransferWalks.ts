@@ -1,5 +1,5 @@
 import { getDistanceBetween } from '../../geometry/distance';
-import { DETOUR_FACTOR } from '../../streets/createWalkLocator';
+import { estimateWalkMeters } from '../../streets/createWalkLocator';
 import { createWalkRouter } from '../../streets/createWalkRouter';
 import type { StreetNetwork } from '../../streets/StreetNetwork';
 import type { TransferWalks } from '../../timetable/transferSources';
@@ -9,11 +9,6 @@ import type { GtfsStop } from '../gtfs/readStops';
 const TRANSFER_RADIUS_METERS = 500;
 /** Twenty minutes: a longer way around a river or a motorway is no transfer. */
 const MAX_TRANSFER_WALK_METERS = 1500;
-
-/** Returns 0 if a stop has no coordinates. */
-export function estimateWalkMeters(from: GtfsStop, to: GtfsStop): number {
-  return Math.round(getDistanceBetween(from, to) * DETOUR_FACTOR) || 0;
-}
 
 export function findTransferWalks(
   streets: StreetNetwork,

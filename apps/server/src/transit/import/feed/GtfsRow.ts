@@ -2,16 +2,28 @@ import {
   formatServiceDate,
   parseServiceDate,
 } from '../../timetable/serviceDays';
+import { getOrCreate } from '../collections/grouping';
 import { RowError } from '../ImportReport';
 
 const TIME_PATTERN = /^(\d{1,2}|1[0-5]\d):([0-5]\d)(?::([0-5]\d))?$/;
 const DATE_PATTERN = /^(\d{4})-?(\d{2})-?(\d{2})$/;
 const MAX_INTEGER = 2 ** 31 - 1;
 
+function parseSeconds(column: string, text: string): number {
+  const match = TIME_PATTERN.exec(text);
+  if (!match) {
+    throw new RowError(column, text, 'is not a time in the form HH:MM:SS');
+  }
+  return (
+    Number(match[1]) * 3600 + Number(match[2]) * 60 + Number(match[3] ?? 0)
+  );
+}
+
 /** The current row of a table. A getter throws `RowError` for an invalid value. */
 export class GtfsRow {
   lineNumber = 0;
   private values: string[] = [];
+  private readonly secondsByText = new Map<string, number>();
 
   constructor(
     private readonly columnIndexes: Map<string, number>,
@@ -87,7 +99,8 @@ export class GtfsRow {
 
   /** Returns undefined, for "unknown", unless the value is an integer from 0 to `maximum`. */
   findInteger(column: string, maximum: number): number | undefined {
-    const value = Number(this.getText(column) || NaN);
+    const text = this.getText(column);
+    const value = text ? Number(text) : -1;
     return Number.isInteger(value) && value >= 0 && value <= maximum
       ? value
       : undefined;
@@ -112,12 +125,8 @@ export class GtfsRow {
     if (!text && defaultValue !== undefined) {
       return defaultValue;
     }
-    const match = TIME_PATTERN.exec(text);
-    if (!match) {
-      throw new RowError(column, text, 'is not a time in the form HH:MM:SS');
-    }
-    return (
-      Number(match[1]) * 3600 + Number(match[2]) * 60 + Number(match[3] ?? 0)
+    return getOrCreate(this.secondsByText, text, () =>
+      parseSeconds(column, text),
     );
   }
 

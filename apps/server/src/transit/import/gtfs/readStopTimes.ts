@@ -6,7 +6,7 @@ import type { GtfsFeed } from '../feed/GtfsFeed';
 import type { GtfsRow } from '../feed/GtfsRow';
 import { RowError } from '../ImportReport';
 import type { GtfsStops } from './readStops';
-import type { GtfsTrips } from './readTrips';
+import type { GtfsTrip, GtfsTrips } from './readTrips';
 
 export const NO_TIME = -1;
 const NOT_AVAILABLE = 1;
@@ -44,8 +44,13 @@ export async function readStopTimes(
   const flags = new GrowableArray(Uint8Array);
   const shapeDistances = new GrowableArray(Float32Array);
 
+  let trip: GtfsTrip | null = null;
+
   function addRow(row: GtfsRow): void {
-    const trip = row.getReference('trip_id', trips, 'trips.txt');
+    // Comparing a long id with the previous row's is faster than hashing it.
+    if (row.getText('trip_id') !== trip?.id) {
+      trip = row.getReference('trip_id', trips, 'trips.txt');
+    }
     if (!trip) {
       return;
     }

@@ -15,7 +15,12 @@ function splitWaysAtJunctions({ ways, nodes }: OsmExtract): WalkableWay[] {
   for (const { nodeIndexes, flags } of ways) {
     let start = 0;
     for (let end = 1; end < nodeIndexes.length; end++) {
-      if (useCounts[nodeIndexes[end]] > 1 || end === nodeIndexes.length - 1) {
+      // A loop is split as well, so that the two ends of an edge differ.
+      if (
+        useCounts[nodeIndexes[end]] > 1 ||
+        end === nodeIndexes.length - 1 ||
+        nodeIndexes[end + 1] === nodeIndexes[start]
+      ) {
         edges.push({ nodeIndexes: nodeIndexes.slice(start, end + 1), flags });
         start = end;
       }

@@ -3,7 +3,8 @@ import { createPointIndex } from '../../geometry/createPointIndex';
 import { createPointArrays, hasCoordinates } from '../../geometry/PointArrays';
 import type { OsmFeatures, PointOfInterest } from './readOsmExtract';
 
-const NEIGHBOR_RADIUS_METERS = 300;
+const MAPPED_RADIUS_METERS = 300;
+const ADDRESS_CITY_RADIUS_METERS = 1000;
 /** How far from its center a place lends its name. Extracts rarely have complete boundaries. */
 const CITY_RADIUS_METERS = {
   'place=city': 10_000,
@@ -13,7 +14,7 @@ const CITY_RADIUS_METERS = {
 };
 const DISTRICT_RADIUS_METERS = { 'place=suburb': 2000 };
 
-function createPlaceNameFinder(
+function createPlaceFinder(
   pointsOfInterest: PointOfInterest[],
   radiusByCategory: Record<string, number>,
 ) {
@@ -22,27 +23,28 @@ function createPlaceNameFinder(
   );
   const placeTree = createPointIndex(createPointArrays(places));
   const maxRadiusMeters = Math.max(...Object.values(radiusByCategory));
-  return (position: Coordinates): string => {
-    let name = '';
+  return (position: Coordinates) => {
+    let place: PointOfInterest | undefined;
     let minRelativeDistance = 1;
     placeTree.visitPointsWithin(position, maxRadiusMeters, (index, meters) => {
       const relativeDistance =
         meters / radiusByCategory[places[index].category];
       if (relativeDistance < minRelativeDistance) {
         minRelativeDistance = relativeDistance;
-        name = places[index].name;
+        place = places[index];
       }
     });
-    return name;
+    return place;
   };
 }
 
 function createNeighborFinder<Feature extends Coordinates>(
   features: Feature[],
+  radiusMeters: number,
 ) {
   const tree = createPointIndex(createPointArrays(features));
   return (position: Coordinates): Feature | undefined =>
-    features[tree.findNearestPoint(position, NEIGHBOR_RADIUS_METERS) ?? -1];
+    features[tree.findNearestPoint(position, radiusMeters) ?? -1];
 }
 
 /** The finders return the empty string where the locality is unknown. */
@@ -50,25 +52,37 @@ export function createLocalityFinder({
   streetFeatures,
   pointsOfInterest,
 }: OsmFeatures) {
-  const findStreetFeature = createNeighborFinder(streetFeatures);
+  const findStreetFeature = createNeighborFinder(
+    streetFeatures,
+    MAPPED_RADIUS_METERS,
+  );
   const findAddressWithCity = createNeighborFinder(
     streetFeatures.filter(feature => feature.city),
+    ADDRESS_CITY_RADIUS_METERS,
   );
-  const findNearestCity = createPlaceNameFinder(
+  const findNearestCity = createPlaceFinder(
     pointsOfInterest,
     CITY_RADIUS_METERS,
   );
-  const findDistrict = createPlaceNameFinder(
+  const findDistrict = createPlaceFinder(
     pointsOfInterest,
     DISTRICT_RADIUS_METERS,
   );
   const findCity = (position: Coordinates) =>
-    findAddressWithCity(position)?.city ?? findNearestCity(position);
+    findAddressWithCity(position)?.city ??
+    findNearestCity(position)?.name ??
+    '';
   return {
     findCity,
     /** Returns "District, City". */
-    findLocality: (position: Coordinates, city = findCity(position)) =>
-      [...new Set([findDistrict(position), city])].filter(Boolean).join(', '),
+    findLocality(position: Coordinates, city = findCity(position)) {
+      const district = findDistrict(position);
+      const names =
+        district && findCity(district) === city
+          ? [district.name, city]
+          : [city];
+      return [...new Set(names)].filter(Boolean).join(', ');
+    },
     isInsideExtract: (position: Coordinates) =>
       hasCoordinates(position) && findStreetFeature(position) !== undefined,
   };

@@ -50,21 +50,21 @@ export function markSnappableEdges(
   const majorFlags = flags.map((edgeFlags, edge) =>
     isInMajorComponent(edge) ? edgeFlags : 0,
   );
-  const findEdge = createEdgeFinder(graph);
-  const findMajorEdge = createEdgeFinder({
+  const findEdges = createEdgeFinder(graph);
+  const findMajorEdges = createEdgeFinder({
     ...graph,
     edges: { ...graph.edges, flags: majorFlags },
   });
   const isNearMajorComponent = (node: number) =>
-    findMajorEdge(
+    findMajorEdges(
       getPoint(graph.nodes, node),
       MAX_STOP_SNAP_METERS,
       EDGE_IS_SNAPPABLE,
-    );
+    ).length > 0;
 
   const islands = new Set<number>();
   for (const position of stopPositions) {
-    const link = findEdge(position, MAX_STOP_SNAP_METERS, EDGE_IS_SNAPPABLE);
+    const [link] = findEdges(position, MAX_STOP_SNAP_METERS, EDGE_IS_SNAPPABLE);
     if (link && !isInMajorComponent(link.edgeIndex)) {
       islands.add(edgeComponents[link.edgeIndex]);
     }
@@ -84,7 +84,7 @@ export function markSnappableEdges(
       flags[edge] &= ~EDGE_IS_SNAPPABLE;
     } else if (
       flags[edge] === EDGE_IS_SNAPPABLE &&
-      stepFreeComponents.isInMajorComponent(edge)
+      (stepFreeComponents.isInMajorComponent(edge) || islands.has(component))
     ) {
       flags[edge] |= EDGE_IS_SNAPPABLE_STEP_FREE;
     }

@@ -1,5 +1,5 @@
 import { createReadStream } from 'node:fs';
-import { isUrlSource } from '../../region/regionConfigSchema';
+import { isUrlSource } from '../region/regionConfigSchema';
 
 export interface FeedReadOptions {
   headers: Record<string, string>;
@@ -27,7 +27,7 @@ export async function readFeedSource(
   source: string,
   { headers, maxBytes, timeoutMs }: FeedReadOptions,
   stopSignal: AbortSignal,
-): Promise<Uint8Array> {
+): Promise<Buffer> {
   // On Node 20, `AbortSignal.any` leaks memory with a long-lived signal.
   const controller = new AbortController();
   const abortRead = () => controller.abort();
@@ -49,7 +49,7 @@ export async function readFeedSource(
     )) {
       byteCount += chunk.length;
       if (byteCount > maxBytes) {
-        throw new Error(`The message exceeds the limit of ${maxBytes} bytes`);
+        throw new Error(`The size exceeds the limit of ${maxBytes} bytes`);
       }
       chunks.push(chunk);
     }
