@@ -25,6 +25,8 @@ const SUFFIXES = mapSpellings([
   ['bahnhof', 'bhf', 'bf'],
   ['gate', 'gata', 'gaten', 'gt'],
   ['vei', 'veien', 'veg', 'vegen', 'vn'],
+  ['klinik', 'klinikum'],
+  ['museum', 'museet'],
   ['allee'],
   ['gasse'],
   ['weg'],

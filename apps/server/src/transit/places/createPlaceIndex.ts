@@ -1,20 +1,24 @@
 import type { Snapshot } from '../snapshot/Snapshot';
 import { groupIndexesByKey } from '../timetable/indexLists';
-import { analyzeText, type AnalyzedText } from './analyzeText';
+import { analyzeText } from './analyzeText';
 import { listPlaceEntries, type PlaceEntry } from './listPlaceEntries';
 import type { TermDictionary } from './termDictionary';
 
-/** An inverted index over names and localities. House numbers are not indexed. */
+/**
+ * An inverted index whose documents are the entries' names, followed by the
+ * localities' names. House numbers are not indexed.
+ */
 export interface PlaceIndex {
   snapshot: Snapshot;
   entries: PlaceEntry[];
   /** Per entry, the words of its name that a complete query contains. */
   significantWordMasks: Uint16Array;
+  wordCounts: Uint8Array;
   dictionary: TermDictionary;
   /** Term `n` owns postings `postingOffsets[n]` up to, excluding, `postingOffsets[n + 1]`. */
   postingOffsets: Int32Array;
-  postingEntryIndexes: Int32Array;
-  /** The words of the name that the term covers; 0 for a term of the locality. */
+  postingDocumentIndexes: Int32Array;
+  /** The words of the name that the term covers. */
   postingWordMasks: Uint16Array;
 }
 
@@ -41,29 +45,31 @@ function getSignificantWordMask(
 
 export function createPlaceIndex(snapshot: Snapshot): PlaceIndex {
   const entries = listPlaceEntries(snapshot);
-  const localities = new Map<string, AnalyzedText>(
-    snapshot.places.localityNames.map(name => [name, analyzeText(name)]),
-  );
-  const significantWordMasks = new Uint16Array(entries.length);
   const termTexts: string[] = [];
-  const entryIndexes: number[] = [];
+  const documentIndexes: number[] = [];
   const wordMasks: number[] = [];
-  entries.forEach((entry, entryIndex) => {
-    function addPosting(text: string, wordMask: number): void {
+  function addDocument(name: string, documentIndex: number): string[] {
+    const { words, terms } = analyzeText(name);
+    for (const { text, wordMask } of terms) {
       termTexts.push(text);
-      entryIndexes.push(entryIndex);
+      documentIndexes.push(documentIndex);
       wordMasks.push(wordMask);
     }
-    const name = analyzeText(entry.name);
-    const locality = localities.get(entry.locality)!;
-    name.terms.forEach(term => addPosting(term.text, term.wordMask));
-    locality.terms.forEach(term => addPosting(term.text, 0));
-    significantWordMasks[entryIndex] = getSignificantWordMask(
+    return words;
+  }
+  const localityWords = snapshot.places.localityNames.map(
+    (name, localityIndex) => addDocument(name, entries.length + localityIndex),
+  );
+  const entryWords = entries.map((entry, entryIndex) =>
+    addDocument(entry.name, entryIndex),
+  );
+  const significantWordMasks = Uint16Array.from(entries, (entry, entryIndex) =>
+    getSignificantWordMask(
       entry,
-      name.words,
-      locality.words,
-    );
-  });
+      entryWords[entryIndex],
+      localityWords[entry.localityIndex],
+    ),
+  );
 
   const dictionary = [...new Set(termTexts)].sort();
   const termIndexes = new Map(dictionary.map((text, index) => [text, index]));
@@ -75,9 +81,10 @@ export function createPlaceIndex(snapshot: Snapshot): PlaceIndex {
     snapshot,
     entries,
     significantWordMasks,
+    wordCounts: Uint8Array.from(entryWords, words => words.length),
     dictionary,
     postingOffsets: offsets,
-    postingEntryIndexes: values.map(index => entryIndexes[index]),
+    postingDocumentIndexes: values.map(index => documentIndexes[index]),
     postingWordMasks: new Uint16Array(values.map(index => wordMasks[index])),
   };
 }

@@ -3,11 +3,13 @@ import type { PlaceIndex } from './createPlaceIndex';
 import { EXACT_QUALITY, type WordMatches } from './matchQueryWords';
 import { isNumericToken } from './normalizeText';
 
+const LOCALITY_QUALITY_PENALTY = 3;
 /** A postal code, or a house number that the street lacks. */
 const MISSING_NUMBER_PENALTY = 2;
 const MISSING_WORD_PENALTY = 7;
 /** Applies in full when the query contains none of the name's significant words. */
 const INCOMPLETE_NAME_PENALTY = 2.5;
+const OMITTED_TOWN_WORD_PENALTY = 0.4;
 
 function countBits(mask: number): number {
   let bitCount = 0;
@@ -23,7 +25,7 @@ function countBits(mask: number): number {
  * entry. `houseNumberMask` names the query words to read as a house number.
  */
 export function createTextScorer(
-  { significantWordMasks }: PlaceIndex,
+  { entries, significantWordMasks, wordCounts }: PlaceIndex,
   words: string[],
   { nameWordMasks, qualities }: WordMatches,
 ): (entryIndex: number, houseNumberMask: number) => number {
@@ -33,11 +35,15 @@ export function createTextScorer(
   );
 
   return (entryIndex, houseNumberMask) => {
+    const localityOffset =
+      (entries.length + entries[entryIndex].localityIndex) * words.length;
     let penalty = 0;
     let missingWordCount = 0;
     let hasDistinctiveMatch = false;
     for (let wordIndex = 0; wordIndex < words.length; wordIndex++) {
-      const quality = qualities[entryIndex * words.length + wordIndex];
+      const quality =
+        qualities[entryIndex * words.length + wordIndex] ||
+        qualities[localityOffset + wordIndex] - LOCALITY_QUALITY_PENALTY;
       if (houseNumberMask & (1 << wordIndex)) {
         // The number in "Straße des 17. Juni" is part of the name.
         penalty +=
@@ -56,13 +62,15 @@ export function createTextScorer(
       return -Infinity;
     }
     const significantMask = significantWordMasks[entryIndex];
-    const unmatchedShare =
-      countBits(significantMask & ~nameWordMasks[entryIndex]) /
-      countBits(significantMask);
+    const unmatchedMask =
+      ((1 << wordCounts[entryIndex]) - 1) & ~nameWordMasks[entryIndex];
     return -(
       penalty +
-      missingWordCount * MISSING_WORD_PENALTY +
-      unmatchedShare * INCOMPLETE_NAME_PENALTY
+      MISSING_WORD_PENALTY * missingWordCount +
+      OMITTED_TOWN_WORD_PENALTY * countBits(unmatchedMask & ~significantMask) +
+      INCOMPLETE_NAME_PENALTY *
+        (countBits(unmatchedMask & significantMask) /
+          countBits(significantMask))
     );
   };
 }

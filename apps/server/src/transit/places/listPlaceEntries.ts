@@ -1,5 +1,4 @@
 import type { Place } from '@taktline/core';
-import { getPoint } from '../geometry/PointArrays';
 import type { PlaceData } from '../snapshot/PlaceData';
 import type { Snapshot } from '../snapshot/Snapshot';
 import {
@@ -13,8 +12,9 @@ export interface PlaceEntry {
   type: Place['type'];
   /** The row in the table of stations, streets or points of interest. */
   sourceIndex: number;
+  /** The indexed text, which for a point of interest may be an alias. */
   name: string;
-  locality: string;
+  localityIndex: number;
   lat: number;
   lon: number;
   /** Added to the text score; from 0 for a shop to 3 for the busiest station. */
@@ -45,9 +45,10 @@ function listStationEntries(snapshot: Snapshot): PlaceEntry[] {
     type: 'stop',
     sourceIndex,
     name: getString(stations.names, sourceIndex),
-    locality: places.localityNames[places.stationLocalities[sourceIndex]],
+    localityIndex: places.stationLocalities[sourceIndex],
     importance: 1 + 2 * importances[sourceIndex],
-    ...getPoint(stations, sourceIndex),
+    lat: stations.lats[sourceIndex],
+    lon: stations.lons[sourceIndex],
   }));
 }
 
@@ -70,12 +71,13 @@ function listStreetEntries({
       type: 'address',
       sourceIndex,
       name,
-      locality: localityNames[localityIndex],
+      localityIndex,
       importance:
         0.4 +
         0.6 * Math.sqrt(streetCounts[localityIndex] / maxCount) +
         0.3 * Math.min(1, addressCount / 50),
-      ...getPoint(streets, sourceIndex),
+      lat: streets.lats[sourceIndex],
+      lon: streets.lons[sourceIndex],
     };
   });
 }
@@ -83,23 +85,32 @@ function listStreetEntries({
 function listPointOfInterestEntries({
   pointsOfInterest,
   categoryNames,
-  localityNames,
 }: PlaceData): PlaceEntry[] {
   const categoryImportances = categoryNames.map(
     category =>
       CATEGORY_IMPORTANCES.find(([pattern]) => pattern.test(category))?.[1] ??
       0,
   );
-  return pointsOfInterest.names.map((name, sourceIndex) => ({
-    type: 'poi',
-    sourceIndex,
-    name,
-    locality: localityNames[pointsOfInterest.localities[sourceIndex]],
-    importance:
-      categoryImportances[pointsOfInterest.categories[sourceIndex]] +
-      NOTABLE_IMPORTANCE * pointsOfInterest.isNotable[sourceIndex],
-    ...getPoint(pointsOfInterest, sourceIndex),
-  }));
+  const entries = pointsOfInterest.names.map(
+    (name, sourceIndex): PlaceEntry => ({
+      type: 'poi',
+      sourceIndex,
+      name,
+      localityIndex: pointsOfInterest.localities[sourceIndex],
+      importance:
+        categoryImportances[pointsOfInterest.categories[sourceIndex]] +
+        NOTABLE_IMPORTANCE * pointsOfInterest.isNotable[sourceIndex],
+      lat: pointsOfInterest.lats[sourceIndex],
+      lon: pointsOfInterest.lons[sourceIndex],
+    }),
+  );
+  const aliasEntries = entries.flatMap(entry =>
+    pointsOfInterest.aliases[entry.sourceIndex]
+      .split(';')
+      .filter(Boolean)
+      .map(name => ({ ...entry, name })),
+  );
+  return [...entries, ...aliasEntries];
 }
 
 export function listPlaceEntries(snapshot: Snapshot): PlaceEntry[] {

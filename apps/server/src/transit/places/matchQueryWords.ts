@@ -11,60 +11,62 @@ import {
 export const EXACT_QUALITY = 60;
 const PREFIX_PENALTY = 12;
 const TYPO_PENALTY = 30;
-const LOCALITY_PENALTY = 3;
 const MIN_TYPO_LENGTH = 3;
 const MIN_TYPO_PREFIX_LENGTH = 5;
 
 export interface WordMatches {
   /** The entries whose name matches at least one word of the query. */
   entryIndexes: number[];
-  /** Per entry, the matched words of its name. */
+  /** Per document, the matched words of its name. */
   nameWordMasks: Uint16Array;
-  /** The best match of each query word, at `entryIndex * wordCount + wordIndex`. */
+  /** The best match of each query word, at `documentIndex * wordCount + wordIndex`. */
   qualities: Uint8Array;
 }
 
 export function matchQueryWords(
-  {
-    entries,
-    dictionary,
-    postingOffsets,
-    postingEntryIndexes,
-    postingWordMasks,
-  }: PlaceIndex,
+  placeIndex: PlaceIndex,
   { words, terms }: AnalyzedText,
 ): WordMatches {
+  const { entries, dictionary, postingOffsets, snapshot } = placeIndex;
+  const documentCount = entries.length + snapshot.places.localityNames.length;
   const entryIndexes: number[] = [];
-  const nameWordMasks = new Uint16Array(entries.length);
-  const qualities = new Uint8Array(entries.length * words.length);
+  const nameWordMasks = new Uint16Array(documentCount);
+  const qualities = new Uint8Array(documentCount * words.length);
+
+  /** Only a better match counts, so the prefix of a word does not also cover the word joined to it. */
+  function addPosting(
+    posting: number,
+    wordIndex: number,
+    quality: number,
+  ): void {
+    const documentIndex = placeIndex.postingDocumentIndexes[posting];
+    const qualityIndex = documentIndex * words.length + wordIndex;
+    if (quality > qualities[qualityIndex]) {
+      if (
+        nameWordMasks[documentIndex] === 0 &&
+        documentIndex < entries.length
+      ) {
+        entryIndexes.push(documentIndex);
+      }
+      qualities[qualityIndex] = quality;
+      nameWordMasks[documentIndex] |= placeIndex.postingWordMasks[posting];
+    }
+  }
 
   function addTerms(
     term: Term,
     { start, end }: TermRange,
     quality: number,
   ): void {
-    // A term covers one word or two adjacent ones.
-    const lastWordIndex = 31 - Math.clz32(term.wordMask);
-    const firstWordIndex = 31 - Math.clz32(term.wordMask & -term.wordMask);
-    for (
-      let posting = postingOffsets[start];
-      posting < postingOffsets[end];
-      posting++
-    ) {
-      const entryIndex = postingEntryIndexes[posting];
-      const wordMask = postingWordMasks[posting];
-      if (wordMask !== 0 && nameWordMasks[entryIndex] === 0) {
-        entryIndexes.push(entryIndex);
-      }
-      nameWordMasks[entryIndex] |= wordMask;
-      const postingQuality = quality - (wordMask === 0 ? LOCALITY_PENALTY : 0);
-      for (
-        let wordIndex = firstWordIndex;
-        wordIndex <= lastWordIndex;
-        wordIndex++
-      ) {
-        const index = entryIndex * words.length + wordIndex;
-        qualities[index] = Math.max(qualities[index], postingQuality);
+    for (let wordIndex = 0; wordIndex < words.length; wordIndex++) {
+      if (term.wordMask & (1 << wordIndex)) {
+        for (
+          let posting = postingOffsets[start];
+          posting < postingOffsets[end];
+          posting++
+        ) {
+          addPosting(posting, wordIndex, quality);
+        }
       }
     }
   }

@@ -27,6 +27,8 @@ export interface PlaceData {
   /** Includes towns and districts, with categories such as `place=suburb`. */
   pointsOfInterest: NamedPoints & {
     localities: LocalityIndexes;
+    /** Alternative and translated names, separated by `;`. */
+    aliases: string[];
     /** Indexes into `categoryNames`. */
     categories: Int32Array;
     /** 1 when the feature has a `wikidata` or `wikipedia` tag. */

@@ -22,6 +22,7 @@ function removeDuplicates(
     .map(cluster => ({
       ...(cluster.find(point => !point.category.startsWith('building=')) ??
         cluster[0]),
+      aliases: [...new Set(cluster.flatMap(point => point.aliases))],
       isNotable: cluster.some(point => point.isNotable),
     }));
 }
@@ -69,6 +70,7 @@ export function buildPlaceData(
     },
     pointsOfInterest: {
       names: points.map(point => point.name),
+      aliases: points.map(point => point.aliases.join(';')),
       ...createPointArrays(points),
       localities: internLocalities(points.map(point => findLocality(point))),
       categories: Int32Array.from(points, point =>

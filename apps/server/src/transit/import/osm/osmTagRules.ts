@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@taktline/core';
 import { EDGE_HAS_STEPS, EDGE_IS_SNAPPABLE } from '../../streets/StreetNetwork';
 import type { OsmTags } from './OsmElement';
 
@@ -27,6 +28,13 @@ const POINT_OF_INTEREST_VALUES = Object.entries({
   man_made: /^(tower|lighthouse|observatory|works)$/,
   building: /./,
 });
+
+const ALIAS_KEYS = [
+  'alt_name',
+  'loc_name',
+  'short_name',
+  ...LANGUAGES.map(language => `name:${language}`),
+];
 
 function isWalkable(tags: OsmTags): boolean {
   const { highway = '', foot = '', access = '' } = tags;
@@ -75,4 +83,10 @@ export function getPointOfInterestCategory(tags: OsmTags): string | undefined {
     }
   }
   return undefined;
+}
+
+export function listAliases(tags: OsmTags): string[] {
+  return ALIAS_KEYS.flatMap(key => tags[key]?.split(';') ?? []).filter(
+    alias => alias !== tags.name,
+  );
 }

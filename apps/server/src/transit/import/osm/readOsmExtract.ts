@@ -8,6 +8,7 @@ import {
   getPointOfInterestCategory,
   getWayFlags,
   isStreet,
+  listAliases,
 } from './osmTagRules';
 import { PositionTable, type NodeLookup } from './PositionTable';
 import { readOsmElements } from './readOsmElements';
@@ -26,6 +27,7 @@ export interface StreetFeature extends Coordinates {
 
 export interface PointOfInterest extends Coordinates {
   name: string;
+  aliases: string[];
   category: string;
   isNotable: boolean;
 }
@@ -82,7 +84,12 @@ export async function readOsmExtract(
     if (category) {
       addFeature(
         pointsOfInterest,
-        { name, category, isNotable: Boolean(tags.wikidata ?? tags.wikipedia) },
+        {
+          name,
+          aliases: listAliases(tags),
+          category,
+          isNotable: Boolean(tags.wikidata ?? tags.wikipedia),
+        },
         nodeIds,
       );
     }
