@@ -1,4 +1,4 @@
-import polylineCodec from '@googlemaps/polyline-codec';
+import polylineCodec from '@mapbox/polyline';
 import type { Coordinates } from '@taktline/core';
 import {
   createPointArrays,

@@ -1,7 +1,8 @@
 import type { Coordinates } from '@taktline/core';
 import { getDistanceBetween } from '../geometry/distance';
 import { getWalkSeconds } from '../routing/RoutingOptions';
-import { DETOUR_FACTOR, type WalkEndpoint } from '../streets/createWalkLocator';
+import type { WalkEndpoint } from '../streets/createWalkLocator';
+import { DETOUR_FACTOR } from '';
 import type { Walk } from '../streets/createWalkRouter';
 import { encodePolyline } from '../timetable/encodePolyline';
 import { getStopCoordinates } from '../timetable/stationRecords';
