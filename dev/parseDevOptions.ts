@@ -1,6 +1,8 @@
-import { InstantSchema } from '@taktline/core';
-import { Command, InvalidArgumentError } from 'commander';
-import * as v from 'valibot';
+import { Command } from 'commander';
+import {
+  createIntegerParser,
+  parseInstantOption,
+} from '../apps/server/src/cli/optionParsers';
 
 const MAX_API_PORT = 65_533;
 
@@ -9,25 +11,6 @@ interface DevOptions {
   startTime?: number;
   port: number;
   apiOnly?: boolean;
-}
-
-export function parseInstantOption(value: string): number {
-  if (!v.is(InstantSchema, value)) {
-    throw new InvalidArgumentError(
-      'Expected an instant such as 2027-01-08T08:00:00+01:00.',
-    );
-  }
-  return Date.parse(value);
-}
-
-function parsePortOption(value: string): number {
-  const port = Number(value);
-  if (!Number.isInteger(port) || port < 1 || port > MAX_API_PORT) {
-    throw new InvalidArgumentError(
-      `Expected an integer from 1 to ${MAX_API_PORT}.`,
-    );
-  }
-  return port;
 }
 
 export function parseDevOptions(): DevOptions {
@@ -44,7 +27,7 @@ export function parseDevOptions(): DevOptions {
     .option(
       '--port <number>',
       'API port; the fakes and the preview use the next two',
-      parsePortOption,
+      createIntegerParser(1, MAX_API_PORT),
       3000,
     )
     .option('--api-only', 'skip the preview')

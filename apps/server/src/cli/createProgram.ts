@@ -3,6 +3,11 @@ import type { CliContext } from './CliContext';
 import { runWithDatabase } from './runWithDatabase';
 import { addRegionCommands } from './transit/addRegionCommands';
 import { addTimetableCommands } from './transit/addTimetableCommands';
+import { addOrderCommands } from './ticketing/addOrderCommands';
+import { addReportCommands } from './ticketing/addReportCommands';
+import { addSigningKeyCommands } from './ticketing/addSigningKeyCommands';
+import { addTicketCommands } from './ticketing/addTicketCommands';
+import { addVoucherCommands } from './ticketing/addVoucherCommands';
 
 export function createProgram(context: CliContext): Command {
   const program = new Command('taktline')
@@ -20,5 +25,10 @@ export function createProgram(context: CliContext): Command {
     );
   addRegionCommands(program, context);
   addTimetableCommands(program, context);
+  addVoucherCommands(program, context);
+  addOrderCommands(program, context);
+  addReportCommands(program, context);
+  addSigningKeyCommands(program, context);
+  addTicketCommands(program, context);
   return program;
 }

@@ -1,6 +1,5 @@
 import * as v from 'valibot';
 import { CalendarDateSchema, InstantSchema } from '../common';
-import { addDays } from '../time';
 
 export const MIN_NAME_LENGTH = 2;
 export const MAX_NAME_LENGTH = 60;
@@ -36,8 +35,7 @@ export function isValidBirthDate(birthDate: string, nowMs: number): boolean {
   return (
     v.is(CalendarDateSchema, birthDate) &&
     birthDate >= MIN_BIRTH_DATE &&
-    Date.parse(birthDate) <= nowMs &&
-    addDays(birthDate, 0) === birthDate
+    Date.parse(birthDate) <= nowMs
   );
 }
 
