@@ -1,8 +1,7 @@
 import type { Coordinates } from '@taktline/core';
 import { getDistanceBetween } from '../geometry/distance';
 import { getWalkSeconds } from '../routing/RoutingOptions';
-import type { WalkEndpoint } from '../streets/createWalkLocator';
-import { DETOUR_FACTOR } from '';
+import { DETOUR_FACTOR, type WalkEndpoint } from '../streets/createWalkLocator';
 import type { Walk } from '../streets/createWalkRouter';
 import { encodePolyline } from '../timetable/encodePolyline';
 import { getStopCoordinates } from '../timetable/stationRecords';

@@ -10,7 +10,7 @@ import {
 } from './StreetNetwork';
 
 /** Converts a straight-line distance to a walking distance where no ways are known. */
-const DETOUR_FACTOR = 1.3;
+export const DETOUR_FACTOR = 1.3;
 /** A stop or position farther than this from every way is outside the extract. */
 export const MAX_STOP_SNAP_METERS = 150;
 const MAX_POSITION_SNAP_METERS = 300;
