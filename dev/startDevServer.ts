@@ -25,6 +25,16 @@ import { registerDemoVouchers } from './ticketing/registerDemoVouchers';
 import { startTicketingFakes } from './ticketing/startTicketingFakes';
 
 const HOST = '127.0.0.1';
+/** A table precedes those that it references. */
+const TICKETING_TABLES = [
+  'refunds',
+  'tickets',
+  'orders',
+  'vouchers',
+  'users',
+  'sign_in_codes',
+  'rate_limits',
+];
 
 export interface DevServerOptions extends DemoRegionOptions {
   /** Defaults to the generated demo region. */
@@ -100,7 +110,17 @@ export function startDevServer(options: DevServerOptions) {
     await seedDemoVouchers(server.context.sequelize);
     await realtimeFeed?.connectServer(server.transit);
     const apiUrl = await listenOnPort(server.app, HOST, port);
-    return { ...server, apiUrl, fakesUrl, clock, environment };
+
+    /** Deletes all accounts, orders and mail, and restores the demo vouchers. */
+    async function resetTicketing() {
+      const { sequelize } = server.context;
+      await sequelize.query(
+        TICKETING_TABLES.map(table => `DELETE FROM ${table};`).join(''),
+      );
+      await seedDemoVouchers(sequelize);
+      ticketingFakes.resetFakes();
+    }
+    return { ...server, apiUrl, fakesUrl, clock, environment, resetTicketing };
   });
 }
 

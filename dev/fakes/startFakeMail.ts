@@ -42,6 +42,7 @@ export async function startFakeMail(fakeServer: HttpServer) {
     /** Newest first. */
     listMails: (recipient?: string) =>
       mails.filter(mail => !recipient || mail.to === recipient),
+    clearMails: () => mails.splice(0),
     setAvailability(available: boolean) {
       isAvailable = available;
     },

@@ -42,5 +42,12 @@ export async function startTicketingFakes(
     SIGN_IN_REQUESTS_PER_IP_PER_HOUR: UNLIMITED_RATE,
     UNKNOWN_VOUCHERS_PER_IP_PER_HOUR: UNLIMITED_RATE,
   });
-  return { mail, paypal, createEnvironment };
+
+  function resetFakes() {
+    mail.clearMails();
+    mail.setAvailability(true);
+    paypal.faults.interceptAll();
+    paypal.webhooks.setDeliveryCount(() => 1);
+  }
+  return { mail, paypal, createEnvironment, resetFakes };
 }

@@ -47,6 +47,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
       const backend = new Backend(devServer);
       await backend.callFakes('/clock', { time: START_TIME });
       await backend.callFakes('/realtime/reset', {});
+      await devServer.resetTicketing();
       await provide(backend);
     },
     { auto: true },
