@@ -3,6 +3,7 @@ import type { ServerContext } from '../ServerContext';
 import { registerAlertRoutes } from './alerts/registerAlertRoutes';
 import { registerDepartureRoutes } from './departures/registerDepartureRoutes';
 import { registerJourneyRoutes } from './journeys/http/registerJourneyRoutes';
+import { registerMaps } from './maps/registerMaps';
 import { registerPlaceRoutes } from './places/registerPlaceRoutes';
 import { registerRealtime } from './realtime/registerRealtime';
 import { registerRegionRoutes } from './region/registerRegionRoutes';
@@ -25,7 +26,8 @@ export async function registerTransit(
   registerDepartureRoutes(app, services);
   registerTripRoutes(app, services);
   registerAlertRoutes(app, services);
-  registerRegionRoutes(app, context.region, snapshots, []);
+  const getRegionMaps = await registerMaps(app, context, snapshots);
+  registerRegionRoutes(app, context.region, snapshots, getRegionMaps);
 
   // Loads the first snapshot, so every `deriveState` call must precede it.
   await watchActiveSnapshot(app, context, snapshots);

@@ -8,6 +8,8 @@ export const SAMPLE_REGION: Region = {
   center: { lat: 50.5, lon: 10 },
   modes: ['bus', 'tram', 'suburban', 'regional'],
   networkMaps: [],
+  linesUrl: '/maps/lines.1.json',
+  stopsUrl: '/maps/stops.1.json',
   timetable: { validFrom: '2027-01-01', validTo: '2027-12-31' },
   operator: {
     name: 'Alder Valley Transport',

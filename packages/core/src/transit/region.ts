@@ -35,6 +35,9 @@ export const RegionSchema = v.object({
   center: CoordinatesSchema,
   modes: v.array(TransitModeSchema),
   networkMaps: v.array(NetworkMapSchema),
+  /** Paths on the API of all lines as GeoJSON and of all stops. They change with the timetable. */
+  linesUrl: v.string(),
+  stopsUrl: v.string(),
   timetable: v.object({
     validFrom: CalendarDateSchema,
     validTo: CalendarDateSchema,

@@ -1,7 +1,8 @@
-import { RegionSchema, type NetworkMap } from '@taktline/core';
+import { RegionSchema } from '@taktline/core';
 import * as v from 'valibot';
 import type { HttpServer } from '../../http/HttpServer';
 import type { RegionConfig } from '../../region/regionConfigSchema';
+import type { RegionMaps } from '../maps/registerMaps';
 import type { SnapshotHolder } from '../snapshot/SnapshotHolder';
 import { describeCoverage } from './describeCoverage';
 
@@ -11,7 +12,7 @@ export function registerRegionRoutes(
   app: HttpServer,
   region: RegionConfig,
   snapshots: SnapshotHolder,
-  networkMaps: NetworkMap[],
+  getRegionMaps: () => RegionMaps,
 ): void {
   const getCoverage = snapshots.deriveState(describeCoverage);
   const defaultAttributions = region.osmPath ? [OSM_ATTRIBUTION] : [];
@@ -27,7 +28,7 @@ export function registerRegionRoutes(
       ...getCoverage(),
       name: region.name,
       currency: region.currency,
-      networkMaps,
+      ...getRegionMaps(),
       operator: region.operator ?? null,
       attributions:
         region.attributions.length > 0

@@ -55,6 +55,7 @@ export function createStationFinder(snapshot: Snapshot) {
   );
 
   return {
+    stationsByPriority,
     findNearestStations({ lat, lon }: Coordinates): number[] {
       return around(
         tree,

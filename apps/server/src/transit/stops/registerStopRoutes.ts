@@ -13,8 +13,8 @@ import {
   LongitudeParameterSchema,
 } from '../querySchemas';
 import type { SnapshotHolder } from '../snapshot/SnapshotHolder';
-import { createStationPlace } from '../timetable/stationRecords';
 import { createStationFinder } from './createStationFinder';
+import { createStopRecord } from './createStopRecord';
 import { getQueryPosition } from './getQueryPosition';
 import { getStationIndex } from './getStationIndex';
 
@@ -46,21 +46,8 @@ export function registerStopRoutes(
 ): void {
   const getStationFinder = snapshots.deriveState(createStationFinder);
 
-  function createStopRecord(stationIndex: number): Stop {
-    const { timetable } = snapshots.getSnapshot();
-    const { id, name, lat, lon, modes } = createStationPlace(
-      timetable,
-      stationIndex,
-    );
-    return {
-      id,
-      name,
-      lat,
-      lon,
-      modes,
-      stationPlanUrl: `/stops/${encodeURIComponent(id)}/plan`,
-    };
-  }
+  const readStop = (stationIndex: number) =>
+    createStopRecord(snapshots.getSnapshot().timetable, stationIndex);
 
   function findStops(query: v.InferOutput<typeof StopsQuerySchema>): Stop[] {
     const position = getQueryPosition(query);
@@ -68,12 +55,12 @@ export function registerStopRoutes(
       const [west, south, east, north] = query.bbox;
       return getStationFinder()
         .findStationsInBounds([west, south, east, north])
-        .map(createStopRecord);
+        .map(readStop);
     }
     if (position && !query.bbox) {
       return getStationFinder()
         .findNearestStations(position)
-        .map(createStopRecord)
+        .map(readStop)
         .map(stop => ({
           ...stop,
           distanceMeters: Math.round(getDistanceBetween(position, stop)),
@@ -111,7 +98,7 @@ export function registerStopRoutes(
     },
     ({ params }) => {
       const { timetable } = snapshots.getSnapshot();
-      return { stop: createStopRecord(getStationIndex(timetable, params.id)) };
+      return { stop: readStop(getStationIndex(timetable, params.id)) };
     },
   );
 }

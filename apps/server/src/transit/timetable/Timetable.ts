@@ -14,6 +14,8 @@ export const CAN_ALIGHT = 2;
 export interface Stops {
   ids: IdTable;
   platformCodes: StringTable;
+  /** Empty unless the stop is an entrance. */
+  entranceNames: StringTable;
   /** NaN for a stop without coordinates. */
   lats: Float64Array;
   lons: Float64Array;

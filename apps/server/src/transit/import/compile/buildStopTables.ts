@@ -52,6 +52,11 @@ export function buildStopTables(
     stops: {
       ids: createIdTable([...stops.keys()]),
       platformCodes: createStringTable(stopList.map(stop => stop.platformCode)),
+      entranceNames: createStringTable(
+        stopList.map(stop =>
+          stop.locationType === LOCATION_ENTRANCE ? stop.name : '',
+        ),
+      ),
       ...createPointArrays(stopList),
       stationIndexes,
       parentIndexes: Int32Array.from(

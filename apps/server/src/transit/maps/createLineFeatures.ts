@@ -1,0 +1,102 @@
+import simplify from 'simplify-js';
+import { createLineRecord } from '../timetable/apiRecords';
+import { getIndexList, groupIndexesByKey } from '../timetable/indexLists';
+import { NO_INDEX } from '../timetable/sharedArrays';
+import type { Timetable } from '../timetable/Timetable';
+
+/** About two meters. */
+const TOLERANCE_DEGREES = 0.00002;
+
+/** `x` is the longitude and `y` the latitude. */
+type Path = { x: number; y: number }[];
+
+const roundDegrees = (degrees: number) => Math.round(degrees * 1e5) / 1e5;
+
+function readShapePath({ shapes }: Timetable, shapeIndex: number): Path {
+  const start = shapes.pointOffsets[shapeIndex];
+  return Array.from(
+    { length: shapes.pointOffsets[shapeIndex + 1] - start },
+    (_, index) => ({
+      x: shapes.lons[start + index],
+      y: shapes.lats[start + index],
+    }),
+  );
+}
+
+/** Leaves out segments between two stations that are already drawn: an express trip would cut corners. */
+function listStationPaths(
+  { stations }: Timetable,
+  stationIndexes: number[],
+  drawnStations: Set<number>,
+): Path[] {
+  const paths: Path[] = [];
+  stationIndexes.forEach((stationIndex, position) => {
+    if (
+      position === 0 ||
+      (drawnStations.has(stationIndex) &&
+        drawnStations.has(stationIndexes[position - 1]))
+    ) {
+      paths.push([]);
+    }
+    paths[paths.length - 1].push({
+      x: stations.lons[stationIndex],
+      y: stations.lats[stationIndex],
+    });
+  });
+  return paths;
+}
+
+/** Draws the line's most frequent pattern, then each pattern that reaches a further station. */
+function listLinePaths(
+  timetable: Timetable,
+  patternIndexes: Int32Array,
+): Path[] {
+  const { patterns, stations, stops, trips } = timetable;
+  const countTrips = (index: number) =>
+    patterns.tripOffsets[index + 1] - patterns.tripOffsets[index];
+  const drawnStations = new Set<number>();
+  return [...patternIndexes]
+    .sort((left, right) => countTrips(right) - countTrips(left))
+    .flatMap(patternIndex => {
+      const stationIndexes = Array.from(
+        getIndexList(patterns.stops, patternIndex),
+        index => stops.stationIndexes[index],
+      ).filter(index => !Number.isNaN(stations.lats[index]));
+      if (stationIndexes.every(index => drawnStations.has(index))) {
+        return [];
+      }
+      const shapeIndex = trips.shapeIndexes[patterns.tripOffsets[patternIndex]];
+      const paths =
+        shapeIndex === NO_INDEX
+          ? listStationPaths(timetable, stationIndexes, drawnStations)
+          : [simplify(readShapePath(timetable, shapeIndex), TOLERANCE_DEGREES)];
+      stationIndexes.forEach(index => drawnStations.add(index));
+      return paths.filter(path => path.length > 1);
+    });
+}
+
+/** Returns GeoJSON with one feature per line; its properties are the `Line` record. */
+export function createLineFeatures(timetable: Timetable) {
+  const { lines, patterns } = timetable;
+  const patternsByLine = groupIndexesByKey(
+    patterns.lineIndexes,
+    lines.modeIndexes.length,
+  );
+  const features = Array.from(lines.modeIndexes.keys(), lineIndex => ({
+    type: 'Feature',
+    properties: createLineRecord(timetable, lineIndex),
+    geometry: {
+      type: 'MultiLineString',
+      coordinates: listLinePaths(
+        timetable,
+        getIndexList(patternsByLine, lineIndex),
+      ).map(path => path.map(({ x, y }) => [roundDegrees(x), roundDegrees(y)])),
+    },
+  }));
+  return {
+    type: 'FeatureCollection',
+    features: features.filter(
+      ({ geometry }) => geometry.coordinates.length > 0,
+    ),
+  };
+}
