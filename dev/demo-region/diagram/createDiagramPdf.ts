@@ -33,9 +33,9 @@ function drawZones(pdf: PdfDocument, zoneCount: number): void {
       .roundedRect(-right, top, 2 * right, -2 * top, 28)
       .fill(zone % 2 === 1 ? COLORS.zone : COLORS.paper);
     drawText(
-      pdf.font('bold').fontSize(14),
+      pdf.font('bold').fontSize(13),
       `ZONE ${zone}`,
-      [-1.3 * CELL_SIZE, top + 8],
+      [-0.78 * CELL_SIZE, top + 5],
       COLORS.secondaryText,
     );
   }

@@ -11,6 +11,7 @@ import {
 const FONT_SIZE = 12;
 const ROW_HEIGHT = 13;
 const BADGE_GAP = 2;
+const LABEL_SPACING = 8;
 /** In order of preference. */
 const SIDES: Point[] = [
   [1, 0],
@@ -135,5 +136,9 @@ export function drawLabel(
       best.top + best.rows.length * ROW_HEIGHT + BADGE_GAP,
     ]),
   );
-  return best.box;
+  return {
+    ...best.box,
+    left: best.box.left - LABEL_SPACING,
+    right: best.box.right + LABEL_SPACING,
+  };
 }

@@ -9,6 +9,7 @@ import { STATIONS, type Station } from '../network/stations';
 import {
   COLORS,
   drawMarker,
+  drawText,
   type Marker,
   type PdfDocument,
 } from './drawingPrimitives';
@@ -18,12 +19,23 @@ import { LANE_WIDTH, type DrawnLine } from './layOutLines';
 export const STOP_RADIUS = 5.5;
 export const INTERCHANGE_RADIUS = 7;
 const SAMPLES_PER_SEGMENT = 12;
+/** Lines leave this station on all eight sides, so its marker holds its name. */
+const HUB_STATION_ID = 'central';
+const HUB_MARKER: Marker = {
+  start: [-16, 0],
+  end: [16, 0],
+  radius: 21,
+  color: COLORS.text,
+};
 
 /** Parallel lines get a capsule across their lanes, and crossing lines a circle around them. */
-function createInterchangeMarker(points: Point[]): Marker {
+function createMarker(points: Point[], lineColor: string): Marker {
   const [[start, end]] = points
     .flatMap(from => points.map((to): [Point, Point] => [from, to]))
     .sort((a, b) => getDistance(...b) - getDistance(...a));
+  if (points.length === 1) {
+    return { start, end, radius: STOP_RADIUS, color: lineColor };
+  }
   const isCollinear = points.every(
     point => getSegmentDistance(point, start, end) < 1,
   );
@@ -51,15 +63,10 @@ function layOutStation(station: Station, drawnLines: DrawnLine[]) {
         line.cells.findIndex(cell => getDistance(cell, station.cell) === 0)
       ],
   );
-  const marker: Marker =
-    lines.length > 1
-      ? createInterchangeMarker(stopPoints)
-      : {
-          start: stopPoints[0],
-          end: stopPoints[0],
-          radius: STOP_RADIUS,
-          color: `#${lines[0].color}`,
-        };
+  const marker =
+    station.id === HUB_STATION_ID
+      ? HUB_MARKER
+      : createMarker(stopPoints, `#${lines[0].color}`);
   return [
     {
       station,
@@ -92,6 +99,14 @@ export function drawStations(pdf: PdfDocument, drawnLines: DrawnLine[]): void {
     (a, b) => b.lines.length - a.lines.length,
   )) {
     drawMarker(pdf, marker);
+    if (station.id === HUB_STATION_ID) {
+      const textWidth = pdf
+        .font('bold')
+        .fontSize(15)
+        .widthOfString(station.name);
+      drawText(pdf, station.name, [-textWidth / 2, -9]);
+      continue;
+    }
     const terminatingLines = lines.filter(line =>
       [line.stations[0], line.stations.at(-1)].includes(station),
     );

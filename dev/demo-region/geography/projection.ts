@@ -4,7 +4,11 @@
  * - block: the street lattice, which is the grid stretched outside the city;
  * - WGS 84: the lattice, rotated and bent by noise.
  */
-import type { Coordinates } from '@taktline/core';
+import {
+  getLongitudeScale,
+  METERS_PER_DEGREE,
+  type Coordinates,
+} from '@taktline/core';
 import { createNoise } from './random';
 import type { Point } from './vector';
 
@@ -13,7 +17,6 @@ export const CITY_RADIUS_CELLS = 8;
 const CITY_BLOCKS_PER_CELL = 4;
 const RURAL_BLOCKS_PER_CELL = 16;
 const ORIGIN = { lat: 50.5, lon: 10 };
-const METERS_PER_DEGREE = 111_195;
 const ROTATION_RADIANS = 0.2;
 const WARP_OCTAVES = [
   { wavelengthMeters: 9000, amplitudeMeters: 380 },
@@ -49,7 +52,7 @@ export function projectBlock(block: Point): Coordinates {
     east += amplitudeMeters * sampleEastNoise(...phase);
     north += amplitudeMeters * sampleNorthNoise(...phase);
   }
-  const longitudeScale = Math.cos((ORIGIN.lat * Math.PI) / 180);
+  const longitudeScale = getLongitudeScale(ORIGIN.lat);
   return {
     lat: roundDegrees(ORIGIN.lat + north / METERS_PER_DEGREE),
     lon: roundDegrees(ORIGIN.lon + east / METERS_PER_DEGREE / longitudeScale),

@@ -6,10 +6,11 @@ import {
   RESIDENTIAL_AREAS,
   type Area,
 } from '../town/areas';
-import { createHouses, RAILWAY_SEGMENTS } from '../town/createHouses';
+import { createHouses } from '../town/createHouses';
 import { isMainRoad } from '../town/createStreetEdges';
 import { createStreets, type Street } from '../town/createStreets';
 import { LANDMARKS, type Landmark } from '../town/landmarks';
+import { isNearRailway, RAILWAY_SEGMENTS } from '../town/railways';
 import { RIVER_COURSE, RIVER_NAME, RIVER_OUTLINE } from '../town/river';
 
 export const MAX_TILE_ZOOM = 14;
@@ -138,16 +139,18 @@ export function listTileFeatures(): TileFeature[] {
       }),
     ),
     ...streets.flatMap(listStreetFeatures),
-    ...createHouses(streets).flatMap(({ outline, center, houseNumber }) => [
-      createFeature('building', 'Polygon', outline, {}, MAX_TILE_ZOOM),
-      createFeature(
-        'housenumber',
-        'Point',
-        [center],
-        { housenumber: String(houseNumber) },
-        MAX_TILE_ZOOM,
-      ),
-    ]),
+    ...createHouses(streets)
+      .filter(({ center }) => !isNearRailway(center))
+      .flatMap(({ outline, center, houseNumber }) => [
+        createFeature('building', 'Polygon', outline, {}, MAX_TILE_ZOOM),
+        createFeature(
+          'housenumber',
+          'Point',
+          [center],
+          { housenumber: String(houseNumber) },
+          MAX_TILE_ZOOM,
+        ),
+      ]),
     ...LANDMARKS.map(createLandmarkFeature),
   ];
 }

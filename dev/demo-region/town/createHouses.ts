@@ -1,29 +1,10 @@
 import { createRandom } from '../geography/random';
-import {
-  formatPointKey,
-  getDistance,
-  getSegmentDistance,
-  listPairs,
-  offsetPoint,
-  type Point,
-} from '../geography/vector';
-import { LINES } from '../network/lines';
-import { isRailMode } from '../network/serviceClasses';
-import { convertGridToBlock } from '../geography/projection';
+import { getDistance, offsetPoint, type Point } from '../geography/vector';
 import { STATIONS } from '../network/stations';
 import { CITY_AREAS, findArea, RESIDENTIAL_AREAS } from './areas';
 import type { Street } from './createStreets';
 
 const SETBACK_BLOCKS = 0.1;
-const RAILWAY_CLEARANCE_BLOCKS = 0.2;
-
-export const RAILWAY_SEGMENTS = [
-  ...new Map(
-    LINES.filter(({ mode }) => isRailMode(mode))
-      .flatMap(({ cells }) => listPairs(cells.map(convertGridToBlock)))
-      .map(segment => [segment.map(formatPointKey).sort().join(), segment]),
-  ).values(),
-];
 
 export interface House {
   streetName: string;
@@ -31,18 +12,6 @@ export interface House {
   locality: string;
   center: Point;
   outline: Point[];
-}
-
-function isBuildable(block: Point): boolean {
-  return (
-    !findArea(CITY_AREAS, block) &&
-    RAILWAY_SEGMENTS.every(
-      segment =>
-        getDistance(block, segment[0]) > getDistance(segment[0], segment[1]) ||
-        getSegmentDistance(block, segment[0], segment[1]) >
-          RAILWAY_CLEARANCE_BLOCKS,
-    )
-  );
 }
 
 /** Returns the four lots along one block: odd numbers on the left, even ones on the right. */
@@ -103,5 +72,5 @@ export function createHouses(streets: Street[]): House[] {
       }
     }
   }
-  return houses.filter(({ center }) => isBuildable(center));
+  return houses.filter(({ center }) => !findArea(CITY_AREAS, center));
 }
