@@ -21,15 +21,13 @@ export function findReplacementProblem(
   active: ImportSummary,
   timeMs: number,
 ): string | undefined {
-  const validityProblem = findValidityProblem(candidate, timeMs);
-  if (findValidityProblem(active, timeMs)) {
+  const { date } = getLocalTime(timeMs, active.timeZone);
+  if (active.validTo < date) {
     return undefined;
   }
-  if (
-    !validityProblem &&
-    candidate.stationCount < MIN_STATION_SHARE * active.stationCount
-  ) {
+  if (candidate.stationCount < MIN_STATION_SHARE * active.stationCount) {
     return `serves ${candidate.stationCount} stations, fewer than half of the active timetable's ${active.stationCount}`;
   }
-  return validityProblem;
+  const areBothUpcoming = candidate.validFrom > date && active.validFrom > date;
+  return areBothUpcoming ? undefined : findValidityProblem(candidate, timeMs);
 }

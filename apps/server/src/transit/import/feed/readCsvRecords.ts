@@ -6,12 +6,10 @@ import { MAX_LINE_BYTES } from '../importLimits';
 const CSV_FORMAT = { delimiter: ',', newline: '\n' } as const;
 const MAX_RECORD_LINE_COUNT = 20;
 const PADDING_BEFORE_QUOTED_VALUE = /(^|,)[ \t]+(?="[^"\n]*"[ \t]*(,|$))/gm;
+/** A value is quoted only if its closing quote precedes a comma and no other value opens inside it. */
+const VALUE_WITH_STRAY_QUOTES = /,(?:"((?:(?!,").)*?)"(?=,|$)|([^,]*))/g;
 
 type RecordVisitor = (values: string[], lineNumber: number) => void;
-
-function parseCsv(text: string) {
-  return Papa.parse<string[]>(text, CSV_FORMAT);
-}
 
 function countLines(text: string): number {
   let lineCount = 1;
@@ -36,16 +34,17 @@ function parseFirstRecord(lines: string[], columnCount: number) {
   });
   const lineCount = countLines(data[0].join(''));
   if (
-    lineCount === 1 ||
-    (errors.length === 0 && data[0].length === columnCount)
+    errors.length === 0 &&
+    (lineCount === 1 || data[0].length === columnCount)
   ) {
     return { values: data[0], lineCount };
   }
-  const [values] = parseCsv(lines[0]).data;
-  return {
-    values: [...values.slice(0, -1), ...values.at(-1)!.split(',')],
-    lineCount: 1,
-  };
+  const values = Array.from(
+    `,${lines[0]}`.matchAll(VALUE_WITH_STRAY_QUOTES),
+    ([, quotedValue, plainValue]) =>
+      plainValue ?? quotedValue.replaceAll('""', '"'),
+  );
+  return { values, lineCount: 1 };
 }
 
 /** Streams the records of a UTF-8 CSV file with the number of their first line. */
@@ -81,8 +80,8 @@ export async function readCsvRecords(
   /** Returns the last lines if a record that starts there may continue in the next chunk. */
   function parseLines(bytes: Buffer, lookaheadLineCount: number): string[] {
     const text = decodeLines(bytes);
-    const { data } = parseCsv(`${text}\n`);
-    if (data.length === countLines(text) + 1) {
+    const { data, errors } = Papa.parse<string[]>(`${text}\n`, CSV_FORMAT);
+    if (errors.length === 0 && data.length === countLines(text) + 1) {
       data.pop();
       data.forEach(values => emitRecord(values, 1));
       return [];

@@ -103,7 +103,10 @@ export async function readOsmExtract(
       ways.push({ nodeIds, flags });
     }
     if (tags.name && isStreet(tags)) {
-      addFeature(streetFeatures, { streetName: tags.name }, [middleNodeId]);
+      addFeature(streetFeatures, { streetName: tags.name }, [
+        nodeIds[(nodeIds.length - 1) >> 1],
+        middleNodeId,
+      ]);
     }
     addTaggedFeatures(
       tags,
