@@ -10,7 +10,7 @@ function replaceDatabaseName(
   return Object.assign(new URL(databaseUrl), { pathname: databaseName }).href;
 }
 
-async function runOnMaintenanceDatabase(
+export async function runOnMaintenanceDatabase(
   databaseUrl: string,
   runStatements: (
     sequelize: Sequelize,
