@@ -1,22 +1,18 @@
 import { existsSync, readdirSync } from 'node:fs';
 import { join, resolve } from 'node:path';
-import { Command, InvalidArgumentError } from 'commander';
-import { exitWithError } from '../../apps/server/src/OperatorError';
-import { parseInstantOption } from '../parseDevOptions';
+import { Command } from 'commander';
+import {
+  createIntegerParser,
+  parseInstantOption,
+} from '../../apps/server/src/cli/optionParsers';
+import {
+  exitWithError,
+  OperatorError,
+} from '../../apps/server/src/OperatorError';
 import { DEMO_TARIFF } from '../ticketing/demoTariff';
 import { describeDemoRegion } from './describeDemoRegion';
 import { MAX_SCALE } from './geography/replicas';
 import { writeFileAtomically } from './writeFileAtomically';
-
-function parseScaleOption(value: string): number {
-  const scale = Number(value);
-  if (!Number.isInteger(scale) || scale < 1 || scale > MAX_SCALE) {
-    throw new InvalidArgumentError(
-      `Expected an integer from 1 to ${MAX_SCALE}.`,
-    );
-  }
-  return scale;
-}
 
 async function writeDemoRegion(
   outputDirectory: string,
@@ -54,7 +50,7 @@ new Command('npm run demo-region --')
   .option(
     '--scale <number>',
     'number of copies of the city and its towns',
-    parseScaleOption,
+    createIntegerParser(1, MAX_SCALE),
     1,
   )
   .option(
