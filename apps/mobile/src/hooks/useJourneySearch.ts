@@ -1,3 +1,4 @@
+import type { Journey } from '@taktline/core';
 import { hashKey, useInfiniteQuery } from '@tanstack/react-query';
 import { useEffectEvent, useLayoutEffect } from 'react';
 import { useStore } from 'zustand';
@@ -13,10 +14,15 @@ import { useAppServices } from './useAppServices';
 import { useRefreshWhileFocused } from './useRefreshWhileFocused';
 import { useRegion } from './useRegion';
 
-/** A delay between two page requests can move a journey onto both pages. */
+const getDepartureMs = (journey: Journey) =>
+  Date.parse(journey.departRealtime ?? journey.departPlanned);
+
+/** Pages continue by arrival, and a delay between two requests can put a journey on both. */
 function selectJourneys({ pages }: JourneyPages) {
   const journeys = pages.flatMap(page => page.journeys);
-  return [...new Map(journeys.map(journey => [journey.id, journey])).values()];
+  return [
+    ...new Map(journeys.map(journey => [journey.id, journey])).values(),
+  ].sort((first, second) => getDepartureMs(first) - getDepartureMs(second));
 }
 
 /** The query options for a search with the rider's routing options. */

@@ -19,7 +19,7 @@ export const planner = {
     date: 'Datum',
     time: 'Uhrzeit',
     last: 'Letzte Verbindung',
-    lastHint: 'Der späteste Weg ans Ziel, mit Abfahrt vor 03:00 Uhr nachts',
+    lastHint: 'Die späteste, mit der Sie bis 03:00 Uhr nachts ankommen',
     lastTonight: 'Letzte heute Nacht',
     lastOnDay: '{{day}}, letzte',
     fromNow: 'Ab jetzt',

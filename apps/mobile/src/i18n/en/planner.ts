@@ -19,7 +19,7 @@ export const planner = {
     date: 'Date',
     time: 'Time',
     last: 'Last connection',
-    lastHint: 'The latest way to get there, leaving before 03:00 at night',
+    lastHint: 'The latest one that gets you there by 03:00 at night',
     lastTonight: 'Last tonight',
     lastOnDay: '{{day}}, last',
     fromNow: 'Leaving now',

@@ -23,11 +23,11 @@ export function resolveTimeInput(
   timeZone: string,
 ): TimeSelection {
   if (type === 'last') {
-    // At noon, the calendar date equals the service date.
+    // Before midnight, the calendar date equals the service date. A direct walk starts at this time.
     const date = getServiceDate(timeMs ?? nowMs, timeZone);
     return {
       type,
-      timeMs: resolveLocalTime({ date, hours: 12, minutes: 0 }, timeZone),
+      timeMs: resolveLocalTime({ date, hours: 23, minutes: 0 }, timeZone),
     };
   }
   if (timeMs !== null) {

@@ -20,8 +20,8 @@ test('an arrival without a time is the first quarter hour an hour ahead', () => 
 });
 
 test.each([
-  ['08T02:59', '07T12:00'],
-  ['08T03:00', '08T12:00'],
+  ['08T02:59', '07T23:00'],
+  ['08T03:00', '08T23:00'],
 ])(
   'at %s, the last journey belongs to the service day of %s',
   (now, expected) => {
