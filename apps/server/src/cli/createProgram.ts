@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 import type { CliContext } from './CliContext';
 import { runWithDatabase } from './runWithDatabase';
+import { addAlertCommands } from './transit/addAlertCommands';
 import { addRegionCommands } from './transit/addRegionCommands';
 import { addTimetableCommands } from './transit/addTimetableCommands';
 import { addOrderCommands } from './ticketing/addOrderCommands';
@@ -25,6 +26,7 @@ export function createProgram(context: CliContext): Command {
     );
   addRegionCommands(program, context);
   addTimetableCommands(program, context);
+  addAlertCommands(program, context);
   addVoucherCommands(program, context);
   addOrderCommands(program, context);
   addReportCommands(program, context);
