@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@taktline/core';
 
 export const MIB = 1024 * 1024;
 
-/** Applies to the GTFS zip, the OSM extract and the zone polygons, each on its own. */
+/** Applies to the GTFS zip and to the OSM extract. */
 export const MAX_SOURCE_BYTES = 512 * MIB;
 export const MAX_UNPACKED_BYTES = 4000 * MIB;
 export const MAX_ZIP_ENTRY_COUNT = 1000;
