@@ -44,12 +44,13 @@ export const tracking = {
   start: 'Folgen',
   active: 'Aktiv',
   stop: 'Nicht mehr folgen',
-  started: 'Wir erinnern Sie ans Losgehen, Umsteigen und Aussteigen.',
+  started: 'Wir erinnern Sie unterwegs an jeden Schritt.',
   startedWithoutReminders:
     'Sie folgen der Verbindung. Erlauben Sie Mitteilungen, um erinnert zu werden.',
   stopped: 'Sie folgen dieser Verbindung nicht mehr',
   channel: 'Erinnerungen unterwegs',
-  destination: 'Nach {{destination}}',
+  destination: 'Ziel: {{destination}}',
+  reminderBody: 'Ihr Ziel: {{destination}}',
   steps: {
     leave: 'Um {{time}} losgehen: {{place}}',
     board: 'Um {{time}} einsteigen: {{place}}',

@@ -44,11 +44,12 @@ export const tracking = {
   start: 'Follow',
   active: 'Following',
   stop: 'Stop following',
-  started: 'We will remind you when to leave, change and get off.',
+  started: 'You will get reminders along the way.',
   startedWithoutReminders: 'Following. Allow notifications to get reminders.',
   stopped: 'No longer following this connection',
   channel: 'Journey reminders',
   destination: 'To {{destination}}',
+  reminderBody: 'On your way to {{destination}}',
   steps: {
     leave: 'Leave at {{time}} for {{place}}',
     board: 'Board at {{place}} at {{time}}',

@@ -6,6 +6,7 @@ import { TimeZoneNote } from '../../../components/common/TimeZoneNote';
 import { Row, Text } from '../../../components/ui';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { joinLabels } from '../../../utils/transitLabels';
+import { findInterruption } from '../utils/interruption';
 import {
   describeJourney,
   describeTransfers,
@@ -28,6 +29,7 @@ export function JourneyHeader({
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { departure, durationMinutes } = getJourneyTimes(journey);
+  const isInterrupted = findInterruption(journey) !== null;
   const { zones } = journey;
   const dayLabel =
     !formatter.isSameDay(departure.timeMs, nowMs) &&
@@ -54,13 +56,19 @@ export function JourneyHeader({
               {dayLabel}
             </Text>
           )}
-          <Text size="title" weight="bold" isTabular>
+          <Text
+            size="title"
+            weight="bold"
+            color={isInterrupted ? 'textSecondary' : 'text'}
+            isTabular
+            isStruck={isInterrupted}
+          >
             {formatTimeRange(formatter, journey)}
           </Text>
           <Text size="caption" color="textSecondary">
             {joinLabels(
               [
-                formatter.formatDuration(durationMinutes),
+                !isInterrupted && formatter.formatDuration(durationMinutes),
                 describeTransfers(t, formatter.formatDistance, journey),
                 zoneLabel,
               ],

@@ -60,7 +60,7 @@ export function TrackedJourneyCardView({
     ({ endTimeMs }) => endTimeMs > nowMs,
   );
   const nextLeg = step?.nextLeg;
-  const boardingLabels = nextLeg ? describeBoarding(t, formatter, nextLeg) : [];
+  const boardingLabels = step ? describeBoarding(t, formatter, step) : [];
   const isCurrent = isOnline && nowMs - updatedAtMs < MAX_REALTIME_AGE_MS;
   const formatDayAndTime = (timeMs: number) =>
     joinLabels([

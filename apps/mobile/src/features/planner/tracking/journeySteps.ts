@@ -93,16 +93,21 @@ export function describeStep(
   });
 }
 
-/** The direction, departure time and platform of `leg`. */
+/** The direction, departure time and platform of the step's `nextLeg`. */
 export function describeBoarding(
   t: TFunction,
   { formatTime }: Formatter,
-  leg: TransitLeg,
+  { type, nextLeg }: JourneyStep,
 ) {
-  const [stopTime] = leg.stopTimes;
+  const stopTime = nextLeg?.stopTimes[0];
+  if (!nextLeg || !stopTime) {
+    return [];
+  }
   return [
-    leg.direction && t('journey.direction', { direction: leg.direction }),
-    formatTime(getLegDeparture(leg).timeMs),
-    stopTime && describePlatform(t, leg.mode, stopTime),
+    nextLeg.direction &&
+      t('journey.direction', { direction: nextLeg.direction }),
+    // The title of a boarding step already has the time.
+    type !== 'board' && formatTime(getLegDeparture(nextLeg).timeMs),
+    describePlatform(t, nextLeg.mode, stopTime),
   ];
 }

@@ -42,8 +42,8 @@ function createReminderContents(
     id,
     title: describeStep(t, formatter, step),
     body: step.nextLeg
-      ? `${describeLine(t, step.nextLeg)} ${joinLabels(describeBoarding(t, formatter, step.nextLeg), ' · ')}`
-      : t('tracking.destination', { destination }),
+      ? `${describeLine(t, step.nextLeg)} ${joinLabels(describeBoarding(t, formatter, step), ' · ')}`
+      : t('tracking.reminderBody', { destination }),
     triggerTimeMs:
       triggerTimeMs === null
         ? null

@@ -2,7 +2,7 @@ import { getServiceDayEndMs, type Journey } from '@taktline/core';
 import { isTransitLeg } from '../../../utils/transitLeg';
 import { findInterruption } from './interruption';
 
-/** The last usable transit journey that departs in the service day of `timeMs`. `journeys` ascend by departure. */
+/** The last usable transit journey that arrives within the service day of `timeMs`. `journeys` ascend by departure. */
 export function findLastJourney(
   journeys: Journey[],
   timeMs: number,
@@ -11,7 +11,7 @@ export function findLastJourney(
   const endMs = getServiceDayEndMs(timeMs, timeZone);
   return journeys.findLast(
     journey =>
-      Date.parse(journey.departPlanned) < endMs &&
+      Date.parse(journey.arriveRealtime ?? journey.arrivePlanned) <= endMs &&
       journey.legs.some(isTransitLeg) &&
       !findInterruption(journey),
   );

@@ -24,7 +24,7 @@ export function getLegMinutes(leg: Leg) {
   return leg.mode === 'walk'
     ? Math.max(
         1,
-        Math.round(
+        Math.ceil(
           (Date.parse(leg.plannedEnd) - Date.parse(leg.plannedStart)) /
             MINUTE_MS,
         ),
