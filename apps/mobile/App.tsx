@@ -1,3 +1,5 @@
+import { ErrorBoundary } from 'react-error-boundary';
+import { RecoveryScreen } from './src/features/tickets/screens/RecoveryScreen';
 import { AppNavigator } from './src/navigation/AppNavigator';
 import { AppEffects } from './src/services/AppEffects';
 import { AppProviders } from './src/services/AppProviders';
@@ -6,8 +8,10 @@ import type { AppServices } from './src/services/createAppServices';
 export function App({ services }: { services: AppServices }) {
   return (
     <AppProviders services={services}>
-      <AppEffects />
-      <AppNavigator />
+      <ErrorBoundary FallbackComponent={RecoveryScreen}>
+        <AppEffects />
+        <AppNavigator />
+      </ErrorBoundary>
     </AppProviders>
   );
 }

@@ -6,3 +6,5 @@ export const UNEXPECTED_ERROR = 'unexpected_error';
 export const LOCATION_DENIED = 'location_denied';
 /** The location permission is granted, but the fix failed. */
 export const LOCATION_UNAVAILABLE = 'location_unavailable';
+/** Device storage could not be read or written. */
+export const STORAGE_UNAVAILABLE = 'storage_unavailable';

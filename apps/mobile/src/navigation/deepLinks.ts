@@ -42,4 +42,19 @@ export const DEEP_LINKS: DeepLinks = {
       to: OptionalTextSchema,
     }),
   },
+  Shop: {
+    path: 'product/:productId?',
+    paramsSchema: v.object({ productId: OptionalTextSchema }),
+  },
+  Ticket: {
+    path: 'ticket/:ticketId',
+    paramsSchema: v.object({ ticketId: IdSchema }),
+  },
+  Tickets: {
+    path: 'tickets',
+    paramsSchema: v.pipe(
+      v.unknown(),
+      v.transform(() => undefined),
+    ),
+  },
 };

@@ -4,6 +4,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type { TripReference } from '../api/createTransitApi';
+import type { FareTrip, OrderRequest } from '@taktline/core';
 import type { JourneyEndpoints, JourneySearch } from '../utils/journeySearch';
 
 /** The first screen of each tab. */
@@ -11,7 +12,7 @@ export type TabRootParamList = {
   Planner: Partial<JourneyEndpoints> | undefined;
   Departures: { stopId?: string } | undefined;
   Map: undefined;
-  Shop: undefined;
+  Shop: { productId?: string } | undefined;
   Tickets: undefined;
 };
 
@@ -33,6 +34,18 @@ export type SharedParamList = {
   Disruptions: { alertIds?: string[] } | undefined;
   AlertDetail: { alertId: string };
   Favorites: undefined;
+  JourneyShop: { trip: FareTrip; hasKnownZones: boolean };
+  CheapestTickets: { trip: FareTrip };
+  Cart: { resumesCheckout: boolean } | undefined;
+  Payment: { orderId: string; approvalUrl: string };
+  /** `request` is what the rider tried to buy; `orderId` can be an earlier order that blocked it. */
+  PurchaseResult: { orderId: string; request?: OrderRequest };
+  Ticket: { ticketId: string };
+  Account: undefined;
+  SignIn: { resumesCheckout: boolean } | undefined;
+  Profile: undefined;
+  OrderHistory: undefined;
+  Settings: undefined;
 };
 
 export type TabRootName = keyof TabRootParamList;

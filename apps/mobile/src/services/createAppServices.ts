@@ -15,6 +15,9 @@ import { createRoutingOptionsStore } from '../store/routingOptionsStore';
 import { createSettingsStore } from '../store/settingsStore';
 import { createTrackedJourneyStore } from '../store/trackedJourneyStore';
 import { createServerClock } from './createServerClock';
+import { createTicketingApi } from './ticketing/createTicketingApi';
+import { createTicketingServices } from './ticketing/createTicketingServices';
+import { createTicketingStores } from './ticketing/createTicketingStores';
 
 export interface AppConfig {
   apiBaseUrl: string;
@@ -27,8 +30,10 @@ export function createAppServices(
   platform: PlatformServices,
   config: AppConfig,
 ) {
-  const clock = createServerClock(platform.storage, platform.device);
+  // Ticket states depend on the clock, so it is stored with the tickets.
+  const clock = createServerClock(platform.secureStorage, platform.device);
   const stores = {
+    ...createTicketingStores(platform),
     alertNotifications: createAlertNotificationStore(platform.storage),
     favorites: createFavoritesStore(platform.storage),
     recentPlaces: createRecentPlacesStore(platform.storage),
@@ -51,6 +56,7 @@ export function createAppServices(
     onServerTime: clock.recordServerTime,
   });
   const api = {
+    ...createTicketingApi(apiClient, stores),
     transit: createTransitApi(apiClient),
   };
   const queryClient = createQueryClient(platform.connectivity);
@@ -71,6 +77,7 @@ export function createAppServices(
     queryClient,
     queryPersistence,
     stores,
+    ticketing: createTicketingServices({ api, clock, stores }),
     getRegion,
     getFormatter: () => createFormatter(i18n.t, getLanguage(), getRegion()),
     /** Await it before reading a store. It never rejects, and a later call repeats failed reads. */

@@ -13,7 +13,8 @@ export function useBackgroundFetch() {
     stores.trackedJourney,
     state => state.tracked !== null,
   );
-  const isEnabled = isNotifying || isTracking;
+  const isSignedIn = useStore(stores.session, state => state.token !== null);
+  const isEnabled = isNotifying || isTracking || isSignedIn;
   useEffect(() => {
     void platform.backgroundFetch.setEnabled(isEnabled);
   }, [platform, isEnabled]);

@@ -6,6 +6,7 @@ import { createPersistedStore } from './createPersistedStore';
 const SettingsSchema = v.object({
   language: v.picklist(['system', ...LANGUAGES]),
   theme: v.picklist(['system', 'light', 'dark']),
+  hasTicketNotifications: v.boolean(),
 });
 export type Settings = v.InferOutput<typeof SettingsSchema>;
 
@@ -15,6 +16,10 @@ export function createSettingsStore(storage: KeyValueStorage) {
     key: 'settings',
     version: 1,
     schema: SettingsSchema,
-    initialState: { language: 'system', theme: 'system' },
+    initialState: {
+      language: 'system',
+      theme: 'system',
+      hasTicketNotifications: true,
+    },
   });
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAlerts } from '../../hooks/useAlerts';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { IconButton } from '../ui';
+import { AccountButton } from './AccountButton';
 
 /** The top-bar actions of a tab's first screen: Favorites, Disruptions, Account. */
 export function MainActions() {
@@ -27,6 +28,7 @@ export function MainActions() {
         count={alertCount}
         onPress={() => navigation.navigate('Disruptions')}
       />
+      <AccountButton />
     </>
   );
 }

@@ -44,6 +44,5 @@ export const favorites = {
   nextDeparture: 'nächste Abfahrt: {{line}}, {{time}}',
   notify: 'Störungen mitteilen',
   notifyHint: 'Eine Mitteilung für jede neue Störung bei einem Favoriten.',
-  notificationsBlocked: 'Mitteilungen sind für Taktline ausgeschaltet.',
   channelName: 'Störungen bei Favoriten',
 };

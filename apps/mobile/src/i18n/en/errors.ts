@@ -14,4 +14,27 @@ export const errors = {
   trip_not_found: 'This trip is no longer in the timetable.',
   outside_region:
     'There is no stop within 5 km of the start or the destination. Choose a place in the network area.',
+  storage_unavailable:
+    'This phone could not save the purchase, so it was not started. Check your free storage.',
+  unauthorized: 'Your session has ended. Please sign in again.',
+  email_invalid: 'Enter an address like name@example.com.',
+  code_incomplete: 'Enter the 6 digits from the email.',
+  code_invalid:
+    'This code is wrong or has expired. Check it, or send a new one.',
+  mail_unavailable:
+    'We could not send the email. Please try again in a moment.',
+  voucher_invalid: 'Code not valid',
+  product_not_found: 'A ticket in your cart is no longer on sale.',
+  valid_from_invalid: 'A start date in your cart is no longer possible.',
+  name_required: 'Enter your name under Account before you buy.',
+  price_changed:
+    'The price has changed. Check the new total in your cart and pay again.',
+  payment_in_progress:
+    'A payment is still being processed. Please try again when it is finished.',
+  payment_unavailable:
+    'PayPal is not answering. You were not charged. Please try again.',
+  order_not_found: 'This purchase does not belong to your account.',
+  ticket_not_found: 'This ticket was bought with another account.',
+  ticket_not_refundable:
+    'This ticket has started and can no longer be refunded.',
 };

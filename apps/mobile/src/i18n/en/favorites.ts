@@ -40,6 +40,5 @@ export const favorites = {
   nextDeparture: 'next: {{line}}, {{time}}',
   notify: 'Notify me of disruptions',
   notifyHint: 'One notification for each new disruption on a favorite.',
-  notificationsBlocked: 'Notifications are turned off for Taktline.',
   channelName: 'Disruptions on favorites',
 };

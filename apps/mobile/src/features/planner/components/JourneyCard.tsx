@@ -1,4 +1,5 @@
 import type { Journey } from '@taktline/core';
+import isDeepEqual from 'fast-deep-equal';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,6 +12,7 @@ import {
   joinLabels,
 } from '../../../utils/transitLabels';
 import { findInterruption } from '../utils/interruption';
+import { describeFare, type JourneyFare } from '../utils/journeyFare';
 import {
   describeJourney,
   describeTransfers,
@@ -18,11 +20,13 @@ import {
 } from '../utils/journeyLabels';
 import { getJourneyNotes } from '../utils/journeyNotes';
 import { getBadgeTime, getJourneyTimes } from '../utils/journeyTimes';
+import { FareHint } from './FareHint';
 import { LegSummary } from './LegSummary';
 import { NoteBadge } from './NoteBadge';
 
 interface JourneyCardProps {
   journey: Journey;
+  fare?: JourneyFare | null;
   hasDeparted: boolean;
   isLastJourney: boolean;
   isStepFree: boolean;
@@ -31,6 +35,7 @@ interface JourneyCardProps {
 
 export const JourneyCard = memo(function JourneyCardContent({
   journey,
+  fare,
   hasDeparted,
   isLastJourney,
   isStepFree,
@@ -57,6 +62,7 @@ export const JourneyCard = memo(function JourneyCardContent({
         hasDeparted && t('journey.departed'),
         badgeTime && describeRealtimeStatus(t, formatter, badgeTime),
         ...notes.map(note => t(`journey.notes.${note}`)),
+        fare && describeFare(t, formatter, fare),
       ])}
       style={styles.card}
     >
@@ -97,10 +103,11 @@ export const JourneyCard = memo(function JourneyCardContent({
             ' · ',
           )}
         </Text>
+        {fare && <FareHint fare={fare} />}
       </Row>
     </Card>
   );
-});
+}, isDeepEqual);
 
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({ card: { gap: spacing.sm, paddingVertical: 14 } });

@@ -6,6 +6,7 @@ import { Button, SectionHeader } from '../../../components/ui';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useStyles, type Theme } from '../../../theme';
 import { getTransitLegs } from '../../../utils/transitLeg';
+import type { JourneyFare } from '../utils/journeyFare';
 import { getJourneyTimes, getLegStartMs } from '../utils/journeyTimes';
 import { JourneyCard } from './JourneyCard';
 
@@ -21,6 +22,7 @@ export interface JourneyListProps {
   isStepFree: boolean;
   previousPage: PageControl;
   nextPage: PageControl;
+  getFare?(journey: Journey): JourneyFare | null;
   onOpenJourney(journey: Journey): void;
 }
 
@@ -41,6 +43,7 @@ export function JourneyList({
   isStepFree,
   previousPage,
   nextPage,
+  getFare,
   onOpenJourney,
 }: JourneyListProps) {
   const { t } = useTranslation();
@@ -68,6 +71,7 @@ export function JourneyList({
           )}
           <JourneyCard
             journey={journey}
+            fare={getFare?.(journey)}
             hasDeparted={hasDeparted(journey, nowMs)}
             isLastJourney={journey.id === lastJourneyId}
             isStepFree={isStepFree}

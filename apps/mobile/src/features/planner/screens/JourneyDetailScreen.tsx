@@ -9,7 +9,13 @@ import { useDataStatus } from '../../../hooks/useDataStatus';
 import { useServerTime } from '../../../hooks/useServerTime';
 import type { ScreenProps } from '../../../navigation/types';
 import { getEndpointName } from '../../../utils/journeyEndpoint';
+import {
+  CheapestTicketsLink,
+  CoverageBanner,
+  JourneyTicketButton,
+} from '../components/JourneyTicketActions';
 import { useJourneyDetail } from '../hooks/useJourneyDetail';
+import { useJourneyFares } from '../hooks/useJourneyFares';
 import { useJourneyTracking } from '../hooks/useJourneyTracking';
 import { formatShareText } from '../utils/formatShareText';
 import { getAlternativeSearch } from '../utils/interruption';
@@ -28,6 +34,7 @@ export function JourneyDetailScreen({
   const nowMs = useServerTime();
   const status = useDataStatus(query);
   const alertBanner = useAlertBanner(detail?.journey.alertIds);
+  const getFare = useJourneyFares();
 
   if (!detail) {
     return (
@@ -40,6 +47,7 @@ export function JourneyDetailScreen({
     );
   }
   const { journey, endpoints } = detail;
+  const fare = getFare(journey);
   const startTracking = () =>
     trackJourney({
       journey,
@@ -60,8 +68,11 @@ export function JourneyDetailScreen({
         <>
           <CachedDataBanner status={status} />
           <AlertBanner {...alertBanner} />
+          {fare && <CoverageBanner fare={fare} />}
         </>
       }
+      fareLink={fare && <CheapestTicketsLink fare={fare} />}
+      footer={fare && <JourneyTicketButton fare={fare} />}
       onToggleTracking={isTracked ? stopTracking : startTracking}
       onShare={() =>
         platform.links.shareText(

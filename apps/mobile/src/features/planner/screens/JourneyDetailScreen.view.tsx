@@ -22,6 +22,8 @@ interface JourneyDetailViewProps extends JourneyTimelineProps {
   mapButton?: ReactNode;
   /** Banners above the timeline: the age of cached data, and alerts. */
   notices?: ReactNode;
+  /** Shown below the timeline. */
+  fareLink?: ReactNode;
   /** The ticket action. */
   footer?: ReactNode;
   onToggleTracking(): void;
@@ -37,6 +39,7 @@ export function JourneyDetailView({
   favoriteButton,
   mapButton,
   notices,
+  fareLink,
   footer,
   onToggleTracking,
   onShare,
@@ -87,6 +90,7 @@ export function JourneyDetailView({
       )}
       {notices}
       <JourneyTimeline {...timelineProps} journey={journey} />
+      {fareLink}
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import { useRegion } from '../../../hooks/useRegion';
 import { useServerTime } from '../../../hooks/useServerTime';
 import type { ScreenProps } from '../../../navigation/types';
 import { DEFAULT_ROUTING_OPTIONS } from '../../../utils/routingOptions';
+import { useJourneyFares } from '../hooks/useJourneyFares';
 import { useLocationRequest } from '../hooks/useLocationRequest';
 import { findLastJourney } from '../utils/findLastJourney';
 import { JourneyResultsView } from './JourneyResultsScreen.view';
@@ -76,6 +77,7 @@ export function JourneyResultsScreen({
             }
           : null
       }
+      getFare={useJourneyFares()}
       onOpenJourney={openJourney}
       onResetOptions={() =>
         stores.routingOptions.updateState(() => DEFAULT_ROUTING_OPTIONS)

@@ -1,5 +1,6 @@
 import { FavoritesStrip } from '../../../components/common/favorites/FavoritesStrip';
 import { MainActions } from '../../../components/common/MainActions';
+import { ValidTicketCard } from '../../../components/common/ValidTicketCard';
 import { useLocationPermission } from '../../../hooks/useLocationPermission';
 import type { ScreenProps } from '../../../navigation/types';
 import { TrackedJourneyCard } from '../components/TrackedJourneyCard';
@@ -13,7 +14,12 @@ export function PlannerScreen({ route }: ScreenProps<'Planner'>) {
       isLocationDenied={useLocationPermission().status === 'denied'}
       favorites={<FavoritesStrip />}
       actions={<MainActions />}
-      statusCards={<TrackedJourneyCard />}
+      statusCards={
+        <>
+          <ValidTicketCard />
+          <TrackedJourneyCard />
+        </>
+      }
     />
   );
 }

@@ -1,0 +1,40 @@
+import {
+  ProfileResponseSchema,
+  SignInResponseSchema,
+  type ProfileUpdate,
+} from '@taktline/core';
+import * as v from 'valibot';
+import type { ApiClient } from './createApiClient';
+
+export function createAccountApi({ request }: ApiClient) {
+  return {
+    requestSignInCode: (email: string) =>
+      request(v.unknown(), {
+        method: 'POST',
+        url: '/auth/request',
+        data: { email },
+      }),
+    verifySignInCode: (email: string, code: string) =>
+      request(SignInResponseSchema, {
+        method: 'POST',
+        url: '/auth/verify',
+        data: { email, code },
+      }),
+    revokeSession: () =>
+      request(v.unknown(), { method: 'POST', url: '/auth/sign-out', data: {} }),
+    getProfile: async () =>
+      (await request(ProfileResponseSchema, { url: '/profile' })).profile,
+    updateProfile: async (data: ProfileUpdate) =>
+      (
+        await request(ProfileResponseSchema, {
+          method: 'PATCH',
+          url: '/profile',
+          data,
+        })
+      ).profile,
+    deleteProfile: () =>
+      request(v.unknown(), { method: 'DELETE', url: '/profile' }),
+  };
+}
+
+export type AccountApi = ReturnType<typeof createAccountApi>;

@@ -1,0 +1,39 @@
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Badge, Row, Text } from '../../../components/ui';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useTicketLabels } from '../../../hooks/useTicketLabels';
+import { describeCoverage, type JourneyFare } from '../utils/journeyFare';
+
+export function FareHint({ fare }: { fare: JourneyFare }) {
+  const { t } = useTranslation();
+  const { formatDuration, formatPrice } = useFormatter();
+  const { describeZones } = useTicketLabels();
+  const coverageLabel = describeCoverage(t, fare, formatDuration);
+  const isCovered = fare.coverage?.uncoveredMinutes === 0;
+  if (coverageLabel) {
+    return (
+      <Row style={styles.hint}>
+        <Badge
+          label={coverageLabel}
+          tone={isCovered ? 'primary' : 'warning'}
+          icon={isCovered ? Check : Clock}
+        />
+      </Row>
+    );
+  }
+  return fare.priceCents === null ? null : (
+    <Row style={styles.hint}>
+      <Text size="caption" color="textSecondary">
+        {describeZones(fare.trip.zones)}
+      </Text>
+      <Text size="label" weight="bold" isTabular>
+        {formatPrice(fare.priceCents)}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ hint: { marginLeft: 'auto' } });

@@ -1,0 +1,86 @@
+import { MAX_ITEM_QUANTITY } from '@taktline/core';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  Button,
+  Card,
+  IconButton,
+  Row,
+  Stepper,
+  Text,
+} from '../../../components/ui';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useTicketLabels } from '../../../hooks/useTicketLabels';
+import { useStyles } from '../../../theme';
+import type { PricedLine } from '../utils/priceCart';
+import { createStyles } from './shopCard.styles';
+import { ValidityText } from './ValidityText';
+
+interface CartLineCardProps {
+  pricedLine: PricedLine;
+  nowMs: number;
+  /** 0 removes the line. */
+  onChangeQuantity(quantity: number): void;
+  onStartNow(): void;
+}
+
+export function CartLineCard({
+  pricedLine,
+  nowMs,
+  onChangeQuantity,
+  onStartNow,
+}: CartLineCardProps) {
+  const { t } = useTranslation();
+  const { formatPrice } = useFormatter();
+  const { describeProduct } = useTicketLabels();
+  const styles = useStyles(createStyles);
+  const { line, product } = pricedLine;
+  const name = product ? describeProduct(product) : t('cart.unknownProduct');
+  return (
+    <Card style={styles.card}>
+      <Row>
+        <View accessible style={styles.texts}>
+          <Text weight="bold">{name}</Text>
+          {pricedLine.problem ? (
+            <Text size="label" color="danger">
+              {t(`cart.problems.${pricedLine.problem}`)}
+            </Text>
+          ) : (
+            <ValidityText validity={pricedLine.validity} nowMs={nowMs} />
+          )}
+        </View>
+        <View style={styles.cornerAction}>
+          <IconButton
+            icon={X}
+            color="textSecondary"
+            label={t('cart.remove', { name })}
+            onPress={() => onChangeQuantity(0)}
+          />
+        </View>
+      </Row>
+      {pricedLine.problem === 'valid_from_invalid' && (
+        <Button
+          label={t('cart.startNow')}
+          variant="tinted"
+          isCompact
+          onPress={onStartNow}
+        />
+      )}
+      {product && (
+        <Row isSpread canWrap>
+          <Stepper
+            label={name}
+            value={line.quantity}
+            min={1}
+            max={MAX_ITEM_QUANTITY}
+            onChange={onChangeQuantity}
+          />
+          <Text size="headline" weight="bold" isTabular>
+            {formatPrice(product.mobilePriceCents * line.quantity)}
+          </Text>
+        </Row>
+      )}
+    </Card>
+  );
+}

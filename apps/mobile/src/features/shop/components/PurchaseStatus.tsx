@@ -1,0 +1,82 @@
+import type { Order } from '@taktline/core';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { EmptyState } from '../../../components/ui';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useTheme } from '../../../theme';
+import type { PurchasePhase } from '../utils/getPurchasePhase';
+
+interface PurchaseStatusProps {
+  phase: PurchasePhase;
+  order: Order | undefined;
+  ticketCount: number;
+  isCartKept: boolean;
+}
+
+export function PurchaseStatus({
+  phase,
+  order,
+  ticketCount,
+  isCartKept,
+}: PurchaseStatusProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { formatPrice } = useFormatter();
+  const appendCartNote = (message: string) =>
+    isCartKept ? `${message} ${t('checkout.cartKept')}` : message;
+  switch (phase) {
+    case 'confirming':
+      return (
+        <>
+          <EmptyState
+            icon={Hourglass}
+            title={t('checkout.confirming')}
+            message={t('checkout.confirmingHint')}
+          />
+          <ActivityIndicator
+            aria-label={t('common.loading')}
+            color={colors.primary}
+          />
+        </>
+      );
+    case 'unconfirmed':
+      return (
+        <EmptyState
+          icon={Hourglass}
+          tone="warning"
+          title={t('checkout.unconfirmed')}
+          message={appendCartNote(t('checkout.unconfirmedHint'))}
+        />
+      );
+    case 'paid':
+      return (
+        <EmptyState
+          icon={CircleCheck}
+          tone="success"
+          title={t('checkout.paid', { count: ticketCount })}
+          message={
+            order &&
+            t('checkout.paidHint', {
+              price: formatPrice(order.totalCents, order.currency),
+            })
+          }
+        />
+      );
+    default:
+      return (
+        <EmptyState
+          icon={CircleX}
+          tone={phase === 'failed' ? 'danger' : 'neutral'}
+          title={t(`checkout.${phase}`)}
+          message={appendCartNote(
+            order?.failureReason
+              ? t(`checkout.reasons.${order.failureReason}`)
+              : '',
+          )}
+        />
+      );
+  }
+}

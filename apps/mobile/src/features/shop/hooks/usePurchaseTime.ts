@@ -1,0 +1,7 @@
+import type { PurchaseTime } from '@taktline/core';
+import { useRegion } from '../../../hooks/useRegion';
+import { useServerTime } from '../../../hooks/useServerTime';
+
+export function usePurchaseTime(): PurchaseTime {
+  return { nowMs: useServerTime(), timeZone: useRegion().timeZone };
+}

@@ -1,0 +1,146 @@
+import type { Order, Ticket } from '@taktline/core';
+import Bell from 'lucide-react-native/icons/bell';
+import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
+import { useTranslation } from 'react-i18next';
+import { ConfirmedAction } from '../../../components/common/ConfirmedAction';
+import { ErrorBanner } from '../../../components/common/ErrorBanner';
+import { TicketSummaryCard } from '../../../components/common/TicketSummaryCard';
+import { Banner, Button, Screen } from '../../../components/ui';
+import { PurchaseStatus } from '../components/PurchaseStatus';
+import type { PurchasePhase } from '../utils/getPurchasePhase';
+
+interface PurchaseResultViewProps {
+  phase: PurchasePhase;
+  order: Order | undefined;
+  tickets: Ticket[];
+  cartUnitCount: number;
+  errorCode: string | null;
+  isRetrying: boolean;
+  canEnableNotifications: boolean;
+  nowMs: number;
+  onBuyAnyway(): void;
+  onClose(): void;
+  onEnableNotifications(): void;
+  onOpenCart(): void;
+  onOpenTicket(ticket: Ticket): void;
+  onRetry(): void;
+}
+
+function RecoveryActions({
+  phase,
+  order,
+  cartUnitCount,
+  errorCode,
+  isRetrying,
+  ...handlers
+}: PurchaseResultViewProps) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ErrorBanner errorCode={errorCode} />
+      {phase !== 'confirming' && (
+        <Button
+          label={t('common.retry')}
+          isLoading={isRetrying}
+          onPress={handlers.onRetry}
+        />
+      )}
+      {order?.status === 'pending' && order.paymentInProgress && (
+        <ConfirmedAction
+          title={t('checkout.buyAnywayQuestion')}
+          message={t('checkout.buyAnywayHint')}
+          confirmLabel={t('checkout.buyAnyway')}
+          onConfirm={handlers.onBuyAnyway}
+        >
+          {onPress => (
+            <Button
+              label={t('checkout.buyAnyway')}
+              variant="tinted"
+              isDisabled={isRetrying}
+              onPress={onPress}
+            />
+          )}
+        </ConfirmedAction>
+      )}
+      {cartUnitCount > 0 ? (
+        <Button
+          label={t('checkout.backToCart')}
+          variant="plain"
+          isCompact
+          onPress={handlers.onOpenCart}
+        />
+      ) : (
+        <Button
+          label={t('common.close')}
+          variant="plain"
+          isCompact
+          onPress={handlers.onClose}
+        />
+      )}
+    </>
+  );
+}
+
+export function PurchaseResultView(props: PurchaseResultViewProps) {
+  const { t } = useTranslation();
+  const {
+    phase,
+    order,
+    tickets,
+    cartUnitCount,
+    canEnableNotifications,
+    nowMs,
+    onOpenTicket,
+  } = props;
+  const [firstTicket] = tickets;
+  const isPaid = phase === 'paid';
+  return (
+    <Screen
+      title={t('checkout.resultTitle')}
+      onBack={props.onClose}
+      footer={
+        firstTicket ? (
+          <Button
+            label={t('fares.showTicket')}
+            onPress={() => onOpenTicket(firstTicket)}
+          />
+        ) : (
+          <RecoveryActions {...props} />
+        )
+      }
+    >
+      <PurchaseStatus
+        phase={phase}
+        order={order}
+        ticketCount={tickets.length}
+        isCartKept={cartUnitCount > 0}
+      />
+      {isPaid && cartUnitCount > 0 && (
+        <Banner
+          icon={ShoppingCart}
+          title={t('checkout.cartRemainder', { count: cartUnitCount })}
+          onPress={props.onOpenCart}
+        />
+      )}
+      {tickets.map(ticket => (
+        <TicketSummaryCard
+          key={ticket.id}
+          ticket={ticket}
+          nowMs={nowMs}
+          onPress={() => onOpenTicket(ticket)}
+        />
+      ))}
+      {canEnableNotifications && (isPaid || phase === 'unconfirmed') && (
+        <Button
+          label={t(
+            isPaid ? 'checkout.enableReminder' : 'checkout.enableNotice',
+          )}
+          icon={Bell}
+          variant="tinted"
+          isCompact
+          onPress={props.onEnableNotifications}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import { HOUR_MS, type Product } from '@taktline/core';
+import type { DeferredPurchase } from '../../../store/cartStore';
+
+/** A return trip can start well after the planned time. */
+const OFFER_RETENTION_MS = 6 * HOUR_MS;
+
+export interface DeferredOffer {
+  purchase: DeferredPurchase;
+  items: (Product & { quantity: number })[];
+}
+
+export function isStillOffered(
+  { startMs }: DeferredPurchase,
+  nowMs: number,
+): boolean {
+  return nowMs < startMs + OFFER_RETENTION_MS;
+}
+
+export function getDeferredOffers(
+  purchases: DeferredPurchase[],
+  products: readonly Product[],
+  nowMs: number,
+): DeferredOffer[] {
+  return purchases
+    .filter(purchase => isStillOffered(purchase, nowMs))
+    .map(purchase => ({
+      purchase,
+      items: purchase.lines.flatMap(({ productId, quantity }) =>
+        products
+          .filter(({ id }) => id === productId)
+          .map(product => ({ ...product, quantity })),
+      ),
+    }))
+    .filter(({ items }) => items.length > 0);
+}

@@ -1,0 +1,76 @@
+import type { Ticket } from '@taktline/core';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { IconButton, Row, Text } from '../../../components/ui';
+
+const SWIPE_DISTANCE = 32;
+
+interface TicketPagerProps {
+  ticket: Ticket;
+  /** The controls appear when it holds `ticket` and at least one other. */
+  pages: Ticket[];
+  children: ReactNode;
+  onSelectTicket(ticket: Ticket): void;
+}
+
+export function TicketPager({
+  ticket,
+  pages,
+  children,
+  onSelectTicket,
+}: TicketPagerProps) {
+  const { t } = useTranslation();
+  const index = pages.findIndex(({ id }) => id === ticket.id);
+  const hasPages = index >= 0 && pages.length > 1;
+
+  function turnPage(step: number) {
+    const page = pages[index + step];
+    if (page) {
+      onSelectTicket(page);
+    }
+  }
+
+  const swipe = Gesture.Pan()
+    .enabled(hasPages)
+    .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
+    .failOffsetY([-SWIPE_DISTANCE, SWIPE_DISTANCE])
+    .runOnJS(true)
+    .onEnd(({ translationX }) => turnPage(-Math.sign(translationX)));
+
+  return (
+    <>
+      {hasPages && (
+        <Row isSpread style={styles.controls}>
+          <IconButton
+            icon={ChevronLeft}
+            label={t('tickets.previous')}
+            isDisabled={index === 0}
+            onPress={() => turnPage(-1)}
+          />
+          <Text weight="bold" align="center" aria-live="polite">
+            {t('tickets.page', {
+              number: index + 1,
+              total: pages.length,
+              passenger: t(`fares.passengers.${ticket.passenger}`),
+            })}
+          </Text>
+          <IconButton
+            icon={ChevronRight}
+            label={t('tickets.next')}
+            isDisabled={index === pages.length - 1}
+            onPress={() => turnPage(1)}
+          />
+        </Row>
+      )}
+      <GestureDetector gesture={swipe} touchAction="pan-y">
+        <View collapsable={false}>{children}</View>
+      </GestureDetector>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ controls: { marginVertical: -8 } });

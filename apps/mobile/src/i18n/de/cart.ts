@@ -1,0 +1,33 @@
+export const cart = {
+  title: 'Warenkorb',
+  withCount_one: 'Warenkorb, {{count}} Ticket',
+  withCount_other: 'Warenkorb, {{count}} Tickets',
+  empty: 'Ihr Warenkorb ist leer',
+  emptyHint: 'Wählen Sie ein Ticket im Shop.',
+  openShop: 'Zum Shop',
+  remove: '{{name}} entfernen',
+  startNow: 'Stattdessen jetzt beginnen',
+  unknownProduct: 'Ticket nicht mehr im Verkauf',
+  problems: {
+    product_not_found: 'Entfernen Sie dieses Ticket, um zu bezahlen.',
+    valid_from_invalid: 'Das Startdatum ist nicht mehr möglich.',
+  },
+  voucherCode: 'Gutscheincode',
+  applyVoucher: 'Einlösen',
+  voucher: 'Gutschein {{code}}',
+  removeVoucher: 'Gutschein entfernen',
+  forfeited: '{{price}} dieses Gutscheins würden verfallen',
+  forfeitedHint: 'Ein Gutschein lässt sich nur einmal einlösen.',
+  subtotal: 'Zwischensumme',
+  discount: 'Rabatt',
+  total: 'Summe',
+  clear: 'Warenkorb leeren',
+  clearQuestion: 'Warenkorb leeren?',
+  clearHint:
+    'Alle Tickets und der Gutschein werden aus dem Warenkorb entfernt.',
+  pay: 'Bezahlen',
+  payHint:
+    'Sie bezahlen auf der nächsten Seite mit PayPal. Preise inklusive Steuern.',
+  nameTitle: 'Welcher Name steht auf dem Ticket?',
+  saveName: 'Speichern und weiter',
+};

@@ -1,0 +1,35 @@
+export const settings = {
+  title: 'Einstellungen',
+  language: 'Sprache',
+  languages: {
+    system: 'Automatisch',
+    en: 'English',
+    de: 'Deutsch',
+  },
+  theme: 'Darstellung',
+  themes: {
+    system: 'Automatisch',
+    light: 'Hell',
+    dark: 'Dunkel',
+  },
+  notifications: 'Mitteilungen',
+  ticketNotifications: 'Ticket-Erinnerungen',
+  ticketNotificationsHint:
+    'Bevor ein Ticket endet und wenn eine Zahlung nachträglich bestätigt wird',
+  notificationsDenied: 'Mitteilungen sind für Taktline ausgeschaltet',
+  privacy: 'Datenschutz',
+  clearHistory: 'Verlauf löschen',
+  clearHistoryHint: 'Letzte Orte und gespeicherte Ergebnisse',
+  clearHistoryQuestion: 'Verlauf löschen?',
+  clearHistoryMessage:
+    'Letzte Orte und gespeicherte Ergebnisse werden von diesem Telefon entfernt. Favoriten und Tickets bleiben.',
+  historyCleared: 'Verlauf gelöscht',
+  terms: 'Tarif- und Nutzungsbedingungen',
+  privacyNotice: 'Datenschutzhinweise',
+  writeEmail: 'Schreiben Sie uns',
+  callPhone: 'Rufen Sie uns an',
+  operator: 'Betreiber',
+  about: 'Über die App',
+  attributions: 'Datenquellen',
+  version: 'Version',
+};

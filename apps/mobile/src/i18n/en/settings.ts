@@ -1,0 +1,35 @@
+export const settings = {
+  title: 'Settings',
+  language: 'Language',
+  languages: {
+    system: 'Automatic',
+    en: 'English',
+    de: 'Deutsch',
+  },
+  theme: 'Appearance',
+  themes: {
+    system: 'Automatic',
+    light: 'Light',
+    dark: 'Dark',
+  },
+  notifications: 'Notifications',
+  ticketNotifications: 'Ticket reminders',
+  ticketNotificationsHint:
+    'Before a ticket ends, and when a late payment is confirmed',
+  notificationsDenied: 'Notifications are off for Taktline',
+  privacy: 'Privacy',
+  clearHistory: 'Clear history',
+  clearHistoryHint: 'Recent places and saved results',
+  clearHistoryQuestion: 'Clear your history?',
+  clearHistoryMessage:
+    'Recent places and saved results are removed from this phone. Favorites and tickets stay.',
+  historyCleared: 'History cleared',
+  terms: 'Terms and conditions',
+  privacyNotice: 'Privacy notice',
+  writeEmail: 'Write to us',
+  callPhone: 'Call us',
+  operator: 'Operator',
+  about: 'About',
+  attributions: 'Data sources',
+  version: 'Version',
+};
