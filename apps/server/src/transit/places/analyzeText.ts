@@ -9,7 +9,7 @@ export interface Term {
   /** Bit `n` is set when the term covers `words[n]`. */
   wordMask: number;
   /**
-   * `word`: a canonical word, or one joined to its suffix (`hauptstrasse`).
+   * `word`: a canonical word, or one joined to its suffix (`marktplatz`).
    * `variant`: any other two adjacent words, or a token before canonicalization.
    * `unfolded`: a token with its digraphs (`neuenheim`).
    */

@@ -1,6 +1,10 @@
+import { foldDigraphs } from './normalizeText';
+
 function mapSpellings(groups: string[][]): Map<string, string> {
   return new Map(
-    groups.flatMap(group => group.map(spelling => [spelling, group[0]])),
+    groups.flatMap(group =>
+      group.map(spelling => [foldDigraphs(spelling), foldDigraphs(group[0])]),
+    ),
   );
 }
 
@@ -20,7 +24,7 @@ const ABBREVIATIONS = mapSpellings([
 
 /** Words that are written both joined to the preceding word and apart from it. */
 const SUFFIXES = mapSpellings([
-  ['strasse', 'str', 'strase'],
+  ['strasse', 'str'],
   ['platz', 'pl', 'plass', 'plassen'],
   ['bahnhof', 'bhf', 'bf'],
   ['gate', 'gata', 'gaten', 'gt'],
@@ -39,7 +43,7 @@ export function isSuffixWord(word: string): boolean {
   return SUFFIXES.has(word);
 }
 
-/** Returns one or two canonical words: `hauptstr` gives `haupt` and `strasse`. */
+/** Splits a folded token into canonical words: `marktpl` gives `markt` and `platz`. */
 export function canonicalizeToken(token: string): string[] {
   const word = SUFFIXES.get(token) ?? ABBREVIATIONS.get(token) ?? token;
   const suffixIndex = word.search(COMPOUND_PATTERN);

@@ -28,9 +28,9 @@ export function splitIntoTokens(text: string): string[] {
   );
 }
 
-/** Maps `ae`, `oe`, `ue` and `aa` to the base letter of `ä`, `ö`, `ü` and `å`. */
+/** Reduces the two-letter spellings of `ä`, `ö`, `ü`, `å` and `ß` to one letter. */
 export function foldDigraphs(token: string): string {
-  return token.replace(/(a)[ae]+|([ou])e+/g, '$1$2');
+  return token.replace(/(a)[ae]+|([ou])e+|(s)s+/g, '$1$2$3');
 }
 
 export function isNumericToken(token: string): boolean {

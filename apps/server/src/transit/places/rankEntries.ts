@@ -9,10 +9,10 @@ import type { PlaceEntry } from './listPlaceEntries';
 import { matchQueryWords } from './matchQueryWords';
 
 export const MAX_PLACE_COUNT = 10;
-/** Results this far below the best one are noise. */
-const MAX_SCORE_GAP = 5;
+/** A text match this much worse than that of the first result is dropped. */
+const MAX_TEXT_SCORE_GAP = 4.5;
 const ADDRESS_BONUS = 1;
-const PENALTY_PER_DISTANCE_DOUBLING = 0.4;
+const PENALTY_PER_DISTANCE_DOUBLING = 0.5;
 const NEARBY_METERS = 2000;
 /** From outside the region, every result is equally far. */
 const MAX_DISTANCE_METERS = 60_000;
@@ -25,7 +25,7 @@ export interface PlaceQuery {
 
 export interface RankedEntry {
   entry: PlaceEntry;
-  score: number;
+  textScore: number;
   /** The street's addresses that match the house number in the query. */
   addressIndexes: number[];
 }
@@ -57,34 +57,33 @@ export function rankEntries(
     if (type && entry.type !== type) {
       continue;
     }
-    let score = getTextScore(entryIndex, 0) + entry.importance;
+    let textScore = getTextScore(entryIndex, 0);
     let addressIndexes: number[] = [];
     for (const houseNumber of entry.type === 'address' ? houseNumbers : []) {
       const addressScore =
-        getTextScore(entryIndex, houseNumber.wordMask) +
-        entry.importance +
-        ADDRESS_BONUS;
-      if (addressScore > Math.max(score, minScore)) {
+        getTextScore(entryIndex, houseNumber.wordMask) + ADDRESS_BONUS;
+      if (addressScore > Math.max(textScore, minScore - entry.importance)) {
         const foundIndexes = findAddressIndexes(
           index.snapshot.places,
           entry.sourceIndex,
           houseNumber,
         );
         if (foundIndexes.length > 0) {
-          score = addressScore;
+          textScore = addressScore;
           addressIndexes = foundIndexes;
         }
       }
     }
+    // The entry's index breaks ties, so the order of the query's words cannot.
+    let score = textScore + entry.importance - entryIndex * 1e-12;
     if (position && score > minScore) {
       score -= getDistancePenalty(entry, position);
     }
-    // The entry's index breaks ties, so the order of the query's words cannot.
-    score -= entryIndex * 1e-12;
     if (score > minScore) {
-      queue.push({ entry, score, addressIndexes }, score);
+      queue.push({ entry, textScore, addressIndexes }, score);
       if (queue.length > MAX_PLACE_COUNT) {
-        minScore = queue.pop()!.score;
+        queue.pop();
+        minScore = queue.peekValue()!;
       }
     }
   }
@@ -93,6 +92,7 @@ export function rankEntries(
     queue.pop()!,
   ).reverse();
   return rankedEntries.filter(
-    ({ score }) => score > rankedEntries[0].score - MAX_SCORE_GAP,
+    ({ textScore }) =>
+      textScore > rankedEntries[0].textScore - MAX_TEXT_SCORE_GAP,
   );
 }
