@@ -6,9 +6,11 @@ import {
   type RunnerOptions,
   type Task,
 } from 'graphile-worker';
+import { Pool } from 'pg';
 import type { Logger } from 'pino';
 
 const RESTART_DELAY_MS = 1000;
+const CONNECTION_TIMEOUT_MS = 5000;
 const CONCURRENCY = 4;
 
 export interface Job {
@@ -18,8 +20,21 @@ export interface Job {
   run(signal?: AbortSignal): Promise<void>;
 }
 
+/** graphile-worker's own pool loses its error listeners while its connections are still open. */
+function createPool(connectionString: string, logger: Logger): Pool {
+  const logError = (err: Error) =>
+    logger.warn({ err }, 'job queue connection lost');
+  return new Pool({
+    connectionString,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    max: CONCURRENCY,
+  })
+    .on('error', logError)
+    .on('connect', client => client.on('error', logError));
+}
+
 function createRunnerOptions(
-  databaseUrl: string,
+  pgPool: Pool,
   jobs: Job[],
   logger: Logger,
 ): RunnerOptions {
@@ -31,10 +46,11 @@ function createRunnerOptions(
         .run(abortSignal)
         .catch(err => logger.error({ err, job: job.name }, 'job failed'));
   return {
-    connectionString: databaseUrl,
+    pgPool,
     concurrency: CONCURRENCY,
-    maxPoolSize: CONCURRENCY,
     noHandleSignals: true,
+    // Without batching, a failed release is an unhandled rejection that ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new WorkerLogger(
       () => (level, message) =>
         logger[level === 'error' ? 'warn' : 'debug'](message),
@@ -60,7 +76,8 @@ export async function startJobRunner(
   jobs: Job[],
   logger: Logger,
 ): Promise<() => Promise<void>> {
-  const startRunner = () => run(createRunnerOptions(databaseUrl, jobs, logger));
+  const pool = createPool(databaseUrl, logger);
+  const startRunner = () => run(createRunnerOptions(pool, jobs, logger));
   const logError = (err: unknown) => logger.error({ err }, 'job runner failed');
   const controller = new AbortController();
   const stopRequest = new Promise(resolve =>
@@ -77,6 +94,7 @@ export async function startJobRunner(
       }
     }
     await runner.stop().catch(logError);
+    await pool.end();
   }
 
   const supervision = superviseRunner();

@@ -1,0 +1,46 @@
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { createTemporaryDatabase } from '../../../../../dev/database/databaseAdministration';
+import { terminateConnections } from '../../../../../dev/database/terminateConnections';
+import { createLogger } from '../../createLogger';
+import { openConnectionPool } from '../../database/connectDatabase';
+import { startJobRunner } from '../startJobRunner';
+
+const POLLING = { timeout: 30_000, interval: 50 };
+
+test('jobs still run after the connection broke while a job was being released', async () => {
+  const { databaseUrl, dropDatabase } = await createTemporaryDatabase();
+  onTestFinished(dropDatabase);
+  const sequelize = await openConnectionPool(databaseUrl);
+  onTestFinished(() => sequelize.close());
+  let finishJob;
+  const run = vi
+    .fn(async () => {})
+    .mockReturnValueOnce(new Promise(resolve => (finishJob = resolve)));
+  const jobs = [{ name: 'probe', schedule: '0 0 31 2 *', run }];
+  onTestFinished(
+    await startJobRunner(databaseUrl, jobs, createLogger('silent')),
+  );
+  const addJob = () =>
+    sequelize.query("SELECT graphile_worker.add_job('probe')");
+
+  await addJob();
+  await vi.waitFor(() => expect(run).toHaveBeenCalledTimes(1), POLLING);
+  // The lock holds up the release until its connection is cut. The pool has one connection.
+  await sequelize.query('BEGIN; LOCK graphile_worker.jobs IN EXCLUSIVE MODE');
+  finishJob();
+  await vi.waitFor(async () => {
+    await sequelize.query('SELECT pg_stat_clear_snapshot()');
+    const [rows] = await sequelize.query(
+      `SELECT FROM pg_stat_activity
+       WHERE datname = current_database() AND wait_event_type = 'Lock' AND query ILIKE '%delete from%'`,
+    );
+    expect(rows).not.toEqual([]);
+  }, POLLING);
+  await terminateConnections(sequelize);
+  await sequelize.query('COMMIT');
+
+  await vi.waitFor(async () => {
+    await addJob();
+    expect(run.mock.calls.length).toBeGreaterThan(5);
+  }, POLLING);
+});
