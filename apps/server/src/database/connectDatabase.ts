@@ -1,3 +1,4 @@
+import pg from 'pg';
 import { Sequelize } from 'sequelize';
 import { OperatorError } from '../OperatorError';
 import { migrateDatabase } from './migrateDatabase';
@@ -5,11 +6,23 @@ import { migrateDatabase } from './migrateDatabase';
 const CONNECTION_TIMEOUT_MS = 5000;
 const POOL_SIZE = 10;
 
+/**
+ * Sequelize adds its error listener a tick after connecting. A connection that
+ * PostgreSQL terminates within that tick would otherwise end the process.
+ */
+class ClientWithErrorListener extends pg.Client {
+  constructor(config: pg.ClientConfig) {
+    super(config);
+    this.on('error', () => {});
+  }
+}
+
 export async function openConnectionPool(
   databaseUrl: string,
 ): Promise<Sequelize> {
   const sequelize = new Sequelize(databaseUrl, {
     logging: false,
+    dialectModule: { ...pg, Client: ClientWithErrorListener },
     pool: { max: POOL_SIZE, acquire: 2 * CONNECTION_TIMEOUT_MS },
     dialectOptions: { connectionTimeoutMillis: CONNECTION_TIMEOUT_MS },
     // Timestamps are written explicitly from the injected clock.
