@@ -23,7 +23,12 @@ export function createQueryPersistence(
   storage: KeyValueStorage,
 ) {
   const persister = createAsyncStoragePersister({
-    storage,
+    // After a failed read the cache starts empty.
+    storage: {
+      getItem: key => storage.getItem(key).catch(() => null),
+      setItem: (key, value) => storage.setItem(key, value),
+      removeItem: key => storage.removeItem(key),
+    },
     key: 'query-cache',
     serialize: serializeQueryCache,
     deserialize: deserializeQueryCache,
@@ -43,10 +48,7 @@ export function createQueryPersistence(
     });
 
   async function restoreCache() {
-    // After a failed read the cache starts empty.
-    await Promise.allSettled([
-      persistQueryClientRestore({ queryClient, persister }),
-    ]);
+    await persistQueryClientRestore({ queryClient, persister });
     queryClient.getQueryCache().subscribe(event => {
       if (hasNewPersistedData(event)) {
         void saveCache();

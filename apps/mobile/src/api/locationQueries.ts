@@ -33,10 +33,10 @@ export async function requestLocationPermission(
   queryClient: QueryClient,
 ) {
   const status = await location.requestPermission();
-  queryClient.setQueryData(
-    getLocationPermissionQuery(location).queryKey,
-    status,
-  );
+  const { queryKey } = getLocationPermissionQuery(location);
+  // A read that started before the answer would overwrite it.
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, status);
   return status;
 }
 

@@ -9,6 +9,8 @@ export interface Countdown {
   time: EventTime;
   /** Null when the clock time is shown instead. */
   minutes: number | null;
+  /** The time is a prediction and is not cached. */
+  isLive: boolean;
 }
 
 /** `nowMs` is null for cached data, on which a countdown would claim knowledge that the app lacks. */
@@ -27,6 +29,7 @@ export function getCountdown(
   return {
     time: getDepartureTime(planned, realtime),
     minutes: minutes <= MAX_COUNTDOWN_MINUTES ? minutes : null,
+    isLive: realtime !== null && nowMs !== null,
   };
 }
 

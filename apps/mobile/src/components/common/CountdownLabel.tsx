@@ -13,11 +13,10 @@ interface CountdownLabelProps {
 export function CountdownLabel({ countdown, size }: CountdownLabelProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { status } = countdown.time;
-  const color = REALTIME_TEXT_COLORS[status];
+  const color = REALTIME_TEXT_COLORS[countdown.time.status];
   return (
     <Row gap="xs">
-      {status !== 'scheduled' && (
+      {countdown.isLive && (
         <Icon icon={Radio} size={14} color={color} isActive />
       )}
       <Text size={size} weight="bold" color={color} isTabular>

@@ -38,7 +38,9 @@ export function FavoriteList({
           columns={1}
           rowGap={spacing.sm}
           customHandle
+          // A touch on the handle always drags, however soon and fast it moves.
           dragActivationDelay={0}
+          dragActivationFailOffset={Infinity}
           activeItemScale={1.02}
           overDrag="vertical"
           scrollableRef={scrollViewRef}

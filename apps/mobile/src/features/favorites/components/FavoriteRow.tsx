@@ -93,6 +93,9 @@ const createStyles = ({ colors, radius, sizes, spacing }: Theme) =>
       justifyContent: 'flex-end',
       gap: spacing.sm,
       paddingHorizontal: spacing.lg,
+      // The inset keeps the fill from showing at the card's antialiased corners.
+      margin: 1,
+      borderRadius: radius.card,
       backgroundColor: colors.dangerFill,
     },
   });
