@@ -1,5 +1,7 @@
 import type { StorybookConfig } from '@storybook/react-vite';
 import { mergeConfig } from 'vite';
+import { writeStyleAssets } from '../../scripts/bundle-region/bundleRegion';
+import { createBundlePlugin } from '../preview/server/createRegionBundlePlugin';
 import { createRendererConfig } from '../preview/server/createRendererConfig';
 
 export default {
@@ -7,5 +9,8 @@ export default {
   stories: ['../../apps/mobile/src/**/*.stories.tsx'],
   core: { disableTelemetry: true, disableWhatsNewNotifications: true },
   typescript: { reactDocgen: false },
-  viteFinal: config => mergeConfig(config, createRendererConfig('development')),
+  viteFinal: config =>
+    mergeConfig(mergeConfig(config, createRendererConfig('development')), {
+      plugins: [createBundlePlugin(writeStyleAssets)],
+    }),
 } satisfies StorybookConfig;

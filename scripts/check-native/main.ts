@@ -1,12 +1,20 @@
+import { existsSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { exitWithError } from '../../apps/server/src/OperatorError';
+import { bundleDemoRegion } from '../bundle-region/bundleDemoRegion';
+import { NATIVE_OUTPUT_DIRECTORY } from '../bundle-region/bundleRegion';
 import { checkAndroidProject } from './checkAndroidProject';
 import { checkAutolinking } from './checkAutolinking';
 import { checkBundle } from './checkBundle';
 import { checkCodegen } from './checkCodegen';
 import { checkIosProject } from './checkIosProject';
 import { checkSourceSyntax } from './checkSourceSyntax';
+
+if (!existsSync(join(NATIVE_OUTPUT_DIRECTORY, 'mapFileNames.json'))) {
+  await bundleDemoRegion(NATIVE_OUTPUT_DIRECTORY).catch(exitWithError);
+}
 
 const outputDirectory = await mkdtemp(join(tmpdir(), 'taktline-native-'));
 const checks = {

@@ -28,7 +28,8 @@ export async function encodePmtiles(
     vector_layers: layerNames.map(id => ({ id, fields: {} })),
   });
   const archive = Buffer.from(output.commit());
-  // The writer leaves the header's bounds at zero, and MapLibre requests no tile outside them.
+  // The writer shortens the signature to "PM" and leaves the bounds at zero. MapLibre Native needs both.
+  archive.write('PMTiles');
   WEB_MERCATOR_BOUNDS.forEach((degrees, index) =>
     archive.writeInt32LE(degrees * 1e7, HEADER_BOUNDS_OFFSET + 4 * index),
   );

@@ -5,6 +5,7 @@ import { createFakeDevice } from './createFakeDevice';
 import { createFakeLinks } from './createFakeLinks';
 import { createFakeLocation } from './createFakeLocation';
 import { createFakeNotifications } from './createFakeNotifications';
+import { createMemoryFileCache } from './createMemoryFileCache';
 import { createMemoryStorage } from './createMemoryStorage';
 import { FAKE_COMPONENTS } from './fakeComponents';
 import type { PhoneStore } from './phoneStore';
@@ -50,6 +51,7 @@ export function createFakePlatform(
     components: FAKE_COMPONENTS,
     connectivity: createFakeConnectivity(store),
     device,
+    fileCache: createMemoryFileCache(),
     links,
     location: createFakeLocation(store),
     notifications: createFakeNotifications(store, device),

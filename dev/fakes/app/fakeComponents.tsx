@@ -9,5 +9,7 @@ function createFakeComponent(testID: string) {
 export const FAKE_COMPONENTS: PlatformComponents = {
   BarcodeView: createFakeComponent('barcode'),
   DateTimePicker: createFakeComponent('date-time-picker'),
+  MapView: createFakeComponent('map'),
+  PdfView: createFakeComponent('pdf'),
   WebView: createFakeComponent('web-view'),
 };

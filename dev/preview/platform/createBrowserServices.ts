@@ -2,6 +2,7 @@ import type { KeyValueStorage } from '../../../apps/mobile/src/platform/deviceSe
 import type { PlatformServices } from '../../../apps/mobile/src/platform/PlatformServices';
 import { createFakeDevice } from '../../fakes/app/createFakeDevice';
 import type { PhoneStore } from '../../fakes/app/phoneStore';
+import { createBrowserFileCache } from '../maps/createBrowserFileCache';
 import { STORAGE_PREFIXES } from '../storagePrefixes';
 import { BROWSER_COMPONENTS } from './browserComponents';
 
@@ -20,6 +21,7 @@ export function createBrowserServices(
   return {
     components: BROWSER_COMPONENTS,
     device: createFakeDevice(store, () => Date.now(), [...navigator.languages]),
+    fileCache: createBrowserFileCache(),
     secureStorage: createLocalStorage(STORAGE_PREFIXES.secureStorage),
     storage: createLocalStorage(STORAGE_PREFIXES.storage),
   };

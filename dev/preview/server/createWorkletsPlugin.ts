@@ -13,7 +13,7 @@ const CACHE_DIRECTORY = join(
   '../../../node_modules/.cache/worklets',
 );
 const WORKLET_FILES =
-  /\/(apps\/mobile|react-native-(gesture-handler|reanimated|sortables|worklets)|@gorhom\/bottom-sheet)\/.*\.[jt]sx?$/;
+  /\/(apps\/mobile|react-native-(gesture-handler|reanimated|sortables|worklets|zoom-toolkit)|@gorhom\/bottom-sheet)\/.*\.[jt]sx?$/;
 /** The directive, and the calls whose callbacks become worklets without it. */
 const WORKLET_SYNTAX =
   /['"]worklet['"]|\buse(Animated\w+|DerivedValue|FrameCallback)[(<]|\bGesture\./;

@@ -8,8 +8,9 @@ import {
   type InlineConfig,
 } from 'vite';
 import { OperatorError } from '../../../apps/server/src/OperatorError';
-import type { ProxyTargets } from '../proxyPaths';
+import type { DevServer } from '../../startDevServer';
 import { createProxyPlugin } from './createProxyPlugin';
+import { createRegionBundlePlugin } from './createRegionBundlePlugin';
 import { createRendererConfig, type BuildMode } from './createRendererConfig';
 
 const HOST = '127.0.0.1';
@@ -21,11 +22,14 @@ const BASE_CONFIG: InlineConfig = {
 };
 
 /** Serves the preview from source, with hot reloading. */
-export async function startPreview(targets: ProxyTargets, port: number) {
+export async function startPreview(devServer: DevServer, port: number) {
   const server = await createServer(
     mergeConfig(createRendererConfig('development'), {
       ...BASE_CONFIG,
-      plugins: [createProxyPlugin(targets)],
+      plugins: [
+        createProxyPlugin(devServer),
+        createRegionBundlePlugin(devServer.apiUrl, devServer.context.region),
+      ],
       server: { host: HOST, port, strictPort: true },
     } satisfies InlineConfig),
   );
@@ -58,12 +62,15 @@ export async function buildPreview(
 
 /** Serves the output of `buildPreview` on a free port. */
 export async function servePreviewBuild(
-  targets: ProxyTargets,
+  devServer: DevServer,
   outputDirectory: string,
 ) {
   const server = await preview({
     ...BASE_CONFIG,
-    plugins: [createProxyPlugin(targets)],
+    plugins: [
+      createProxyPlugin(devServer),
+      createRegionBundlePlugin(devServer.apiUrl, devServer.context.region),
+    ],
     build: { outDir: outputDirectory },
     preview: { host: HOST, port: 0 },
   });

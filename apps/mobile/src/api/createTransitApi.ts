@@ -5,6 +5,7 @@ import {
   JourneysResponseSchema,
   PlacesResponseSchema,
   RegionSchema,
+  StationPlanResponseSchema,
   StopResponseSchema,
   StopsResponseSchema,
   TripResponseSchema,
@@ -78,6 +79,13 @@ export function createTransitApi(client: ApiClient) {
     getStop: async (stopId: string) =>
       (await get(StopResponseSchema, `/stops/${encodeURIComponent(stopId)}`))
         .stop,
+    getStationPlan: async (stopId: string) =>
+      (
+        await get(
+          StationPlanResponseSchema,
+          `/stops/${encodeURIComponent(stopId)}/plan`,
+        )
+      ).plan,
     findJourneys: (
       { modes, ...parameters }: JourneyParameters,
       signal?: AbortSignal,

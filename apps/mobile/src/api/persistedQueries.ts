@@ -5,6 +5,7 @@ import {
   JourneysResponseSchema,
   ProductSchema,
   RegionSchema,
+  StationPlanSchema,
   StopSchema,
   TripSchema,
 } from '@taktline/core';
@@ -42,6 +43,7 @@ export const PERSISTED_QUERIES = new Map<unknown, PersistedQueryRule>([
     'departures',
     { schema: DeparturesResponseSchema, maxCount: 20, isSearch: true },
   ],
+  ['stationPlan', { schema: StationPlanSchema, maxCount: 30, isSearch: true }],
   ['trip', { schema: TripSchema, maxCount: 5, isSearch: true }],
   ['journeys', { schema: JourneyPagesSchema, maxCount: 12, isSearch: true }],
   ['journey', { schema: JourneySchema, maxCount: 10, isSearch: true }],

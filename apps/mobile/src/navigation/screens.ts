@@ -1,4 +1,5 @@
 import Clock from 'lucide-react-native/icons/clock';
+import MapIcon from 'lucide-react-native/icons/map';
 import Route from 'lucide-react-native/icons/route';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Ticket from 'lucide-react-native/icons/ticket';
@@ -13,6 +14,11 @@ import { TripScreen } from '../features/departures/screens/TripScreen';
 import { AlertDetailScreen } from '../features/disruptions/screens/AlertDetailScreen';
 import { DisruptionsScreen } from '../features/disruptions/screens/DisruptionsScreen';
 import { FavoritesScreen } from '../features/favorites/screens/FavoritesScreen';
+import { JourneyMapScreen } from '../features/map/screens/JourneyMapScreen';
+import { MapScreen } from '../features/map/screens/MapScreen';
+import { NetworkMapScreen } from '../features/map/screens/NetworkMapScreen';
+import { StationPlanScreen } from '../features/map/screens/StationPlanScreen';
+import { TripMapScreen } from '../features/map/screens/TripMapScreen';
 import { JourneyDetailScreen } from '../features/planner/screens/JourneyDetailScreen';
 import { JourneyResultsScreen } from '../features/planner/screens/JourneyResultsScreen';
 import { PlaceSearchScreen } from '../features/planner/screens/PlaceSearchScreen';
@@ -32,6 +38,7 @@ import type { SharedScreens, TabRootScreens } from './screenDefinitions';
 export const TAB_ROOT_SCREENS: TabRootScreens = {
   Planner: { component: PlannerScreen, icon: Route },
   Departures: { component: DeparturesScreen, icon: Clock },
+  Map: { component: MapScreen, icon: MapIcon },
   Shop: { component: ShopScreen, icon: ShoppingBag },
   Tickets: { component: TicketsScreen, icon: Ticket },
 };
@@ -44,17 +51,21 @@ export const SHARED_SCREENS: SharedScreens = {
   Disruptions: { component: DisruptionsScreen },
   Favorites: { component: FavoritesScreen },
   JourneyDetail: { component: JourneyDetailScreen },
+  JourneyMap: { component: JourneyMapScreen },
   JourneyResults: { component: JourneyResultsScreen, keepsTabBar: true },
   JourneyShop: { component: JourneyShopScreen },
   OrderHistory: { component: OrderHistoryScreen },
   Payment: { component: PaymentScreen },
+  NetworkMap: { component: NetworkMapScreen },
   PlaceSearch: { component: PlaceSearchScreen },
   Profile: { component: ProfileScreen },
   PurchaseResult: { component: PurchaseResultScreen },
   SearchLink: { component: SearchLinkScreen },
   Settings: { component: SettingsScreen },
   SignIn: { component: SignInScreen },
+  StationPlan: { component: StationPlanScreen },
   StopDepartures: { component: StopDeparturesScreen, keepsTabBar: true },
   Ticket: { component: TicketScreen },
   Trip: { component: TripScreen, keepsTabBar: true },
+  TripMap: { component: TripMapScreen },
 };

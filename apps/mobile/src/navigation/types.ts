@@ -34,6 +34,15 @@ export type SharedParamList = {
   Disruptions: { alertIds?: string[] } | undefined;
   AlertDetail: { alertId: string };
   Favorites: undefined;
+  JourneyMap: { journeyId: string; fromName: string; toName: string };
+  TripMap: TripReference;
+  NetworkMap: undefined;
+  /** The optional ids mark the platforms of a transfer. */
+  StationPlan: {
+    stopId: string;
+    arrivalStopId?: string;
+    departureStopId?: string;
+  };
   JourneyShop: { trip: FareTrip; hasKnownZones: boolean };
   CheapestTickets: { trip: FareTrip };
   Cart: { resumesCheckout: boolean } | undefined;

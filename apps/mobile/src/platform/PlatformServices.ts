@@ -7,6 +7,7 @@ import type {
   LinkService,
   LocationService,
 } from './deviceServices';
+import type { FileCache } from './mapServices';
 import type { NotificationService } from './notificationService';
 import type { PlatformComponents } from './platformComponents';
 import type { WidgetService } from './widgetService';
@@ -18,6 +19,7 @@ export interface PlatformServices {
   components: PlatformComponents;
   connectivity: ConnectivityService;
   device: DeviceService;
+  fileCache: FileCache;
   links: LinkService;
   location: LocationService;
   notifications: NotificationService;

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { Language } from '@taktline/core';
+import type { DocumentViewProps, MapViewProps } from './mapServices';
 
 export interface BarcodeViewProps {
   /** ASCII text, drawn as a black-on-white Aztec code without a quiet zone. */
@@ -31,5 +32,7 @@ export interface PlatformComponents {
   BarcodeView: ComponentType<BarcodeViewProps>;
   /** A compact field that shows the value and opens the system picker. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  MapView: ComponentType<MapViewProps>;
+  PdfView: ComponentType<DocumentViewProps>;
   WebView: ComponentType<WebViewProps>;
 }

@@ -1,4 +1,5 @@
 import { useAlertNotifications } from '../features/favorites/hooks/useAlertNotifications';
+import { useMapFileUpdates } from '../features/map/hooks/useMapFileUpdates';
 import { useTrackedJourneyRefresh } from '../features/planner/hooks/useTrackedJourneyRefresh';
 import { useTicketSync } from '../features/tickets/hooks/useTicketSync';
 import { updateWidget } from '../features/widget/updateWidget';
@@ -9,6 +10,7 @@ import { useBackgroundFetch } from './useBackgroundFetch';
 export function AppEffects() {
   useAlertNotifications();
   useBackgroundFetch();
+  useMapFileUpdates();
   useTicketDataEffect(updateWidget);
   useTicketSync();
   useTrackedJourneyRefresh();

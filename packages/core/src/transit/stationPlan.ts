@@ -20,7 +20,7 @@ const StationPlatformSchema = v.object({
 });
 export type StationPlatform = v.InferOutput<typeof StationPlatformSchema>;
 
-const StationPlanSchema = v.object({
+export const StationPlanSchema = v.object({
   stopId: v.string(),
   name: v.string(),
   ...CoordinatesSchema.entries,

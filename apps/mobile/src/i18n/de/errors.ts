@@ -6,6 +6,8 @@ export const errors = {
     'Der Standort ist aus. Erlauben Sie ihn in den Einstellungen oder geben Sie einen Ort ein.',
   location_unavailable:
     'Ihr Standort wurde nicht gefunden. Versuchen Sie es erneut oder geben Sie einen Ort ein.',
+  map_file_unavailable:
+    'Dieser Plan fehlt oder ist beschädigt. Bitte versuchen Sie es später erneut.',
   rate_limited: 'Zu viele Versuche. Bitte warten Sie einen Moment.',
   stop_not_found:
     'Diese Haltestelle steht nicht mehr im Fahrplan. Bitte suchen Sie erneut nach ihr.',

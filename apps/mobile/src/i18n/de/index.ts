@@ -10,6 +10,7 @@ export * from './fares';
 export * from './favorites';
 export * from './format';
 export * from './journey';
+export * from './map';
 export * from './planner';
 export * from './settings';
 export * from './shop';

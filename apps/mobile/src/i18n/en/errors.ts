@@ -5,6 +5,8 @@ export const errors = {
   location_denied: 'Location is off. Allow it in settings or enter a place.',
   location_unavailable:
     'Your location could not be found. Try again or enter a place.',
+  map_file_unavailable:
+    'This map is missing or damaged. Please try again later.',
   rate_limited: 'Too many attempts. Please wait a moment and try again.',
   stop_not_found:
     'This stop is no longer in the timetable. Please search for it again.',

@@ -5,6 +5,7 @@ import NetInfo from '@react-native-community/netinfo';
 import escapeHtml from 'escape-html';
 import { Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
+import BlobUtil from 'react-native-blob-util';
 import { getLocales, getTimeZone } from 'react-native-localize';
 import {
   checkNotifications,
@@ -17,6 +18,9 @@ import { createLinkService } from './createLinkService';
 import { createLocationService } from './createLocationService';
 import { createNotificationService } from './createNotificationService';
 import { createPermissionService } from './createPermissionService';
+import { createFileCache } from './maps/createFileCache';
+import { NativeMapView } from './maps/NativeMapView';
+import { NativePdfView } from './maps/NativePdfView';
 import { NativeBarcodeView } from './NativeBarcodeView';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { NativeWebView } from './NativeWebView';
@@ -24,10 +28,12 @@ import { secureStorage } from './secureStorage';
 import { createWidgetService } from './widget/createWidgetService';
 
 interface NativePlatformOptions {
+  bundledFileNames: string[];
   onBackgroundFetch(): Promise<void>;
 }
 
 export function createNativePlatformServices({
+  bundledFileNames,
   onBackgroundFetch,
 }: NativePlatformOptions): PlatformServices {
   // On iOS the default reachability test sends requests to a third-party host.
@@ -53,6 +59,8 @@ export function createNativePlatformServices({
     components: {
       BarcodeView: NativeBarcodeView,
       DateTimePicker: NativeDateTimePicker,
+      MapView: NativeMapView,
+      PdfView: NativePdfView,
       WebView: NativeWebView,
     },
     connectivity: {
@@ -67,6 +75,10 @@ export function createNativePlatformServices({
       getTimeZone,
       getLanguageTags: () => getLocales().map(locale => locale.languageTag),
     },
+    fileCache: createFileCache(BlobUtil, {
+      bundledFileNames,
+      isBundleArchived: Platform.OS === 'android',
+    }),
     links: createLinkService(),
     location: createLocationService(storage),
     notifications: createNotificationService(

@@ -1,10 +1,13 @@
 import type { Departure, Stop } from '@taktline/core';
 import { useQuery } from '@tanstack/react-query';
+import Signpost from 'lucide-react-native/icons/signpost';
 import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { getQueryErrorCode } from '../../../api/getQueryErrorCode';
 import { getStopQuery } from '../../../api/stopQueries';
 import { FavoriteStar } from '../../../components/common/favorites/FavoriteStar';
 import { PendingState } from '../../../components/common/PendingState';
+import { IconButton } from '../../../components/ui';
 import { useAlertBanner } from '../../../hooks/useAlertBanner';
 import { useAppServices } from '../../../hooks/useAppServices';
 import { useDataStatus } from '../../../hooks/useDataStatus';
@@ -15,6 +18,7 @@ import { useStationStar } from '../hooks/useStationStar';
 import { StopDeparturesView } from './StopDepartures.view';
 
 function StationDepartures({ stop }: { stop: Stop }) {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [lineId, setLineId] = useState<string | null>(null);
   const { query, lines } = useDepartures(stop.id, lineId);
@@ -42,7 +46,16 @@ function StationDepartures({ stop }: { stop: Stop }) {
       lines={lines ?? []}
       lineId={lineId}
       alertBanner={useAlertBanner(alertIds)}
-      actions={<FavoriteStar {...star} />}
+      actions={
+        <>
+          <IconButton
+            icon={Signpost}
+            label={t('map.stationPlanOf', { name: stop.name })}
+            onPress={() => navigation.push('StationPlan', { stopId: stop.id })}
+          />
+          <FavoriteStar {...star} />
+        </>
+      }
       onSelectLine={setLineId}
       onOpenTrip={openTrip}
       onRetry={query.refetch}

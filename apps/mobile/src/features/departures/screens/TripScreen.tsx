@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { getTripQuery } from '../../../api/getTripQuery';
+import { MapButton } from '../../../components/common/MapButton';
 import { useAlertBanner } from '../../../hooks/useAlertBanner';
 import { useAppServices } from '../../../hooks/useAppServices';
 import { useDataStatus } from '../../../hooks/useDataStatus';
@@ -26,6 +27,9 @@ export function TripScreen({ navigation, route }: ScreenProps<'Trip'>) {
       status={useDataStatus(query)}
       nowMs={useServerTime()}
       alertBanner={useAlertBanner(query.data?.alertIds)}
+      mapButton={
+        <MapButton onPress={() => navigation.push('TripMap', route.params)} />
+      }
       onOpenStop={openStop}
       onRetry={query.refetch}
       onBack={navigation.goBack}

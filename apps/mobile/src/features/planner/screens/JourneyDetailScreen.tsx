@@ -3,6 +3,8 @@ import { useStore } from 'zustand';
 import { AlertBanner } from '../../../components/common/AlertBanner';
 import { CachedDataBanner } from '../../../components/common/CachedDataBanner';
 import { ConnectionStar } from '../../../components/common/favorites/ConnectionStar';
+import { MapButton } from '../../../components/common/MapButton';
+import { PendingView } from '../../../components/common/PendingScreen.view';
 import { useAlertBanner } from '../../../hooks/useAlertBanner';
 import { useAppServices } from '../../../hooks/useAppServices';
 import { useDataStatus } from '../../../hooks/useDataStatus';
@@ -14,13 +16,13 @@ import {
   CoverageBanner,
   JourneyTicketButton,
 } from '../components/JourneyTicketActions';
+import { TransferPlanLink } from '../components/TransferPlanLink';
 import { useJourneyDetail } from '../hooks/useJourneyDetail';
 import { useJourneyFares } from '../hooks/useJourneyFares';
 import { useJourneyTracking } from '../hooks/useJourneyTracking';
 import { formatShareText } from '../utils/formatShareText';
 import { getAlternativeSearch } from '../utils/interruption';
 import { JourneyDetailView } from './JourneyDetailScreen.view';
-import { PendingView } from './PendingScreen.view';
 
 export function JourneyDetailScreen({
   navigation,
@@ -47,6 +49,10 @@ export function JourneyDetailScreen({
     );
   }
   const { journey, endpoints } = detail;
+  const endpointNames = {
+    fromName: getEndpointName(t, endpoints.from),
+    toName: getEndpointName(t, endpoints.to),
+  };
   const fare = getFare(journey);
   const startTracking = () =>
     trackJourney({
@@ -58,8 +64,20 @@ export function JourneyDetailScreen({
   return (
     <JourneyDetailView
       journey={journey}
-      fromName={getEndpointName(t, endpoints.from)}
-      toName={getEndpointName(t, endpoints.to)}
+      {...endpointNames}
+      mapButton={
+        <MapButton
+          onPress={() =>
+            navigation.push('JourneyMap', {
+              journeyId: route.params.journeyId,
+              ...endpointNames,
+            })
+          }
+        />
+      }
+      renderTransferAction={nextLeg => (
+        <TransferPlanLink journey={journey} nextLeg={nextLeg} />
+      )}
       nowMs={nowMs}
       isStepFree={isStepFree}
       isTracked={isTracked}

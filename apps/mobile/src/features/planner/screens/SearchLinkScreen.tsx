@@ -3,12 +3,12 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getQueryErrorCode } from '../../../api/getQueryErrorCode';
+import { PendingView } from '../../../components/common/PendingScreen.view';
 import { useAppServices } from '../../../hooks/useAppServices';
 import { openTab } from '../../../navigation/openTab';
 import type { ScreenProps } from '../../../navigation/types';
 import { CURRENT_LOCATION } from '../../../utils/journeyEndpoint';
 import { resolveLinkPlace } from '../utils/resolveLinkPlace';
-import { PendingView } from './PendingScreen.view';
 
 /** Resolves the places of a search link, then opens the results, or the planner without `to`. */
 export function SearchLinkScreen({

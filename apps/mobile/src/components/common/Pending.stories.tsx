@@ -1,9 +1,9 @@
 import type { Meta, StoryObj } from '@storybook/react-vite';
-import { NO_CONNECTION } from '../../../constants/errorCodes';
+import { NO_CONNECTION } from '../../constants/errorCodes';
 import { PendingView } from './PendingScreen.view';
 
 const meta = {
-  title: 'Planner/Opening a link',
+  title: 'Common/Opening a link',
   component: PendingView,
   args: { title: 'Connection', errorCode: null, onRetry() {}, onBack() {} },
 } satisfies Meta<typeof PendingView>;

@@ -1,5 +1,5 @@
-import { PendingState } from '../../../components/common/PendingState';
-import { Screen } from '../../../components/ui';
+import { PendingState } from './PendingState';
+import { Screen } from '../ui';
 
 interface PendingViewProps {
   title: string;

@@ -1,0 +1,73 @@
+import type { Journey } from '@taktline/core';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ChipScroller } from '../../../components/common/ChipScroller';
+import { Chip, MODE_ICONS, Text } from '../../../components/ui';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { getArrivalTime, getDepartureTime } from '../../../utils/eventTime';
+import { describeLine } from '../../../utils/transitLabels';
+import { isTransitLeg } from '../../../utils/transitLeg';
+
+interface LegSelectorProps {
+  journey: Journey;
+  /** Null selects the whole journey. */
+  legIndex: number | null;
+  onSelect(legIndex: number | null): void;
+}
+
+export function LegSelector({ journey, legIndex, onSelect }: LegSelectorProps) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const selectedLeg = legIndex === null ? undefined : journey.legs[legIndex];
+  const eventTimes = selectedLeg
+    ? [
+        getDepartureTime(selectedLeg.plannedStart, selectedLeg.realtimeStart),
+        getArrivalTime(selectedLeg.plannedEnd, selectedLeg.realtimeEnd),
+      ]
+    : [
+        getDepartureTime(journey.departPlanned, journey.departRealtime),
+        getArrivalTime(journey.arrivePlanned, journey.arriveRealtime),
+      ];
+  return (
+    <>
+      <View accessible aria-live="polite">
+        <Text weight="bold" isTabular>
+          {eventTimes
+            .map(({ timeMs }) => formatter.formatTime(timeMs))
+            .join(' – ')}
+        </Text>
+        <Text size="label" color="textSecondary">
+          {`${selectedLeg?.from.name || journey.from.name} → ${selectedLeg?.to.name || journey.to.name}`}
+        </Text>
+      </View>
+      <ChipScroller label={t('map.routeSections')}>
+        <Chip
+          role="radio"
+          label={t('map.wholeRoute')}
+          isSelected={legIndex === null}
+          onPress={() => onSelect(null)}
+        />
+        {journey.legs.map((leg, index) => (
+          <Chip
+            key={index}
+            role="radio"
+            icon={MODE_ICONS[leg.mode]}
+            label={leg.line ?? formatter.formatDistance(leg.walkMeters ?? 0)}
+            accessibilityLabel={t('map.spokenSection', {
+              section: isTransitLeg(leg)
+                ? describeLine(t, leg)
+                : t('journey.walk', {
+                    distance: formatter.formatSpokenDistance(
+                      leg.walkMeters ?? 0,
+                    ),
+                  }),
+              to: leg.to.name || journey.to.name,
+            })}
+            isSelected={index === legIndex}
+            onPress={() => onSelect(index)}
+          />
+        ))}
+      </ChipScroller>
+    </>
+  );
+}

@@ -1,0 +1,107 @@
+import { FlashList } from '@shopify/flash-list';
+import {
+  getDistanceBetween,
+  type Coordinates,
+  type Stop,
+} from '@taktline/core';
+import Signpost from 'lucide-react-native/icons/signpost';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  Divider,
+  IconButton,
+  ListRow,
+  MODE_ICONS,
+  Row,
+  Skeleton,
+  Text,
+} from '../../../components/ui';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useStyles, type Theme } from '../../../theme';
+import { joinLabels } from '../../../utils/transitLabels';
+import { getPrimaryMode } from '../utils/getPrimaryMode';
+
+export interface StopListProps {
+  /** Undefined while loading. */
+  stops: Stop[] | undefined;
+  position: Coordinates | null;
+  onOpenDepartures(stop: Stop): void;
+  onOpenStationPlan(stop: Stop): void;
+}
+
+export function StopList({
+  stops,
+  position,
+  onOpenDepartures,
+  onOpenStationPlan,
+}: StopListProps) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const styles = useStyles(createStyles);
+  const rows = stops
+    ?.map(stop => ({
+      stop,
+      meters: position ? getDistanceBetween(position, stop) : 0,
+    }))
+    .sort((left, right) => left.meters - right.meters);
+  const renderHint = (text: string) => (
+    <Text size="label" color="textSecondary" style={styles.hint}>
+      {text}
+    </Text>
+  );
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={({ stop }) => stop.id}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+      ItemSeparatorComponent={Divider}
+      ListHeaderComponent={renderHint(t('map.longPressHint'))}
+      ListEmptyComponent={
+        stops ? (
+          renderHint(t('map.noStops'))
+        ) : (
+          <Skeleton cardCount={2} lineCount={2} />
+        )
+      }
+      renderItem={({ item: { stop, meters } }) => {
+        const modeLabel = joinLabels(
+          stop.modes.map(mode => t(`transit.modes.${mode}`)),
+        );
+        return (
+          <Row>
+            <View style={styles.stop}>
+              <ListRow
+                icon={MODE_ICONS[getPrimaryMode(stop.modes)]}
+                title={stop.name}
+                subtitle={joinLabels(
+                  [position && formatter.formatDistance(meters), modeLabel],
+                  ' · ',
+                )}
+                accessibilityLabel={joinLabels([
+                  t('map.openDepartures', { name: stop.name }),
+                  position && formatter.formatSpokenDistance(meters),
+                  modeLabel,
+                ])}
+                onPress={() => onOpenDepartures(stop)}
+              />
+            </View>
+            <IconButton
+              icon={Signpost}
+              variant="neutral"
+              label={t('map.stationPlanOf', { name: stop.name })}
+              onPress={() => onOpenStationPlan(stop)}
+            />
+          </Row>
+        );
+      }}
+    />
+  );
+}
+
+const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    content: { paddingHorizontal: spacing.lg },
+    hint: { paddingBottom: spacing.sm },
+    stop: { flex: 1 },
+  });

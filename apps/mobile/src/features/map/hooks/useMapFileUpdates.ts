@@ -1,0 +1,14 @@
+import { listMapFileUrls } from '@taktline/core';
+import { useQueries } from '@tanstack/react-query';
+import { useAppServices } from '../../../hooks/useAppServices';
+import { useRegion } from '../../../hooks/useRegion';
+import { getFileDownloadQuery } from '../utils/mapFileQueries';
+
+/** Downloads changed map files while there is a connection, so that they are current without one. */
+export function useMapFileUpdates() {
+  const services = useAppServices();
+  const urls = listMapFileUrls(useRegion());
+  useQueries({
+    queries: urls.map(url => getFileDownloadQuery(services, url)),
+  });
+}

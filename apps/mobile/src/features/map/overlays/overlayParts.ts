@@ -1,0 +1,63 @@
+import type {
+  ExpressionSpecification,
+  SymbolLayerSpecification,
+} from '@maplibre/maplibre-gl-style-spec';
+import type { Coordinates } from '@taktline/core';
+import type { Feature, GeoJsonProperties } from 'geojson';
+import { BADGE_IMAGE, FONT_NAME } from '../style/styleAssets';
+
+export function createPointFeature(
+  { lat, lon }: Coordinates,
+  properties: GeoJsonProperties = {},
+): Feature {
+  return {
+    type: 'Feature',
+    properties,
+    geometry: { type: 'Point', coordinates: [lon, lat] },
+  };
+}
+
+export function matchKind(kind: string): ExpressionSpecification {
+  return ['==', ['get', 'kind'], kind];
+}
+
+/** Sets the feature's `name` on a free side of its marker. */
+export const NAME_LAYOUT: SymbolLayerSpecification['layout'] = {
+  'text-field': ['get', 'name'],
+  'text-font': [FONT_NAME],
+  'text-size': 12,
+  'text-max-width': 8,
+  'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
+  'text-radial-offset': 1.15,
+  'text-justify': 'auto',
+};
+
+/** Draws the features of kind `badge` from their `label`, `background` and `foreground`. */
+export function createBadgeLayer(
+  source: string,
+  layout?: SymbolLayerSpecification['layout'],
+): SymbolLayerSpecification {
+  return {
+    id: `${source}-badge`,
+    type: 'symbol',
+    source,
+    filter: matchKind('badge'),
+    layout: {
+      'text-field': ['get', 'label'],
+      'text-font': [FONT_NAME],
+      'text-size': 13,
+      'icon-image': BADGE_IMAGE,
+      'icon-text-fit': 'both',
+      'icon-text-fit-padding': [2, 6, 2, 6],
+      'icon-padding': 0,
+      ...layout,
+    },
+    paint: {
+      'icon-color': ['get', 'background'],
+      'text-color': ['get', 'foreground'],
+      // The bundled font has one weight; a halo in the text's color makes it bolder.
+      'text-halo-color': ['get', 'foreground'],
+      'text-halo-width': 0.25,
+    },
+  };
+}

@@ -1,0 +1,47 @@
+import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type { Theme } from '../../../theme/tokens';
+import { createLabelLayers } from './createLabelLayers';
+import { createNetworkLayers, LINES_SOURCE } from './createNetworkLayers';
+import { createTerrainLayers, TILES_SOURCE } from './createTerrainLayers';
+import { MAP_COLORS } from './mapColors';
+import { GLYPHS_PATH, SPRITE_PATH } from './styleAssets';
+
+/** Local files. Each is null when the region has none or it cannot be read. */
+export interface BaseMap {
+  tilesUri: string | null;
+  linesUri: string | null;
+  /** True when the bundled tiles could not be opened. */
+  hasFailed: boolean;
+}
+
+/** Without `isNetworkProminent`, the lines appear only in place of missing tiles. */
+export function createMapStyle(
+  theme: Theme,
+  { tilesUri, linesUri }: BaseMap,
+  isNetworkProminent: boolean,
+): StyleSpecification {
+  const colors = MAP_COLORS[theme.name];
+  const hasTiles = tilesUri !== null;
+  const hasLines = linesUri !== null && (isNetworkProminent || !hasTiles);
+  return {
+    version: 8,
+    glyphs: GLYPHS_PATH,
+    sprite: SPRITE_PATH,
+    sources: {
+      ...(hasTiles && {
+        [TILES_SOURCE]: { type: 'vector', url: `pmtiles://${tilesUri}` },
+      }),
+      ...(hasLines && { [LINES_SOURCE]: { type: 'geojson', data: linesUri } }),
+    },
+    layers: [
+      {
+        id: 'land',
+        type: 'background',
+        paint: { 'background-color': colors.land },
+      },
+      ...(hasTiles ? createTerrainLayers(colors) : []),
+      ...(hasLines ? createNetworkLayers(theme, !isNetworkProminent) : []),
+      ...(hasTiles ? createLabelLayers(theme) : []),
+    ],
+  };
+}

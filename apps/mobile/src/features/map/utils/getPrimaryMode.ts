@@ -1,0 +1,15 @@
+import type { TransitMode } from '@taktline/core';
+
+const MODES_BY_PROMINENCE: TransitMode[] = [
+  'regional',
+  'suburban',
+  'metro',
+  'ferry',
+  'tram',
+  'cable',
+];
+
+/** The mode whose icon stands for a stop that several modes serve. */
+export function getPrimaryMode(modes: TransitMode[]): TransitMode {
+  return MODES_BY_PROMINENCE.find(mode => modes.includes(mode)) ?? 'bus';
+}

@@ -1,0 +1,43 @@
+export const map = {
+  title: 'Karte',
+  showOnMap: 'Auf der Karte zeigen',
+  baseMapLabel:
+    'Karte der Haltestellen. Sie stehen auch in der Liste darunter.',
+  baseMapFailed: 'Der Stadtplan konnte nicht geladen werden',
+  baseMapFailedHint:
+    'Haltestellen und Linien funktionieren weiter. Prüfen Sie den freien Speicher oder installieren Sie die App neu.',
+  recenter: 'Meinen Standort zeigen',
+  positionUnavailable: 'Ihr Standort wurde nicht gefunden.',
+  stopsInArea: 'Haltestellen im Ausschnitt',
+  noStops:
+    'Hier gibt es keine Haltestellen. Verschieben oder verkleinern Sie die Karte.',
+  longPressHint:
+    'Halten Sie einen Punkt der Karte gedrückt, um ihn als Start oder Ziel zu wählen.',
+  openDepartures: '{{name}}, Abfahrten',
+  planFrom: 'Von hier starten',
+  planTo: 'Hierhin fahren',
+  networkMap: 'Netzplan',
+  earlierVersion: 'Dies ist eine ältere Fassung',
+  earlierVersionHint: 'Die aktuelle konnte noch nicht geladen werden.',
+  zoomIn: 'Vergrößern',
+  zoomOut: 'Verkleinern',
+  routeLabel: 'Karte der Strecke von {{from}} nach {{to}}',
+  wholeRoute: 'Ganze Strecke',
+  routeSections: 'Angezeigter Abschnitt der Strecke',
+  spokenSection: '{{section}} bis {{to}}',
+  towards: 'nach {{destination}}',
+  vehiclePosition: 'Fahrzeugposition um {{time}}',
+  noVehiclePosition: 'Keine Live-Position für dieses Fahrzeug',
+  showVehicle: 'Fahrzeug zeigen',
+  stationPlan: 'Lageplan',
+  stationPlanOf: 'Lageplan von {{name}}',
+  planLabel:
+    'Lageplan von {{name}}. Die Steige stehen auch in der Liste darunter.',
+  platforms: 'Steige und Linien',
+  entrance: 'Eingang',
+  arrivalPlatform: 'Ihre Ankunft',
+  departurePlatform: 'Ihre Abfahrt',
+  arrivalsOnly: 'Nur Ankünfte',
+  stepFree: 'Stufenfrei',
+  notStepFree: 'Nicht stufenfrei',
+};
