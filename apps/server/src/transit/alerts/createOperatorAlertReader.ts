@@ -6,6 +6,7 @@ import {
   type OperatorAlertRow,
 } from '../../database/models/operatorAlertModel';
 import type { ServerContext } from '../../ServerContext';
+import { createFeedContext } from '../realtime/FeedContext';
 import { getIndexList } from '../timetable/indexLists';
 import { NO_INDEX } from '../timetable/sharedArrays';
 import { findStationIndex } from '../timetable/stationRecords';
@@ -90,13 +91,7 @@ export function createOperatorAlertReader(
         'cannot read operator alerts',
       );
     }
-    const currentTime = getEpochSeconds(clock);
-    const context = {
-      timetable,
-      currentTime,
-      messageTime: currentTime,
-      counts: {},
-    };
+    const context = createFeedContext(timetable, getEpochSeconds(clock));
     return rows.map(row =>
       compileAlert(context, createDefinition(timetable, row)),
     );

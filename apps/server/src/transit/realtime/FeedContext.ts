@@ -10,6 +10,22 @@ export interface FeedContext {
   /** When the producer created the message. */
   messageTime: number;
   counts: MatchCounts;
+  /** A cache: one message names each stop many times. */
+  platformIndexesById: Map<string, number>;
+}
+
+export function createFeedContext(
+  timetable: Timetable,
+  currentTime: number,
+  messageTime = currentTime,
+): FeedContext {
+  return {
+    timetable,
+    currentTime,
+    messageTime,
+    counts: {},
+    platformIndexesById: new Map(),
+  };
 }
 
 export function isStale(timestamp: number, currentTime: number): boolean {

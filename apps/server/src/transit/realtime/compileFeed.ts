@@ -2,9 +2,8 @@ import { compileFeedAlerts } from '../alerts/compileFeedAlerts';
 import type { Timetable } from '../timetable/Timetable';
 import { compileTripUpdates } from './compileTripUpdates';
 import { decodeFeedMessage } from './decodeFeedMessage';
-import type { FeedContext } from './FeedContext';
+import { createFeedContext, type FeedContext } from './FeedContext';
 import type { FeedEntity } from './feedTypes';
-import type { MatchCounts } from './MatchCounts';
 import type { CompiledFeed, FeedContents, FeedKind } from './RealtimeState';
 import { compileVehiclePositions } from './vehiclePositions';
 
@@ -39,10 +38,10 @@ export function compileFeed<Kind extends FeedKind>({
 }: FeedTask<Kind>): CompiledFeed<Kind> {
   const { header, entity: entities = [] } = decodeFeedMessage(bytes);
   const messageTime = Math.min(header.timestamp || Infinity, receivedTime);
-  const counts: MatchCounts = {};
+  const context = createFeedContext(timetable, currentTime, messageTime);
   const content = COMPILERS[kind](
-    { timetable, currentTime, messageTime, counts },
+    context,
     entities.filter(entity => !entity.isDeleted),
   );
-  return { content, messageTime, counts };
+  return { content, messageTime, counts: context.counts };
 }

@@ -1,7 +1,7 @@
 import { DAY_SECONDS } from '../timetable/serviceDays';
 import { NO_INDEX } from '../timetable/sharedArrays';
-import type { Timetable } from '../timetable/Timetable';
 import type { TripStopTime } from '../timetable/TripInstance';
+import type { FeedContext } from './FeedContext';
 import type { StopTimeUpdate } from './feedTypes';
 import { findPlatformIndex } from './findPlatformIndex';
 import { getScheduledTime } from './stopTimeEvents';
@@ -14,14 +14,14 @@ const MAX_DAYS_FROM_SERVICE_DAY = 3;
  * An update without a known stop or a time near `serviceDay` is left out.
  */
 export function createStopTimes(
-  timetable: Timetable,
+  context: FeedContext,
   serviceDay: number,
   updates: StopTimeUpdate[] = [],
 ): TripStopTime[] {
   const isNearServiceDay = (time: number) =>
     Math.abs(time / DAY_SECONDS - serviceDay) <= MAX_DAYS_FROM_SERVICE_DAY;
   return updates.flatMap(({ stopId, stopSequence, arrival, departure }) => {
-    const stopIndex = findPlatformIndex(timetable, stopId);
+    const stopIndex = findPlatformIndex(context, stopId);
     const plannedArrival =
       getScheduledTime(arrival) ?? getScheduledTime(departure) ?? NaN;
     const plannedDeparture = getScheduledTime(departure) ?? plannedArrival;

@@ -2,17 +2,30 @@ import { getIndexList } from '../timetable/indexLists';
 import { NO_INDEX } from '../timetable/sharedArrays';
 import { findIdIndex } from '../timetable/stringTable';
 import type { Timetable } from '../timetable/Timetable';
+import type { FeedContext } from './FeedContext';
 
-/** Returns `NO_INDEX` unless `stopId` is a stop with `location_type` 0. */
-export function findPlatformIndex(
+function searchPlatformIndex(
   { stations, stops }: Timetable,
-  stopId: string | undefined,
+  stopId: string,
 ): number {
-  const stopIndex = stopId ? findIdIndex(stops.ids, stopId) : NO_INDEX;
+  const stopIndex = findIdIndex(stops.ids, stopId);
   return stopIndex !== NO_INDEX &&
     getIndexList(stations.platforms, stops.stationIndexes[stopIndex]).includes(
       stopIndex,
     )
     ? stopIndex
     : NO_INDEX;
+}
+
+/** Returns `NO_INDEX` unless `stopId` is a stop with `location_type` 0. */
+export function findPlatformIndex(
+  { timetable, platformIndexesById }: FeedContext,
+  stopId = '',
+): number {
+  let platformIndex = platformIndexesById.get(stopId);
+  if (platformIndex === undefined) {
+    platformIndex = searchPlatformIndex(timetable, stopId);
+    platformIndexesById.set(stopId, platformIndex);
+  }
+  return platformIndex;
 }

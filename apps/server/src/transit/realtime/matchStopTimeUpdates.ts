@@ -71,15 +71,16 @@ function findPosition(
  * `stop_id` decides.
  */
 export function matchStopTimeUpdates(
-  { timetable, counts }: FeedContext,
+  context: FeedContext,
   stopTimes: TripStopTime[],
   updates: StopTimeUpdate[],
 ): Map<number, StopTimeUpdate> {
+  const { timetable, counts } = context;
   const updatesByPosition = new Map<number, StopTimeUpdate>();
   let first = 0;
   updates.forEach((update, updateIndex) => {
     const platformIndex = findPlatformIndex(
-      timetable,
+      context,
       update.stopTimeProperties?.assignedStopId || update.stopId,
     );
     const last = stopTimes.length - updates.length + updateIndex;

@@ -13,9 +13,10 @@ import { matchTripDescriptor } from './matchTripDescriptor';
 import { parseStartDate, parseStartTime } from './parseTripStart';
 
 function createNewTrip(
-  { timetable, currentTime, messageTime }: FeedContext,
+  context: FeedContext,
   { trip: { tripId, routeId = '', startDate }, stopTimeUpdate }: TripUpdate,
 ): TripInstance | MismatchCause {
+  const { timetable, currentTime, messageTime } = context;
   const lineIndex = findIdIndex(timetable.lines.ids, routeId);
   if (lineIndex === NO_INDEX) {
     return 'unknown_route';
@@ -23,7 +24,7 @@ function createNewTrip(
   const serviceDay = startDate
     ? parseStartDate(startDate, currentTime)
     : getLocalDay(messageTime, timetable.timeZone);
-  const stopTimes = createStopTimes(timetable, serviceDay, stopTimeUpdate);
+  const stopTimes = createStopTimes(context, serviceDay, stopTimeUpdate);
   return tripId && stopTimes.length >= 2
     ? {
         tripIndex: NO_INDEX,
@@ -90,7 +91,7 @@ export function resolveUpdatedTrip(
       return { ...instance, status: 'deleted' };
     case TripRelationship.REPLACEMENT: {
       const stopTimes = createStopTimes(
-        context.timetable,
+        context,
         instance.serviceDay,
         update.stopTimeUpdate,
       );
