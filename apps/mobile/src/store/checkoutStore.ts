@@ -1,6 +1,7 @@
-import { OrderResponseSchema } from '@taktline/core';
+import { OrderResponseSchema, type Order } from '@taktline/core';
 import * as v from 'valibot';
 import type { KeyValueStorage } from '../platform/deviceServices';
+import { findAutomaticRefund, isOutcomeOpen } from '../utils/orderOutcome';
 import { createPersistedStore } from './createPersistedStore';
 
 const CheckoutAttemptSchema = v.object({
@@ -12,16 +13,59 @@ const CheckoutAttemptSchema = v.object({
 });
 export type CheckoutAttempt = v.InferOutput<typeof CheckoutAttemptSchema>;
 
+const StoredCheckoutSchema = v.object({
+  attempt: v.nullable(CheckoutAttemptSchema),
+  /** Orders with an open outcome, and automatically refunded ones until the rider dismisses them. */
+  trackedOrders: v.fallback(v.array(OrderResponseSchema.entries.order), []),
+});
+type StoredCheckout = v.InferOutput<typeof StoredCheckoutSchema>;
+
+/** What the server makes of an order when it accepts the order that supersedes it. */
+const SUPERSEDED_FIELDS = {
+  status: 'cancelled',
+  failureReason: 'superseded',
+  paymentInProgress: true,
+} as const;
+
 export function createCheckoutStore(secureStorage: KeyValueStorage) {
-  return createPersistedStore({
+  return createPersistedStore<StoredCheckout>({
     storage: secureStorage,
     key: 'checkout',
     version: 1,
-    schema: v.object({
-      attempt: v.nullable(CheckoutAttemptSchema),
-      /** Orders with an open outcome, and automatically refunded ones until the rider dismisses them. */
-      trackedOrders: v.array(OrderResponseSchema.entries.order),
-    }),
+    schema: StoredCheckoutSchema,
     initialState: { attempt: null, trackedOrders: [] },
   });
+}
+
+function isAttemptOver(
+  { orderId, supersededOrderId }: CheckoutAttempt,
+  { id, status }: Order,
+): boolean {
+  return (
+    (id === orderId && status !== 'pending') ||
+    (id === supersededOrderId && status === 'paid')
+  );
+}
+
+/** The checkout state once the server has reported `order`. */
+export function applyOrder(
+  { attempt, trackedOrders }: StoredCheckout,
+  order: Order,
+): StoredCheckout {
+  const supersededOrderId =
+    attempt?.orderId === order.id ? attempt.supersededOrderId : undefined;
+  const otherOrders = trackedOrders
+    .filter(({ id }) => id !== order.id)
+    .map(other =>
+      other.id === supersededOrderId
+        ? { ...other, ...SUPERSEDED_FIELDS }
+        : other,
+    );
+  return {
+    attempt: attempt && isAttemptOver(attempt, order) ? null : attempt,
+    trackedOrders:
+      isOutcomeOpen(order) || findAutomaticRefund(order)
+        ? [...otherOrders, order]
+        : otherOrders,
+  };
 }

@@ -19,6 +19,7 @@ import { useRequiredContext } from '../../utils/useRequiredContext';
 import { IconButton, InputComponentContext, Row, Text } from '../ui';
 import { SheetRegistrationContext } from './SheetHost';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './sheetParts';
+import { hideToast } from './toast';
 
 interface SheetProps {
   isOpen: boolean;
@@ -62,6 +63,8 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps) {
           )
         : null;
     isPresentedRef.current = true;
+    // A toast would cover the sheet's buttons.
+    hideToast();
     modal?.present();
     return () => {
       unregisterSheet();

@@ -23,6 +23,10 @@ export function showToast(message: string, action?: LabeledAction) {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+export function hideToast() {
+  Toast.hide();
+}
+
 function ToastCard({ message, action }: ToastContent) {
   const styles = useStyles(createStyles);
   return (
@@ -34,7 +38,7 @@ function ToastCard({ message, action }: ToastContent) {
         <Touchable
           style={styles.action}
           onPress={() => {
-            Toast.hide();
+            hideToast();
             action.onPress();
           }}
         >

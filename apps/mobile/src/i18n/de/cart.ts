@@ -28,6 +28,6 @@ export const cart = {
   pay: 'Bezahlen',
   payHint:
     'Sie bezahlen auf der nächsten Seite mit PayPal. Preise inklusive Steuern.',
-  nameTitle: 'Welcher Name steht auf dem Ticket?',
+  nameTitle: 'Name auf dem Ticket',
   saveName: 'Speichern und weiter',
 };

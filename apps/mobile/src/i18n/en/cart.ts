@@ -26,6 +26,6 @@ export const cart = {
   clearHint: 'All tickets and the voucher are removed from the cart.',
   pay: 'Pay',
   payHint: 'You pay with PayPal on the next page. Prices include tax.',
-  nameTitle: 'Whose name goes on the ticket?',
+  nameTitle: 'Name on the ticket',
   saveName: 'Save and continue',
 };

@@ -1,12 +1,8 @@
-import type { Order, OrderResponse } from '@taktline/core';
+import type { OrderResponse } from '@taktline/core';
 import { removeOrderedUnits } from '../../store/cartLines';
-import type { CheckoutAttempt } from '../../store/checkoutStore';
+import { applyOrder } from '../../store/checkoutStore';
 import { mergeTickets } from '../../store/ticketStore';
-import {
-  findAutomaticRefund,
-  hasUsableTickets,
-  isOutcomeOpen,
-} from '../../utils/orderOutcome';
+import { hasUsableTickets } from '../../utils/orderOutcome';
 import type { TicketingContext } from './TicketingContext';
 
 /** Resolves to whether the tickets were written. */
@@ -36,16 +32,6 @@ async function storePurchase(
   return isWritten;
 }
 
-function isAttemptOver(
-  { orderId, supersededOrderId }: CheckoutAttempt,
-  { id, status }: Order,
-): boolean {
-  return (
-    (id === orderId && status !== 'pending') ||
-    (id === supersededOrderId && status === 'paid')
-  );
-}
-
 /** Writes tickets, then the cart, then the checkout state, so that a crash in between repeats the whole step. */
 export async function storeOrderResponse(
   context: TicketingContext,
@@ -55,12 +41,7 @@ export async function storeOrderResponse(
   if (order.status === 'paid' && !(await storePurchase(context, response))) {
     return;
   }
-  const isTracked = isOutcomeOpen(order) || findAutomaticRefund(order);
-  await context.stores.checkout.updateState(({ attempt, trackedOrders }) => ({
-    attempt: attempt && isAttemptOver(attempt, order) ? null : attempt,
-    trackedOrders: [
-      ...trackedOrders.filter(({ id }) => id !== order.id),
-      ...(isTracked ? [order] : []),
-    ],
-  }));
+  await context.stores.checkout.updateState(checkout =>
+    applyOrder(checkout, order),
+  );
 }

@@ -2,6 +2,7 @@ import { normalizeVoucherCode } from '@taktline/core';
 import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 import { getQueryErrorCode } from '../../../api/getQueryErrorCode';
+import { hideToast } from '../../../components/modals';
 import { useAddToCart } from '../../../hooks/useAddToCart';
 import { useAppServices } from '../../../hooks/useAppServices';
 import { useIsOnline } from '../../../hooks/useIsOnline';
@@ -27,6 +28,9 @@ export function CartScreen({ navigation, route }: ScreenProps<'Cart'>) {
   const products = storedCart.lines.length > 0 ? productsQuery.data : [];
   const cart = products ? priceCart(storedCart, products, purchaseTime) : null;
   const checkout = useCheckout(cart);
+
+  // The Shop's "View cart" toast would otherwise stay up during payment.
+  useEffect(hideToast, []);
 
   const resumesCheckout = route.params?.resumesCheckout;
   const resumeCheckout = useEffectEvent(checkout.startCheckout);

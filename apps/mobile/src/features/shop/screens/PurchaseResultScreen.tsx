@@ -22,7 +22,7 @@ export function PurchaseResultScreen({
   const { responses, polledOrderId } = useStore(orderTracker.progress);
   const cartUnitCount = useStore(stores.cart, cart => countUnits(cart.lines));
   const notifications = useTicketNotifications();
-  const { nowMs } = useTicketGroups();
+  const { groups, nowMs } = useTicketGroups();
   const response = responses[orderId];
   const phase = getPurchasePhase(response?.order, polledOrderId === orderId);
 
@@ -48,7 +48,9 @@ export function PurchaseResultScreen({
     <PurchaseResultView
       phase={phase}
       order={response?.order}
-      tickets={response?.tickets ?? []}
+      tickets={Object.values(groups)
+        .flat()
+        .filter(ticket => ticket.orderId === orderId)}
       cartUnitCount={cartUnitCount}
       errorCode={getQueryErrorCode(retry)}
       isRetrying={retry.isPending}

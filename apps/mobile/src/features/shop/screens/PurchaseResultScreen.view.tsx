@@ -99,7 +99,7 @@ export function PurchaseResultView(props: PurchaseResultViewProps) {
       title={t('checkout.resultTitle')}
       onBack={props.onClose}
       footer={
-        firstTicket ? (
+        isPaid && firstTicket ? (
           <Button
             label={t('fares.showTicket')}
             onPress={() => onOpenTicket(firstTicket)}

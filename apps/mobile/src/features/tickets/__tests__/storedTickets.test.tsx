@@ -1,0 +1,69 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createFakeApp } from '../../../../../../dev/fakes/app/createFakeApp';
+import {
+  createSampleTicket,
+  SAMPLE_PROFILE,
+} from '../../../../../../dev/fakes/app/samples/sampleTicketing';
+import {
+  advanceTimers,
+  renderOnPhone,
+} from '../../../../__tests__/renderOnPhone';
+import { App } from '../../../../App';
+
+const TICKET = createSampleTicket(-10, 80);
+
+async function createSignedInApp(options) {
+  const app = createFakeApp(options);
+  const { stores } = app.services;
+  await stores.session.updateState(() => ({
+    token: 'token',
+    profile: SAMPLE_PROFILE,
+  }));
+  await stores.tickets.updateState(() => ({ tickets: [TICKET] }));
+  return app;
+}
+
+async function pressElement(role, name) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTimers();
+}
+
+test('a sync that finishes after sign-out stores nothing', async () => {
+  const { services } = await createSignedInApp({
+    responses: { '/tickets': { tickets: [TICKET] } },
+  });
+  await Promise.allSettled([
+    services.ticketing.tickets.syncTickets(),
+    services.ticketing.account.signOut(),
+  ]);
+  expect(services.stores.tickets.getState().tickets).toEqual([]);
+  expect(services.stores.session.getState()).toEqual({
+    token: null,
+    profile: null,
+  });
+});
+
+test('after a rendering error the barcode is still reachable and the app restarts', async () => {
+  const { services, phone } = await createSignedInApp();
+  await renderOnPhone(<App services={services} />);
+  await pressElement('tab', 'Shop');
+
+  // React reports the caught error through `console.error`.
+  const consoleError = jest
+    .spyOn(console, 'error')
+    .mockImplementation(() => {});
+  await act(() => services.stores.cart.updateState(() => ({ lines: null })));
+  consoleError.mockClear();
+  expect(
+    screen.getByRole('heading', { name: 'Something went wrong' }),
+  ).toBeVisible();
+
+  await pressElement('button', /^Single · 1 zone/);
+  expect(screen.getByRole('button', { name: 'Ticket barcode' })).toBeVisible();
+  expect(phone.getState().isMaxBrightness).toBe(true);
+
+  await services.stores.cart.updateState(() => ({ lines: [] }));
+  await pressElement('button', 'Back');
+  await pressElement('button', 'Try again');
+  expect(screen.getByRole('tab', { name: 'Plan' })).toBeSelected();
+});
