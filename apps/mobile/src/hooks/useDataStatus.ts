@@ -1,8 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { getQueryErrorCode } from '../api/getQueryErrorCode';
+import { NO_CONNECTION } from '../constants/errorCodes';
 import { REFRESH_INTERVAL_MS } from '../constants/refresh';
 import type { DataStatus } from '../utils/dataStatus';
+import { useIsOnline } from './useIsOnline';
 
 const MAX_CURRENT_AGE_MS = 3 * REFRESH_INTERVAL_MS;
 const SLOW_REQUEST_MS = 2000;
@@ -26,7 +28,7 @@ export function useDataStatus(
     };
   }, [isFetching]);
 
-  const errorCode = getQueryErrorCode(query);
+  const errorCode = useIsOnline() ? getQueryErrorCode(query) : NO_CONNECTION;
   const isRecent = Math.abs(Date.now() - dataUpdatedAt) < MAX_CURRENT_AGE_MS;
   return {
     errorCode,
