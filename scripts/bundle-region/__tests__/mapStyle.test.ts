@@ -30,7 +30,7 @@ function createFullStyle(theme, tilesUri, isNetworkProminent) {
     [
       createStopOverlay(theme, [], () => {}),
       createRouteOverlay(theme, { segments: [] }),
-      createStationOverlay(theme, { platforms: [], entrances: [] }, [], ''),
+      createStationOverlay(theme, String, { platforms: [], entrances: [] }, {}),
       createPositionOverlay(theme, null),
       createMarkerOverlay(theme, null, 'pin'),
     ],

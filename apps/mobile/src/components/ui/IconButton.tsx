@@ -70,7 +70,12 @@ const createStyles = ({ colors, floatingShadow, radius, spacing }: Theme) =>
       borderRadius: radius.control,
     },
     neutral: { backgroundColor: colors.control },
-    floating: { backgroundColor: colors.card, boxShadow: floatingShadow },
+    floating: {
+      borderWidth: 1,
+      borderColor: colors.borderStrong,
+      backgroundColor: colors.card,
+      boxShadow: floatingShadow,
+    },
     count: {
       position: 'absolute',
       top: 3,

@@ -37,6 +37,7 @@ export const map = {
   entrance: 'Eingang',
   arrivalPlatform: 'Ihre Ankunft',
   departurePlatform: 'Ihre Abfahrt',
+  samePlatform: 'Ihr Umstieg',
   arrivalsOnly: 'Nur Ankünfte',
   stepFree: 'Stufenfrei',
   notStepFree: 'Nicht stufenfrei',

@@ -33,6 +33,7 @@ export const map = {
   entrance: 'Entrance',
   arrivalPlatform: 'You arrive here',
   departurePlatform: 'You leave here',
+  samePlatform: 'You change here',
   arrivalsOnly: 'Arrivals only',
   stepFree: 'Step-free',
   notStepFree: 'Not step-free',

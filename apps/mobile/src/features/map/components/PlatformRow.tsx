@@ -9,20 +9,20 @@ import {
   describePlatform,
   joinLabels,
 } from '../../../utils/transitLabels';
-import { describeStepFree } from '../utils/describeStepFree';
 import { getPrimaryMode } from '../utils/getPrimaryMode';
+import { describeStepFree } from '../utils/stationLabels';
 
 interface PlatformRowProps {
   platform: StationPlatform;
   /** Such as "You arrive here". */
-  transferLabels: string[];
+  transferLabel: string | null;
   isSelected: boolean;
   onPress(): void;
 }
 
 export function PlatformRow({
   platform: { platform, lines, stepFree },
-  transferLabels,
+  transferLabel,
   isSelected,
   onPress,
 }: PlatformRowProps) {
@@ -39,7 +39,7 @@ export function PlatformRow({
     <Touchable
       aria-label={joinLabels([
         title,
-        ...transferLabels,
+        transferLabel,
         ...lines.map(
           line =>
             `${describeLine(t, line)} ${describeDestinations(line.destinations)}`,
@@ -50,12 +50,10 @@ export function PlatformRow({
       onPress={onPress}
       style={[styles.row, isSelected && styles.selected]}
     >
-      {(title || stepFreeLabel || transferLabels.length > 0) && (
+      {(title || stepFreeLabel || transferLabel) && (
         <Row canWrap>
           {title && <Text weight="semibold">{title}</Text>}
-          {transferLabels.map(label => (
-            <Badge key={label} label={label} tone="primary" />
-          ))}
+          {transferLabel && <Badge label={transferLabel} tone="primary" />}
           {stepFreeLabel && (
             <Badge
               label={stepFreeLabel}

@@ -4,13 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ListRow } from '../../../components/ui';
 import { useStyles, type Theme } from '../../../theme';
-import { describeStepFree } from '../utils/describeStepFree';
+import {
+  describeStepFree,
+  describeTransferRole,
+  type TransferPlatforms,
+} from '../utils/stationLabels';
 import { PlatformRow } from './PlatformRow';
 
 interface StationPartListProps {
   plan: StationPlan;
-  arrivalStopId?: string;
-  departureStopId?: string;
+  transfer: TransferPlatforms;
   selectedStopId?: string;
   onSelect(stopId: string | undefined): void;
 }
@@ -18,15 +21,14 @@ interface StationPartListProps {
 /** The platforms of a transfer come first, then the other platforms, then the entrances. */
 export function StationPartList({
   plan,
-  arrivalStopId,
-  departureStopId,
+  transfer,
   selectedStopId,
   onSelect,
 }: StationPartListProps) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const getPriority = (stopId: string) =>
-    [departureStopId, arrivalStopId].indexOf(stopId);
+    [transfer.departureStopId, transfer.arrivalStopId].indexOf(stopId);
   const platforms = [...plan.platforms].sort(
     (left, right) => getPriority(right.stopId) - getPriority(left.stopId),
   );
@@ -36,14 +38,7 @@ export function StationPartList({
         <PlatformRow
           key={platform.stopId}
           platform={platform}
-          transferLabels={[
-            ...(platform.stopId === arrivalStopId
-              ? [t('map.arrivalPlatform')]
-              : []),
-            ...(platform.stopId === departureStopId
-              ? [t('map.departurePlatform')]
-              : []),
-          ]}
+          transferLabel={describeTransferRole(t, transfer, platform.stopId)}
           isSelected={platform.stopId === selectedStopId}
           onPress={() =>
             onSelect(

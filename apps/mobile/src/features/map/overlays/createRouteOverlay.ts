@@ -2,18 +2,10 @@ import type { Feature } from 'geojson';
 import type { MapOverlay } from '../../../platform/mapServices';
 import { getLineColors, getLineStrokeColor } from '../../../theme/lineColors';
 import type { Theme } from '../../../theme/tokens';
-import { createLabelPaint } from '../style/expressions';
 import { findPathMidpoint } from '../utils/findPathMidpoint';
 import type { MapRoute, RouteSegment } from '../utils/mapRoutes';
-import {
-  createBadgeLayer,
-  createPointFeature,
-  matchKind,
-  NAME_LAYOUT,
-} from './overlayParts';
-
-const source = 'route';
-const ROUND_LINE = { 'line-cap': 'round', 'line-join': 'round' } as const;
+import { createRouteLayers, ROUTE_SOURCE } from './createRouteLayers';
+import { createPointFeature } from './overlayParts';
 
 function createSegmentFeatures(
   theme: Theme,
@@ -52,82 +44,6 @@ function createSegmentFeatures(
   ];
 }
 
-function createRouteLayers(theme: Theme): MapOverlay['layers'] {
-  const { colors } = theme;
-  const createStrokeLayer = (id: string, kind: string, paint: object) =>
-    ({
-      id: `route-${id}`,
-      type: 'line',
-      source,
-      filter: matchKind(kind),
-      layout: ROUND_LINE,
-      paint,
-    }) as const;
-  const createRingLayer = (
-    kind: string,
-    radius: number,
-    strokeWidth: number,
-  ): MapOverlay['layers'][number] => ({
-    id: `route-${kind}`,
-    type: 'circle',
-    source,
-    filter: matchKind(kind),
-    paint: {
-      'circle-radius': radius,
-      'circle-color': colors.onFill,
-      'circle-stroke-color': ['get', 'color'],
-      'circle-stroke-width': strokeWidth,
-    },
-  });
-  return [
-    createStrokeLayer('casing', 'transit', {
-      'line-color': colors.card,
-      'line-width': 9,
-    }),
-    createStrokeLayer('transit', 'transit', {
-      'line-color': ['get', 'color'],
-      'line-width': 5.5,
-    }),
-    createStrokeLayer('walk', 'walk', {
-      'line-color': colors.textSecondary,
-      'line-width': 4.5,
-      'line-dasharray': [0, 1.7],
-    }),
-    createRingLayer('intermediate', 2.2, 1.2),
-    createRingLayer('transfer', 4.5, 3),
-    createRingLayer('origin', 4, 4),
-    {
-      id: 'route-intermediate-label',
-      type: 'symbol',
-      source,
-      minzoom: 13.5,
-      filter: matchKind('intermediate'),
-      layout: { ...NAME_LAYOUT, 'text-radial-offset': 0.7 },
-      paint: createLabelPaint(theme, colors.textSecondary),
-    },
-    createBadgeLayer(source),
-    {
-      id: 'route-label',
-      type: 'symbol',
-      source,
-      filter: matchKind('label'),
-      layout: { ...NAME_LAYOUT, 'text-size': 13 },
-      paint: createLabelPaint(theme),
-    },
-    {
-      id: 'route-destination',
-      type: 'symbol',
-      source,
-      filter: matchKind('destination'),
-      layout: {
-        'icon-image': 'pin',
-        'icon-allow-overlap': true,
-        'icon-ignore-placement': true,
-      },
-    },
-  ];
-}
-
 export function createRouteOverlay(
   theme: Theme,
   { segments, origin, destination }: MapRoute,
@@ -138,13 +54,15 @@ export function createRouteOverlay(
     destination,
   ].flatMap(point => point ?? []);
   // The two platforms of a transfer share one label.
-  const labels = new Map(namedPoints.map(point => [point.name, point]));
+  const labels = namedPoints.filter(
+    ({ name }, index) => name !== namedPoints[index + 1]?.name,
+  );
   return {
-    id: source,
+    id: ROUTE_SOURCE,
     features: [
       ...segments.flatMap(segment => createSegmentFeatures(theme, segment)),
-      ...[...labels].map(([name, point]) =>
-        createPointFeature(point, { kind: 'label', name }),
+      ...labels.map(point =>
+        createPointFeature(point, { kind: 'label', name: point.name }),
       ),
       ...(origin
         ? [

@@ -1,9 +1,15 @@
 import type { StationPlan } from '@taktline/core';
+import type { TFunction } from 'i18next';
 import type { MapOverlay } from '../../../platform/mapServices';
 import { MODE_COLORS, type Theme } from '../../../theme/tokens';
+import { joinLabels } from '../../../utils/transitLabels';
 import { createLabelPaint } from '../style/expressions';
 import { getPrimaryMode } from '../utils/getPrimaryMode';
 import { groupPlatformMarkers } from '../utils/groupPlatformMarkers';
+import {
+  describeTransferRole,
+  type TransferPlatforms,
+} from '../utils/stationLabels';
 import {
   createBadgeLayer,
   createPointFeature,
@@ -13,19 +19,25 @@ import {
 
 const source = 'station';
 
-/** `entranceLabel` names the entrances that have no name of their own. */
 export function createStationOverlay(
   theme: Theme,
+  t: TFunction,
   plan: StationPlan,
-  highlightedStopIds: (string | undefined)[],
-  entranceLabel: string,
+  transfer: TransferPlatforms,
+  selectedStopId?: string,
 ): MapOverlay {
   const { colors } = theme;
   const platformFeatures = groupPlatformMarkers(plan.platforms).map(
     ({ position, label, platforms }) => {
-      const isHighlighted = platforms.some(({ stopId }) =>
-        highlightedStopIds.includes(stopId),
+      const name = joinLabels(
+        platforms.map(({ stopId }) =>
+          describeTransferRole(t, transfer, stopId),
+        ),
+        ' · ',
       );
+      const isHighlighted = selectedStopId
+        ? platforms.some(({ stopId }) => stopId === selectedStopId)
+        : name !== '';
       const modes = platforms.flatMap(({ lines }) =>
         lines.map(({ mode }) => mode),
       );
@@ -34,6 +46,7 @@ export function createStationOverlay(
       return createPointFeature(position, {
         kind: 'badge',
         label,
+        name,
         isHighlighted,
         background: isHighlighted ? colors.primaryFill : modeColor,
         foreground: colors.onFill,
@@ -47,7 +60,7 @@ export function createStationOverlay(
       ...plan.entrances.map(entrance =>
         createPointFeature(entrance, {
           kind: 'entrance',
-          name: entrance.name ?? entranceLabel,
+          name: entrance.name ?? t('map.entrance'),
         }),
       ),
     ],
@@ -62,19 +75,6 @@ export function createStationOverlay(
           'circle-color': colors.primary,
           'circle-opacity': 0.2,
           'circle-stroke-color': colors.primary,
-          'circle-stroke-width': 1.5,
-        },
-      },
-      // The dot remains where badges collide, until the rider zooms in.
-      {
-        id: 'station-platform',
-        type: 'circle',
-        source,
-        filter: matchKind('badge'),
-        paint: {
-          'circle-radius': 4,
-          'circle-color': ['get', 'background'],
-          'circle-stroke-color': colors.onFill,
           'circle-stroke-width': 1.5,
         },
       },
@@ -93,10 +93,19 @@ export function createStationOverlay(
         },
         paint: createLabelPaint(theme),
       },
+      {
+        id: 'station-transfer-label',
+        type: 'symbol',
+        source,
+        filter: matchKind('badge'),
+        layout: { ...NAME_LAYOUT, 'text-radial-offset': 2 },
+        paint: createLabelPaint(theme, colors.primary),
+      },
       createBadgeLayer(source, {
-        'symbol-sort-key': ['case', ['get', 'isHighlighted'], 0, 1],
+        // With overlap allowed, the higher key is drawn on top.
+        'symbol-sort-key': ['case', ['get', 'isHighlighted'], 1, 0],
         'icon-allow-overlap': true,
-        'icon-ignore-placement': true,
+        'text-allow-overlap': true,
       }),
     ],
   };

@@ -17,8 +17,8 @@ export function createPointFeature(
   };
 }
 
-export function matchKind(kind: string): ExpressionSpecification {
-  return ['==', ['get', 'kind'], kind];
+export function matchKind(...kinds: string[]): ExpressionSpecification {
+  return ['match', ['get', 'kind'], kinds, true, false];
 }
 
 /** Sets the feature's `name` on a free side of its marker. */
@@ -27,7 +27,16 @@ export const NAME_LAYOUT: SymbolLayerSpecification['layout'] = {
   'text-font': [FONT_NAME],
   'text-size': 12,
   'text-max-width': 8,
-  'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
+  'text-variable-anchor': [
+    'top',
+    'bottom',
+    'left',
+    'right',
+    'top-left',
+    'top-right',
+    'bottom-left',
+    'bottom-right',
+  ],
   'text-radial-offset': 1.15,
   'text-justify': 'auto',
 };

@@ -7,6 +7,8 @@ export const createStyles = ({ colors, floatingShadow, radius }: Theme) =>
     layerSwitch: {
       flexShrink: 1,
       borderRadius: radius.control,
+      borderWidth: 1,
+      borderColor: colors.borderStrong,
       backgroundColor: colors.card,
       boxShadow: floatingShadow,
     },

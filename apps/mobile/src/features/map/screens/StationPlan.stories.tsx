@@ -13,6 +13,7 @@ const meta = {
     plan: SAMPLE_STATION_PLAN,
     baseMap: SAMPLE_BASE_MAP,
     position: null,
+    transfer: {},
     Document: createSampleDocument(),
     onBack() {},
   },
@@ -24,7 +25,9 @@ type Story = StoryObj<typeof meta>;
 export const Drawn: Story = {};
 
 export const Transfer: Story = {
-  args: { arrivalStopId: 'central-1', departureStopId: 'central-B' },
+  args: {
+    transfer: { arrivalStopId: 'central-1', departureStopId: 'central-B' },
+  },
 };
 
 export const OperatorFile: Story = {

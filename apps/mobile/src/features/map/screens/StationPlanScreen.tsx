@@ -16,13 +16,12 @@ export function StationPlanScreen({
 }: ScreenProps<'StationPlan'>) {
   const { t } = useTranslation();
   const { api } = useAppServices();
-  const { stopId, ...transferStopIds } = route.params;
-  const query = useQuery(getStationPlanQuery(api.transit, stopId));
+  const query = useQuery(getStationPlanQuery(api.transit, route.params.stopId));
   const baseMap = useBaseMap();
   const position = useWatchedPosition();
   return query.data ? (
     <StationPlanView
-      {...transferStopIds}
+      transfer={route.params}
       plan={query.data}
       baseMap={baseMap}
       position={position}

@@ -11,11 +11,11 @@ import { createStationOverlay } from '../overlays/createStationOverlay';
 import { createPositionOverlay } from '../overlays/markerOverlays';
 import type { BaseMap } from '../style/createMapStyle';
 import { fitCamera } from '../utils/fitCamera';
+import type { TransferPlatforms } from '../utils/stationLabels';
 
 interface StationPlanViewProps {
   plan: StationPlan;
-  arrivalStopId?: string;
-  departureStopId?: string;
+  transfer: TransferPlatforms;
   baseMap: BaseMap | null;
   position: Coordinates | null;
   Document: typeof CachedMapDocument;
@@ -36,8 +36,7 @@ function selectPlatform(plan: StationPlan, stopId?: string) {
 
 export function StationPlanView({
   plan,
-  arrivalStopId,
-  departureStopId,
+  transfer,
   baseMap,
   position,
   Document,
@@ -50,14 +49,8 @@ export function StationPlanView({
     selectPlatform(plan),
   );
   const stationOverlay = useMemo(
-    () =>
-      createStationOverlay(
-        theme,
-        plan,
-        selectedStopId ? [selectedStopId] : [arrivalStopId, departureStopId],
-        t('map.entrance'),
-      ),
-    [theme, plan, selectedStopId, arrivalStopId, departureStopId, t],
+    () => createStationOverlay(theme, t, plan, transfer, selectedStopId),
+    [theme, t, plan, transfer, selectedStopId],
   );
   const label = t('map.planLabel', { name: plan.name });
 
@@ -93,8 +86,7 @@ export function StationPlanView({
       <MapPanel title={t('map.platforms')} isInitiallyExpanded>
         <StationPartList
           plan={plan}
-          arrivalStopId={arrivalStopId}
-          departureStopId={departureStopId}
+          transfer={transfer}
           selectedStopId={selectedStopId}
           onSelect={stopId => {
             setIsFilePreferred(false);

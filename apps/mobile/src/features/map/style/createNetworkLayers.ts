@@ -44,7 +44,7 @@ export function createNetworkLayers(
   const colors = MAP_COLORS[theme.name];
   const lineColor =
     theme.name === 'dark'
-      ? mixColor(LINE_COLOR, theme.colors.text, 0.25)
+      ? mixColor(LINE_COLOR, theme.colors.text, 0.35)
       : LINE_COLOR;
   const strokeLayer: LayerSpecification = {
     id: 'network-line',

@@ -32,6 +32,6 @@ export function groupPlatformMarkers(platforms: StationPlatform[]) {
   }
   return [...groups.values()].map(group => ({
     ...group,
-    label: formatLabel(group.platforms),
+    label: formatLabel(group.platforms) || '•',
   }));
 }

@@ -40,31 +40,31 @@ export function getFileDownloadQuery(
     queryKey: ['device', 'mapFileDownload', url],
     async queryFn() {
       const fileNames = await fileCache.listFileNames();
-      if (!fileNames.includes(fileName)) {
-        const status = await fileCache
-          .downloadFile(config.apiBaseUrl + url, fileName)
-          .catch((error: Error) => {
-            throw new ApiError(NO_CONNECTION, error.message);
-          });
-        if (status !== 200) {
-          // The URL may come from an outdated `/region`.
-          void queryClient.invalidateQueries({ queryKey: ['region'] });
-          throw new ApiError(
-            MAP_FILE_UNAVAILABLE,
-            `${url} returned HTTP ${status}`,
-            status,
-          );
-        }
-        const { queryKey } = getStoredFileQuery(fileCache, fileName);
-        await queryClient.cancelQueries({ queryKey });
-        queryClient.setQueryData(queryKey, {
-          fileName,
-          uri: await fileCache.getFileUri(fileName),
-        });
+      if (fileNames.includes(fileName)) {
+        return fileName;
       }
+      const status = await fileCache
+        .downloadFile(config.apiBaseUrl + url, fileName)
+        .catch((error: Error) => {
+          throw new ApiError(NO_CONNECTION, error.message);
+        });
+      if (status !== 200) {
+        // The URL may come from an outdated `/region`.
+        void queryClient.invalidateQueries({ queryKey: ['region'] });
+        throw new ApiError(
+          MAP_FILE_UNAVAILABLE,
+          `${url} returned HTTP ${status}`,
+          status,
+        );
+      }
+      const { queryKey } = getStoredFileQuery(fileCache, fileName);
+      await queryClient.cancelQueries({ queryKey });
+      queryClient.setQueryData(queryKey, {
+        fileName,
+        uri: await fileCache.getFileUri(fileName),
+      });
       const otherVersions = fileNames.filter(
-        name =>
-          name !== fileName && getMapFileKey(name) === getMapFileKey(fileName),
+        name => getMapFileKey(name) === getMapFileKey(fileName),
       );
       await Promise.all(otherVersions.map(name => fileCache.removeFile(name)));
       return fileName;

@@ -18,6 +18,7 @@ export function createFileCache(
   // The system may empty `CacheDir`, so it holds only what can be restored offline.
   const downloadDirectory = `${fs.dirs.DocumentDir}/map-files`;
   const copyDirectory = `${fs.dirs.CacheDir}/bundled-map-files`;
+  let lastCopy: Promise<unknown> = Promise.resolve();
 
   const listDirectory = async (directory: string): Promise<string[]> =>
     (await fs.exists(directory)) ? fs.ls(directory) : [];
@@ -45,8 +46,8 @@ export function createFileCache(
         getTemporaryPath(fileName),
       );
       await commitFile(fileName, copyDirectory);
-      // Copies from earlier app versions. A concurrent call may remove them first.
-      await Promise.allSettled(
+      // Copies from earlier app versions.
+      await Promise.all(
         copiedFileNames
           .filter(name => !bundledFileNames.includes(name))
           .map(name => fs.unlink(`${copyDirectory}/${name}`)),
@@ -55,12 +56,19 @@ export function createFileCache(
     return `${copyDirectory}/${fileName}`;
   }
 
+  /** Copies run in sequence, because two copies of one file would share a temporary path. */
+  function enqueueCopy(fileName: string) {
+    const copy = lastCopy.then(() => copyBundledFile(fileName));
+    lastCopy = copy.catch(() => undefined);
+    return copy;
+  }
+
   async function getFilePath(fileName: string) {
     if (!bundledFileNames.includes(fileName)) {
       return `${downloadDirectory}/${fileName}`;
     }
     return isBundleArchived
-      ? copyBundledFile(fileName)
+      ? enqueueCopy(fileName)
       : `${fs.dirs.MainBundleDir}/region/files/${fileName}`;
   }
 

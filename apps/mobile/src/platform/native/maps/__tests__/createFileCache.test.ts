@@ -56,7 +56,7 @@ test("on Android a bundled file is copied once, and an earlier app version's cop
     isBundleArchived: true,
     paths: ['/cache/bundled-map-files/tiles.1.pmtiles'],
   });
-  await fileCache.getFileUri(TILES);
+  await Promise.all([TILES, TILES].map(fileCache.getFileUri));
   expect(await fileCache.getFileUri(TILES)).toBe(
     `file:///cache/bundled-map-files/${TILES}`,
   );
