@@ -1,70 +1,63 @@
 import type { PlaceData } from '../snapshot/PlaceData';
 import { isNumericToken, splitIntoTokens } from './normalizeText';
 
-const LIST_PATTERN = /(\d+)(?:\s*[-–]\s*(\d+))?/g;
+const MAX_CANDIDATE_COUNT = 5;
 
 export interface HouseNumber {
   number: number;
-  /** The number with its letter: `22b`. */
-  key: string;
+  /** The `b` of `22b` or the `1` of `22/1`. */
+  suffix?: string;
   /** The words of the query that spell it. */
   wordMask: number;
 }
 
-/** Every number in a query may be the house number, with or without a letter that follows it. */
+/** Any number in a query may be the house number, with or without the word that follows it. */
 export function listHouseNumbers(words: string[]): HouseNumber[] {
-  return words.flatMap((word, index) => {
-    // A leading zero marks a postal code.
-    if (!isNumericToken(word) || word.startsWith('0')) {
-      return [];
-    }
-    const houseNumber = {
-      number: Number(word),
-      key: word,
-      wordMask: 1 << index,
-    };
-    const letter = words[index + 1] ?? '';
-    return /^\p{L}$/u.test(letter)
-      ? [
-          { ...houseNumber, key: word + letter, wordMask: 3 << index },
-          houseNumber,
-        ]
-      : [houseNumber];
-  });
+  return words
+    .flatMap((word, index): HouseNumber[] => {
+      // A leading zero marks a postal code.
+      if (!isNumericToken(word) || word.startsWith('0')) {
+        return [];
+      }
+      const houseNumber = { number: Number(word), wordMask: 1 << index };
+      const suffix = words[index + 1] ?? '';
+      return /^(\p{L}|\d{1,3})$/u.test(suffix)
+        ? [{ ...houseNumber, suffix, wordMask: 3 << index }, houseNumber]
+        : [houseNumber];
+    })
+    .slice(0, MAX_CANDIDATE_COUNT);
 }
 
-/** `text` is a number, a list (`2;4`) or a range on one side of the street (`2-8`). */
+/** A range such as `2-8` covers one side of the street. */
 function includesNumber(text: string, number: number): boolean {
-  if (/^\d+ ?\D?$/.test(text)) {
-    return parseInt(text, 10) === number;
+  const first = parseInt(text, 10);
+  if (first >= number || !text.includes('-')) {
+    return first === number;
   }
-  return [...text.matchAll(LIST_PATTERN)].some(([, firstText, lastText]) => {
-    const first = Number(firstText);
-    const last = Number(lastText ?? firstText);
-    return (
-      number === first ||
-      number === last ||
-      (first < number && number < last && (number - first) % 2 === 0)
-    );
-  });
+  const last = parseInt(text.split('-')[1], 10);
+  return number === last || (number < last && (number - first) % 2 === 0);
 }
 
-/** Returns the address with exactly this house number, else those that share or include its digits. */
-export function findAddressIndexes(
+/**
+ * Returns the address with exactly this house number, else those that share or
+ * include its number. `isComplete` is false when none of them has its suffix.
+ */
+export function findAddresses(
   { streets, addresses }: PlaceData,
   streetIndex: number,
-  { number, key }: HouseNumber,
-): number[] {
-  const addressIndexes: number[] = [];
+  { number, suffix }: HouseNumber,
+): { indexes: number[]; isComplete: boolean } {
+  const indexes: number[] = [];
   const end = streets.addressOffsets[streetIndex + 1];
   for (let index = streets.addressOffsets[streetIndex]; index < end; index++) {
     const text = addresses.houseNumbers[index];
     if (includesNumber(text, number)) {
-      if (splitIntoTokens(text).join('') === key) {
-        return [index];
+      const [digits, ...suffixes] = splitIntoTokens(text);
+      if (Number(digits) === number && suffixes.join('') === (suffix ?? '')) {
+        return { indexes: [index], isComplete: true };
       }
-      addressIndexes.push(index);
+      indexes.push(index);
     }
   }
-  return addressIndexes;
+  return { indexes, isComplete: suffix === undefined };
 }

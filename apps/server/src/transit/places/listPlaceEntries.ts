@@ -29,7 +29,7 @@ const CATEGORY_IMPORTANCES: [RegExp, number][] = [
     0.7,
   ],
   [
-    /=(theatre|cinema|library|college|school|park|sports_centre|place_of_worship|peak)$/,
+    /\w=(theatre|cinema|library|college|school|park|sports_centre|place_of_worship|peak)$/,
     0.4,
   ],
 ];

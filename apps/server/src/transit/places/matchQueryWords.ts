@@ -90,19 +90,22 @@ export function matchQueryWords(
     }
   }
 
-  for (const term of terms.filter(({ kind }) => kind !== 'unfolded')) {
-    const { text, kind } = term;
+  let knownWordMask = 0;
+  for (const term of terms) {
+    const { text, kind, wordMask } = term;
+    // A typo can form a digraph, but a word that exists when folded has none.
+    if (kind === 'unfolded' && (wordMask & ~knownWordMask) === 0) {
+      continue;
+    }
     const isNumber = isNumericToken(text);
-    addSpelling(term, text, findPrefixRange(dictionary, text), !isNumber);
-    if (kind === 'word' && !isNumber && text.length >= MIN_TYPO_LENGTH) {
-      for (const [spelling, range] of findCorrections(dictionary, text)) {
-        addSpelling(
-          term,
-          spelling,
-          range,
-          text.length >= MIN_TYPO_PREFIX_LENGTH,
-        );
-      }
+    const range = findPrefixRange(dictionary, text);
+    knownWordMask |= range.start < range.end ? wordMask : 0;
+    addSpelling(term, text, range, !isNumber);
+    if (kind !== 'variant' && !isNumber && text.length >= MIN_TYPO_LENGTH) {
+      const allowsPrefix = text.length >= MIN_TYPO_PREFIX_LENGTH;
+      findCorrections(dictionary, text).forEach((correctedRange, spelling) =>
+        addSpelling(term, spelling, correctedRange, allowsPrefix),
+      );
     }
   }
   return { entryIndexes, nameWordMasks, qualities };

@@ -4,7 +4,7 @@ import { getDistanceBetween } from '../geometry/distance';
 import { analyzeText } from './analyzeText';
 import type { PlaceIndex } from './createPlaceIndex';
 import { createTextScorer } from './createTextScorer';
-import { findAddressIndexes, listHouseNumbers } from './houseNumbers';
+import { findAddresses, listHouseNumbers } from './houseNumbers';
 import type { PlaceEntry } from './listPlaceEntries';
 import { matchQueryWords } from './matchQueryWords';
 
@@ -12,6 +12,7 @@ export const MAX_PLACE_COUNT = 10;
 /** A text match this much worse than that of the first result is dropped. */
 const MAX_TEXT_SCORE_GAP = 4.5;
 const ADDRESS_BONUS = 1;
+const WRONG_SUFFIX_PENALTY = 1;
 const PENALTY_PER_DISTANCE_DOUBLING = 0.5;
 const NEARBY_METERS = 2000;
 /** From outside the region, every result is equally far. */
@@ -63,14 +64,16 @@ export function rankEntries(
       const addressScore =
         getTextScore(entryIndex, houseNumber.wordMask) + ADDRESS_BONUS;
       if (addressScore > Math.max(textScore, minScore - entry.importance)) {
-        const foundIndexes = findAddressIndexes(
+        const { indexes, isComplete } = findAddresses(
           index.snapshot.places,
           entry.sourceIndex,
           houseNumber,
         );
-        if (foundIndexes.length > 0) {
-          textScore = addressScore;
-          addressIndexes = foundIndexes;
+        const foundScore =
+          addressScore - (isComplete ? 0 : WRONG_SUFFIX_PENALTY);
+        if (indexes.length > 0 && foundScore > textScore) {
+          textScore = foundScore;
+          addressIndexes = indexes;
         }
       }
     }

@@ -49,6 +49,8 @@ const osmPbf = createTestOsmPbf({
   '20,10': createAddress('Hauptstraße', '100'),
   '30,10': createAddress('Hauptstraße', '22a'),
   '40,10': createAddress('Hauptstraße', '22 B'),
+  '45,10': createAddress('Hauptstraße', '10/1'),
+  '20020,10': createAddress('Hauptstraße', '10c', 'Eppdorf'),
   '50,10': createAddress('Hauptstraße', '31-35'),
   '20010,10': createAddress('Hauptstraße', '100', 'Eppdorf'),
   '10,200': createAddress('Karl Johans gate', '22'),
@@ -139,6 +141,7 @@ test.each([
 test.each([
   ['a typo in an incomplete word', 'bsimarc', 'Altstett, Bismarckplatz'],
   ['a typo beside a house number', 'Haubtstr 100', 'Hauptstraße 100'],
+  ['a typo that forms a digraph', 'Aloes', 'Altes Schloss'],
   ['joined words', 'altesschloss', 'Altes Schloss'],
   ['a split word', 'König Stuhl', 'Königstuhl'],
   ['a translated name', 'old castle', 'Altes Schloss'],
@@ -149,6 +152,12 @@ test.each([
   ],
   ['a house letter', 'Hauptstr. 22b', 'Hauptstraße 22 B'],
   ['a separate house letter', 'Hauptstr. 22 A', 'Hauptstraße 22a'],
+  ['a house number with a slash', 'Hauptstr. 10/1', 'Hauptstraße 10/1'],
+  [
+    'a house letter that only a smaller town has',
+    'Hauptstr. 10c',
+    'Hauptstraße 10c',
+  ],
   ['a house number within a range', 'Hauptstr. 33', 'Hauptstraße 31-35'],
   ['a house number opposite a range', 'Hauptstr. 32', 'Hauptstraße'],
   [
