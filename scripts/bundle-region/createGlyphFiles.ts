@@ -1,9 +1,6 @@
 import { gunzipSync } from 'node:zlib';
+import { MAP_FONT_NAME, MAP_GLYPHS_PATH } from '@taktline/core';
 import { notoGlyphFallback } from 'smp-noto-glyphs';
-import {
-  FONT_NAME,
-  GLYPHS_PATH,
-} from '../../apps/mobile/src/features/map/style/styleAssets';
 
 const RANGE_SIZE = 256;
 const RANGE_COUNT = 256;
@@ -15,10 +12,10 @@ export function createGlyphFiles(): Promise<[string, Uint8Array][]> {
       { length: RANGE_COUNT },
       async (_, index): Promise<[string, Uint8Array]> => {
         const range = `${index * RANGE_SIZE}-${(index + 1) * RANGE_SIZE - 1}`;
-        const response = notoGlyphFallback(FONT_NAME, range);
+        const response = notoGlyphFallback(MAP_FONT_NAME, range);
         const content = new Uint8Array(await response.arrayBuffer());
         return [
-          GLYPHS_PATH.replace('{fontstack}', FONT_NAME).replace(
+          MAP_GLYPHS_PATH.replace('{fontstack}', MAP_FONT_NAME).replace(
             '{range}',
             range,
           ),

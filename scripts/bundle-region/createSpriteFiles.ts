@@ -1,5 +1,11 @@
 import { Resvg } from '@resvg/resvg-js';
 import {
+  MAP_BADGE_IMAGE,
+  MAP_SPRITE_PATH,
+  MODE_COLORS,
+  type MapIconName,
+} from '@taktline/core';
+import {
   BusFront,
   CableCar,
   LogIn,
@@ -11,18 +17,12 @@ import {
   TramFront,
   type IconNode,
 } from 'lucide';
-import {
-  BADGE_IMAGE,
-  SPRITE_PATH,
-  type IconName,
-} from '../../apps/mobile/src/features/map/style/styleAssets';
-import { MODE_COLORS, THEMES } from '../../apps/mobile/src/theme/tokens';
 
 /** In points. */
 const IMAGE_SIZE = 26;
 const BADGE_STRETCH_RANGE = [11, 15];
 const BADGE_CONTENT_BOX = [3, 3, 23, 23];
-const ICONS: Record<IconName, IconNode> = {
+const ICONS: Record<MapIconName, IconNode> = {
   bus: BusFront,
   tram: TramFront,
   suburban: TrainFrontTunnel,
@@ -33,13 +33,13 @@ const ICONS: Record<IconName, IconNode> = {
   entrance: LogIn,
   pin: MapPin,
 };
-const ICON_COLORS: Record<IconName, string> = {
+const ICON_COLORS: Record<MapIconName, string> = {
   ...MODE_COLORS,
-  entrance: THEMES.light.colors.textSecondary,
-  pin: THEMES.light.colors.primaryFill,
+  entrance: '#5F6673',
+  pin: '#1344FF',
 };
 
-function drawIcon(name: IconName): string {
+function drawIcon(name: MapIconName): string {
   const shapes = ICONS[name].map(
     ([tag, attributes]) =>
       `<${tag} ${Object.entries(attributes)
@@ -67,7 +67,7 @@ function describeImage(name: string, index: number, pixelRatio: number) {
     width: size,
     height: size,
     pixelRatio,
-    ...(name === BADGE_IMAGE && {
+    ...(name === MAP_BADGE_IMAGE && {
       sdf: true,
       stretchX: stretchRanges,
       stretchY: stretchRanges,
@@ -79,8 +79,11 @@ function describeImage(name: string, index: number, pixelRatio: number) {
 /** Returns the sprite sheet and its index at the two densities that MapLibre requests. */
 export function createSpriteFiles(): [string, Uint8Array][] {
   const images = [
-    ...(Object.keys(ICONS) as IconName[]).map(name => [name, drawIcon(name)]),
-    [BADGE_IMAGE, BADGE_SVG],
+    ...(Object.keys(ICONS) as MapIconName[]).map(name => [
+      name,
+      drawIcon(name),
+    ]),
+    [MAP_BADGE_IMAGE, BADGE_SVG],
   ];
   const groups = images.map(
     ([, svg], index) =>
@@ -89,7 +92,7 @@ export function createSpriteFiles(): [string, Uint8Array][] {
   const sheet = `<svg xmlns="http://www.w3.org/2000/svg" width="${images.length * IMAGE_SIZE}" height="${IMAGE_SIZE}">${groups.join('')}</svg>`;
   return [1, 2].flatMap((pixelRatio): [string, Uint8Array][] => {
     const path =
-      pixelRatio === 1 ? SPRITE_PATH : `${SPRITE_PATH}@${pixelRatio}x`;
+      pixelRatio === 1 ? MAP_SPRITE_PATH : `${MAP_SPRITE_PATH}@${pixelRatio}x`;
     const spriteIndex = Object.fromEntries(
       images.map(([name], index) => [
         name,

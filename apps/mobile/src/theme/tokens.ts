@@ -1,5 +1,3 @@
-import type { TransitMode } from '@taktline/core';
-
 const lightColors = {
   background: '#F1F3F5',
   card: '#FFFFFF',
@@ -68,16 +66,8 @@ export const TONES = {
 
 export type Tone = keyof typeof TONES;
 
-/** Line colors for feeds that define none. */
-export const MODE_COLORS: Record<TransitMode, string> = {
-  bus: '#6D28D9',
-  tram: '#C2410C',
-  suburban: '#047857',
-  regional: '#374151',
-  metro: '#1D4ED8',
-  ferry: '#0E7490',
-  cable: '#A21CAF',
-};
+// Defined in core, because the map's sprite is drawn at build time.
+export { MODE_COLORS } from '@taktline/core';
 
 const sharedTokens = {
   spacing: { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 },

@@ -3,6 +3,7 @@ export * from './departure';
 export * from './journey';
 export * from './line';
 export * from './mapFileNames';
+export * from './mapStyleAssets';
 export * from './mode';
 export * from './place';
 export * from './region';

@@ -1,7 +1,6 @@
-import type { Coordinates } from '@taktline/core';
+import { type MapIconName, type Coordinates } from '@taktline/core';
 import type { MapOverlay } from '../../../platform/mapServices';
 import type { Theme } from '../../../theme/tokens';
-import type { IconName } from '../style/styleAssets';
 import { createPointFeature } from './overlayParts';
 
 type OverlayLayer = MapOverlay['layers'][number];
@@ -52,7 +51,7 @@ export function createPositionOverlay(
 export function createMarkerOverlay(
   theme: Theme,
   position: Coordinates | null,
-  iconName: IconName,
+  iconName: MapIconName,
 ): MapOverlay {
   const source = 'marker';
   return {

@@ -2,9 +2,12 @@ import type {
   ExpressionSpecification,
   SymbolLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
-import type { Coordinates } from '@taktline/core';
+import {
+  MAP_BADGE_IMAGE,
+  MAP_FONT_NAME,
+  type Coordinates,
+} from '@taktline/core';
 import type { Feature, GeoJsonProperties } from 'geojson';
-import { BADGE_IMAGE, FONT_NAME } from '../style/styleAssets';
 
 export function createPointFeature(
   { lat, lon }: Coordinates,
@@ -24,7 +27,7 @@ export function matchKind(...kinds: string[]): ExpressionSpecification {
 /** Sets the feature's `name` on a free side of its marker. */
 export const NAME_LAYOUT: SymbolLayerSpecification['layout'] = {
   'text-field': ['get', 'name'],
-  'text-font': [FONT_NAME],
+  'text-font': [MAP_FONT_NAME],
   'text-size': 12,
   'text-max-width': 8,
   'text-variable-anchor': [
@@ -53,9 +56,9 @@ export function createBadgeLayer(
     filter: matchKind('badge'),
     layout: {
       'text-field': ['get', 'label'],
-      'text-font': [FONT_NAME],
+      'text-font': [MAP_FONT_NAME],
       'text-size': 13,
-      'icon-image': BADGE_IMAGE,
+      'icon-image': MAP_BADGE_IMAGE,
       'icon-text-fit': 'both',
       'icon-text-fit-padding': [2, 6, 2, 6],
       'icon-padding': 0,

@@ -2,11 +2,11 @@ import type {
   ExpressionSpecification,
   SymbolLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
+import { MAP_FONT_NAME } from '@taktline/core';
 import type { Theme } from '../../../theme/tokens';
 import { TILES_SOURCE } from './createTerrainLayers';
 import { createLabelPaint, matchClass } from './expressions';
 import { MAP_COLORS } from './mapColors';
-import { FONT_NAME } from './styleAssets';
 
 /** tilemaker writes only `name:latin`. */
 const NAME: ExpressionSpecification = [
@@ -44,7 +44,7 @@ export function createLabelLayers(theme: Theme): SymbolLayerSpecification[] {
     'source-layer': sourceLayer,
     layout: {
       'text-field': NAME,
-      'text-font': [FONT_NAME],
+      'text-font': [MAP_FONT_NAME],
       'text-size': 11,
       'text-max-width': 8,
       ...layout,

@@ -1,10 +1,10 @@
 import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
+import { MAP_GLYPHS_PATH, MAP_SPRITE_PATH } from '@taktline/core';
 import type { Theme } from '../../../theme/tokens';
 import { createLabelLayers } from './createLabelLayers';
 import { createNetworkLayers, LINES_SOURCE } from './createNetworkLayers';
 import { createTerrainLayers, TILES_SOURCE } from './createTerrainLayers';
 import { MAP_COLORS } from './mapColors';
-import { GLYPHS_PATH, SPRITE_PATH } from './styleAssets';
 
 /** Local files. Each is null when the region has none or it cannot be read. */
 export interface BaseMap {
@@ -25,8 +25,8 @@ export function createMapStyle(
   const hasLines = linesUri !== null && (isNetworkProminent || !hasTiles);
   return {
     version: 8,
-    glyphs: GLYPHS_PATH,
-    sprite: SPRITE_PATH,
+    glyphs: MAP_GLYPHS_PATH,
+    sprite: MAP_SPRITE_PATH,
     sources: {
       ...(hasTiles && {
         [TILES_SOURCE]: { type: 'vector', url: `pmtiles://${tilesUri}` },

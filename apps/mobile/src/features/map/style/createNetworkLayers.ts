@@ -2,10 +2,10 @@ import type {
   ExpressionSpecification,
   LayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
+import { MAP_FONT_NAME } from '@taktline/core';
 import { MODE_COLORS, type Theme } from '../../../theme/tokens';
 import { createLabelPaint, interpolateByZoom } from './expressions';
 import { MAP_COLORS } from './mapColors';
-import { FONT_NAME } from './styleAssets';
 
 export const LINES_SOURCE = 'lines';
 
@@ -73,7 +73,7 @@ export function createNetworkLayers(
     layout: {
       'symbol-placement': 'line',
       'text-field': ['get', 'line'],
-      'text-font': [FONT_NAME],
+      'text-font': [MAP_FONT_NAME],
       'text-size': 10,
       'text-padding': 12,
       'text-rotation-alignment': 'viewport',
