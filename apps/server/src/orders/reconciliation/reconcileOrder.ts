@@ -53,10 +53,13 @@ export async function reconcileOrder(
   let captureRequestId: string | null = null;
   if (order.captureRequestId) {
     captureRequestId = await resumeCapture(context, order);
-  } else if (payment?.status === 'APPROVED') {
+  } else if (order.status === 'pending' && payment?.status === 'APPROVED') {
     // An instance that cannot sign tickets must not take money.
     await loadSigningKey(null);
-    captureRequestId = await startCapture(context, order);
+    // The loser of a race with the webhook joins its capture, so the rider sees the result at once.
+    captureRequestId =
+      (await startCapture(context, order)) ??
+      (await resumeCapture(context, await order.reload()));
   }
   if (captureRequestId) {
     return requestCapture(context, { id, paymentId, captureRequestId });
