@@ -52,7 +52,20 @@ export function createServerClock(
     recordServerTime(serverTimeMs: number) {
       const offsetMs = serverTimeMs - device.getTimeMs();
       latestTimeMs = serverTimeMs;
-      void store.updateState(() => ({ offsetMs, latestTimeMs: serverTimeMs }));
+      const stored = store.getState();
+      const storedAgeMs = serverTimeMs - stored.latestTimeMs;
+      const hasOffsetJump =
+        Math.abs(offsetMs - stored.offsetMs) >= MIN_OFFSET_JUMP_MS;
+      if (
+        hasOffsetJump ||
+        storedAgeMs < 0 ||
+        storedAgeMs >= WRITE_INTERVAL_MS
+      ) {
+        void store.updateState(() => ({
+          offsetMs,
+          latestTimeMs: serverTimeMs,
+        }));
+      }
     },
     /** Calls `listener` when a server response moves the estimate. */
     subscribeToJumps: (listener: () => void) =>

@@ -8,6 +8,10 @@ export const errors = {
     'Ihr Standort wurde nicht gefunden. Versuchen Sie es erneut oder geben Sie einen Ort ein.',
   map_file_unavailable:
     'Dieser Plan fehlt oder ist beschädigt. Bitte versuchen Sie es später erneut.',
+  invalid_request:
+    'Diese Anfrage ist ungültig. Falls Sie einen Link geöffnet haben, prüfen Sie, ob er vollständig ist.',
+  overloaded:
+    'Gerade suchen sehr viele Menschen. Bitte versuchen Sie es gleich noch einmal.',
   rate_limited: 'Zu viele Versuche. Bitte warten Sie einen Moment.',
   stop_not_found:
     'Diese Haltestelle steht nicht mehr im Fahrplan. Bitte suchen Sie erneut nach ihr.',

@@ -7,6 +7,10 @@ export const errors = {
     'Your location could not be found. Try again or enter a place.',
   map_file_unavailable:
     'This map is missing or damaged. Please try again later.',
+  invalid_request:
+    'This request is not valid. If you opened a link, check that it is complete.',
+  overloaded:
+    'Many people are searching right now. Please try again in a moment.',
   rate_limited: 'Too many attempts. Please wait a moment and try again.',
   stop_not_found:
     'This stop is no longer in the timetable. Please search for it again.',
