@@ -67,7 +67,7 @@ test('any URL yields null or a linkable screen with string parameters', () => {
   const prefixes = fc.constantFrom(
     '',
     'search?',
-    ...RESOURCES.map(resource => `${resource}/`),
+    ...Object.values(DEEP_LINKS).map(({ path }) => path.split(':')[0]),
   );
   const tokens = fc.array(
     fc.oneof(
@@ -87,7 +87,7 @@ test('any URL yields null or a linkable screen with string parameters', () => {
   );
   expect(
     routes
-      .flatMap(route => Object.values(route.params))
+      .flatMap(route => Object.values(route.params ?? {}))
       .filter(value => typeof value !== 'string'),
   ).toEqual([]);
 });
