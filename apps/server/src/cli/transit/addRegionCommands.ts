@@ -7,6 +7,7 @@ import {
 } from '../../region/regionConfigSchema';
 import { loadImportSources } from '../../transit/import/loadImportSources';
 import { runCompilerProcess } from '../../transit/import/runCompilerProcess';
+import { inspectMapFile } from '../../transit/maps/inspectMapFile';
 import { decodeSnapshot } from '../../transit/snapshot/snapshotEncoding';
 import { NO_INDEX } from '../../transit/timetable/sharedArrays';
 import { findStationIndex } from '../../transit/timetable/stationRecords';
@@ -34,7 +35,7 @@ async function findFileProblems(region: RegionConfig): Promise<string[]> {
   }
   for (const key of ['networkMaps', 'stationPlans'] as const) {
     for (const { path } of region[key]) {
-      await access(path).catch(collectProblem(key));
+      await inspectMapFile(path).catch(collectProblem(key));
     }
   }
   return problems;

@@ -109,6 +109,16 @@ test('the summary groups defective rows by cause', async () => {
   );
 });
 
+test('an empty file is reported', async () => {
+  const { summary } = await compileTestSnapshot({
+    ...SAMPLE_FEED,
+    calendar: '',
+  });
+  expect(summary.defects[0].message).toBe(
+    'calendar.txt line 1: the header "" is missing',
+  );
+});
+
 test('a stop with an invalid position keeps its trips', async () => {
   const { timetable, summary } = await compileTestSnapshot(
     editTable('stops', '50.0,10.01', '500,10.01'),

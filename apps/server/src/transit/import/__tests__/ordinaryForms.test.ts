@@ -78,7 +78,11 @@ test.for([
   ],
   [
     'empty optional tables and unknown files',
-    { ...SAMPLE_FEED, frequencies: '', notes: Buffer.from([0xff]) },
+    {
+      ...SAMPLE_FEED,
+      frequencies: 'trip_id,start_time,end_time,headway_secs',
+      notes: Buffer.from([0xff]),
+    },
   ],
   ['an enclosing directory', prefixTableNames('gtfs/')],
   [

@@ -16,7 +16,7 @@ function parseHeader(
   location: string,
   header: string[],
   requiredColumns: string[],
-): Map<string, number> {
+): Record<string, number> {
   const columns = header.map(name => name.trim().toLowerCase());
   const missingColumn = requiredColumns.find(name => !columns.includes(name));
   if (missingColumn) {
@@ -35,7 +35,7 @@ function parseHeader(
       `${location}: the header repeats the column ${duplicateColumn}`,
     );
   }
-  return new Map(columns.map((name, index) => [name, index]));
+  return Object.fromEntries(columns.map((name, index) => [name, index]));
 }
 
 export class GtfsFeed {
@@ -90,5 +90,12 @@ export class GtfsFeed {
         onSkippedRow?.(row);
       }
     });
+    if (!row) {
+      this.report.addDefect(
+        fileName,
+        1,
+        new RowError('the header', '', 'is missing'),
+      );
+    }
   }
 }

@@ -2,31 +2,37 @@ import {
   formatServiceDate,
   parseServiceDate,
 } from '../../timetable/serviceDays';
-import { getOrCreate } from '../collections/grouping';
 import { RowError } from '../ImportReport';
 
-const TIME_PATTERN = /^(\d{1,2}|1[0-5]\d):([0-5]\d)(?::([0-5]\d))?$/;
+const TIME_PATTERN = /^(\d{1,2}|1[0-5]\d)(:[0-5]\d){1,2}$/;
+const ZERO_CHAR_CODE = 48;
 const DATE_PATTERN = /^(\d{4})-?(\d{2})-?(\d{2})$/;
 const MAX_INTEGER = 2 ** 31 - 1;
 
-function parseSeconds(column: string, text: string): number {
-  const match = TIME_PATTERN.exec(text);
-  if (!match) {
-    throw new RowError(column, text, 'is not a time in the form HH:MM:SS');
+/** Allocates nothing, because it runs twice for each stop time. */
+function parseSeconds(text: string): number {
+  let seconds = 0;
+  let unitSeconds = 3600;
+  let field = 0;
+  for (let index = 0; index < text.length; index++) {
+    if (text[index] === ':') {
+      seconds += field * unitSeconds;
+      unitSeconds /= 60;
+      field = 0;
+    } else {
+      field = 10 * field + text.charCodeAt(index) - ZERO_CHAR_CODE;
+    }
   }
-  return (
-    Number(match[1]) * 3600 + Number(match[2]) * 60 + Number(match[3] ?? 0)
-  );
+  return seconds + field * unitSeconds;
 }
 
 /** The current row of a table. A getter throws `RowError` for an invalid value. */
 export class GtfsRow {
   lineNumber = 0;
   private values: string[] = [];
-  private readonly secondsByText = new Map<string, number>();
 
   constructor(
-    private readonly columnIndexes: Map<string, number>,
+    private readonly columnIndexes: Partial<Record<string, number>>,
     private readonly columnCount: number,
   ) {}
 
@@ -47,14 +53,21 @@ export class GtfsRow {
 
   /** Returns the empty string for a blank value or an absent column. */
   getText(column: string): string {
-    const index = this.columnIndexes.get(column);
-    return index === undefined ? '' : (this.values[index]?.trim() ?? '');
+    const index = this.columnIndexes[column];
+    const value = index === undefined ? '' : this.values[index];
+    return value ? value.trim() : '';
   }
 
   /** Returns text for display, on one line and in composed form. */
   getName(column: string): string {
     const text = this.getText(column);
-    return text && text.replace(/\s+/g, ' ').normalize();
+    return (
+      text &&
+      text
+        .replace(/[\s\p{Cc}]+/gu, ' ')
+        .trim()
+        .normalize()
+    );
   }
 
   /** Returns an id that is neither blank nor a key of `records`. */
@@ -125,9 +138,10 @@ export class GtfsRow {
     if (!text && defaultValue !== undefined) {
       return defaultValue;
     }
-    return getOrCreate(this.secondsByText, text, () =>
-      parseSeconds(column, text),
-    );
+    if (!TIME_PATTERN.test(text)) {
+      throw new RowError(column, text, 'is not a time in the form HH:MM:SS');
+    }
+    return parseSeconds(text);
   }
 
   getServiceDay(column: string): number {

@@ -4,6 +4,7 @@ import { OperatorError } from '../../../OperatorError';
 import { MAX_LINE_BYTES } from '../importLimits';
 
 const CSV_FORMAT = { delimiter: ',', newline: '\n' } as const;
+const CARRIAGE_RETURN = 0x0d;
 const MAX_RECORD_LINE_COUNT = 20;
 const PADDING_BEFORE_QUOTED_VALUE = /(^|,)[ \t]+(?="[^"\n]*"[ \t]*(,|$))/gm;
 /** A value is quoted only if its closing quote precedes a comma and no other value opens inside it. */
@@ -47,7 +48,7 @@ function parseFirstRecord(lines: string[], columnCount: number) {
   return { values, lineCount: 1 };
 }
 
-/** Streams the records of a UTF-8 CSV file with the number of their first line. */
+/** Streams the records of a UTF-8 CSV file with the number of their first line. `values` is valid only during the call. */
 export async function readCsvRecords(
   fileName: string,
   chunks: AsyncIterable<Buffer> | Iterable<Buffer>,
@@ -62,10 +63,16 @@ export async function readCsvRecords(
       visitRecord(values, lineNumber);
     }
     lineNumber += lineCount;
+    // Papa Parse holds its rows past minor garbage collections, which would promote every value.
+    values.length = 0;
   }
 
   function decodeLines(bytes: Buffer): string {
-    const text = bytes.toString().replace(/\r$/, '').replace(/\r\n?/g, '\n');
+    const text = bytes.toString(
+      'utf8',
+      0,
+      bytes.length - Number(bytes.at(-1) === CARRIAGE_RETURN),
+    );
     if (!isUtf8(bytes)) {
       const lineOffset = countLines(text.slice(0, text.indexOf('\uFFFD'))) - 1;
       throw new OperatorError(
@@ -80,13 +87,20 @@ export async function readCsvRecords(
   /** Returns the last lines if a record that starts there may continue in the next chunk. */
   function parseLines(bytes: Buffer, lookaheadLineCount: number): string[] {
     const text = decodeLines(bytes);
-    const { data, errors } = Papa.parse<string[]>(`${text}\n`, CSV_FORMAT);
-    if (errors.length === 0 && data.length === countLines(text) + 1) {
-      data.pop();
+    const newline = text.includes('\r') ? '\r\n' : '\n';
+    const { data, errors } = Papa.parse<string[]>(text, {
+      ...CSV_FORMAT,
+      newline,
+    });
+    if (
+      errors.length === 0 &&
+      data.length > 1 &&
+      data.length === countLines(text)
+    ) {
       data.forEach(values => emitRecord(values, 1));
       return [];
     }
-    const lines = text.split('\n');
+    const lines = text.split(/\r\n?|\n/);
     let index = 0;
     while (index < lines.length - lookaheadLineCount) {
       const { values, lineCount } = parseFirstRecord(
