@@ -13,7 +13,7 @@ import type { ApprovalOutcome } from '../fakes/paypal/ledger';
 const REQUEST_TIMEOUT_MS = 30_000;
 const MailListSchema = v.array(v.object({ text: v.string() }));
 
-export interface ApiResponse {
+interface ApiResponse {
   status: number;
   headers: Headers;
   body: unknown;
@@ -143,5 +143,3 @@ export function createRiderClient(
     },
   };
 }
-
-export type RiderClient = ReturnType<typeof createRiderClient>;

@@ -15,7 +15,7 @@ const STATUS_BY_TICKET_STATE = {
   expired: 'expired',
 } as const;
 
-export interface BarcodeVerification {
+interface BarcodeVerification {
   status:
     | 'valid'
     | 'malformed'

@@ -36,4 +36,3 @@ export const SignInResponseSchema = v.object({
   token: v.string(),
   profile: ProfileSchema,
 });
-export type SignInResponse = v.InferOutput<typeof SignInResponseSchema>;

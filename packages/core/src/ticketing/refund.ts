@@ -29,6 +29,3 @@ export const TicketRefundResponseSchema = v.object({
   /** Null when the ticket cost nothing or was revoked with its whole order. */
   refund: v.nullable(RefundSchema),
 });
-export type TicketRefundResponse = v.InferOutput<
-  typeof TicketRefundResponseSchema
->;
