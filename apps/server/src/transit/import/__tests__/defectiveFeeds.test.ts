@@ -195,7 +195,7 @@ test.for([
     overwriteDirectoryField(24, MAX_UNPACKED_BYTES),
   ],
   [
-    'agency.txt: cannot be unpacked (too many bytes',
+    'agency.txt: cannot be unpacked (larger than its declared size)',
     SAMPLE_FEED,
     overwriteDirectoryField(24, 10),
   ],

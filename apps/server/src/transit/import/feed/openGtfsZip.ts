@@ -1,5 +1,6 @@
 import { posix } from 'node:path';
-import { crc32 } from 'node:zlib';
+import { buffer } from 'node:stream/consumers';
+import { crc32, createInflateRaw } from 'node:zlib';
 import yauzl, { type Entry, type ZipFile } from 'yauzl';
 import { OperatorError } from '../../../OperatorError';
 import { MAX_UNPACKED_BYTES, MAX_ZIP_ENTRY_COUNT, MIB } from '../importLimits';
@@ -8,13 +9,36 @@ import type { GtfsFiles } from './GtfsFeed';
 /** A zip file ends with this record, whose last field is the length of a comment. */
 const END_RECORD_SIGNATURE = 'PK\x05\x06';
 const END_RECORD_BYTES = 22;
+const DEFLATE_METHOD = 8;
+const CHUNK_BYTES = 64 * 1024;
+
+/** yauzl inflates in 16 KiB steps, each a round trip to the thread pool. */
+async function openEntry(
+  zipFile: ZipFile,
+  entry: Entry,
+): Promise<AsyncIterable<Buffer>> {
+  if (entry.compressionMethod !== DEFLATE_METHOD || entry.isEncrypted()) {
+    return zipFile.openReadStreamPromise(entry);
+  }
+  const deflatedStream = await zipFile.openReadStreamPromise(entry, {
+    decodeFileData: false,
+  });
+  return createInflateRaw({ chunkSize: CHUNK_BYTES }).end(
+    await buffer(deflatedStream),
+  );
+}
 
 async function* readEntry(zipFile: ZipFile, entry: Entry) {
   try {
     let checksum = 0;
-    for await (const chunk of await zipFile.openReadStreamPromise(entry)) {
+    let byteCount = 0;
+    for await (const chunk of await openEntry(zipFile, entry)) {
+      byteCount += chunk.length;
+      if (byteCount > entry.uncompressedSize) {
+        throw new Error('larger than its declared size');
+      }
       checksum = crc32(chunk, checksum);
-      yield chunk as Buffer;
+      yield chunk;
     }
     if (checksum !== entry.crc32) {
       throw new Error('checksum mismatch');
@@ -69,7 +93,6 @@ async function listTextEntries(zipBytes: Buffer) {
 /** The tables may be at the root or in one enclosing directory. */
 export async function openGtfsZip(zipBytes: Buffer): Promise<GtfsFiles> {
   const { zipFile, entries } = await listTextEntries(zipBytes);
-  // yauzl fails a stream that exceeds its declared size.
   const unpackedBytes = entries.reduce(
     (sum, entry) => sum + entry.uncompressedSize,
     0,
