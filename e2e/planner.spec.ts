@@ -1,11 +1,14 @@
 import { expectAccessible } from './support/expectAccessible';
 import { expect, test } from './support/fixtures';
-import { PlannerPage } from './support/PlannerPage';
+import { getButton, getHeading, getVisibleText } from './support/locators';
+import {
+  choosePlace,
+  closeSheet,
+  getJourneyCards,
+  submitSearch,
+} from './support/plannerActions';
 
-let planner: PlannerPage;
-
-test.beforeEach(async ({ backend, page }) => {
-  planner = new PlannerPage(page);
+test.beforeEach(async ({ backend }) => {
   await backend.callFakes('/realtime/reset', {
     seededDelays: false,
     seededAlerts: false,
@@ -17,19 +20,19 @@ test('acceptance check 2: with location allowed, a search from "Current location
   phone,
 }) => {
   await phone.launchApp({ locationPermission: 'granted' });
-  await expect(planner.getButton('From: Current location')).toBeVisible();
-  await planner.choosePlace('To', 'Hospital Gate');
+  await expect(getButton(page, 'From: Current location')).toBeVisible();
+  await choosePlace(page, 'To', 'Hospital Gate');
   await expectAccessible(page);
-  await planner.submitSearch();
-  const cards = planner.getJourneyCards();
+  await submitSearch(page);
+  const cards = getJourneyCards(page);
   await expect(cards).toHaveCount(6);
   await expect(cards.first()).toContainText(/08:\d\d – 08:\d\d/);
   await expectAccessible(page);
 
   await test.step('"Earlier" and "Later" add pages in departure order', async () => {
-    await planner.getButton('Later').click();
+    await getButton(page, 'Later').click();
     await expect(cards).toHaveCount(12);
-    await planner.getButton('Earlier').click();
+    await getButton(page, 'Earlier').click();
     await expect(cards).toHaveCount(18);
     await expect(cards.first()).toContainText('Departed');
     const departureTimes = (await cards.allTextContents()).map(text =>
@@ -39,8 +42,8 @@ test('acceptance check 2: with location allowed, a search from "Current location
   });
 
   await test.step('a repeated search starts at the present again', async () => {
-    await planner.goBack();
-    await planner.getButton('Search').click();
+    await getButton(page, 'Back').click();
+    await getButton(page, 'Search').click();
     await expect(cards).toHaveCount(6);
     await expect(cards.first()).toContainText(/^08:/);
   });
@@ -54,35 +57,37 @@ test('with location denied, typed places, recents and an arrival time plan a jou
     locationPermission: 'denied',
     timeZone: 'America/New_York',
   });
-  await planner.getButton(/^Location is off/).click();
+  await getButton(page, /^Location is off/).click();
   expect((await phone.getState()).systemRequests).toMatchObject([
     { type: 'openSettings' },
   ]);
 
-  await planner.choosePlace('From', 'University Hospital', 'univrsity hosp');
-  await planner.getButton(/^To: /).click();
+  await choosePlace(page, 'From', 'University Hospital', 'univrsity hosp');
+  await getButton(page, /^To: /).click();
   await expectAccessible(page);
-  await planner.getButton(/^University Hospital, /).click();
+  await getButton(page, /^University Hospital, /).click();
   await expect(page.getByRole('alert')).toContainText(
     'Start and destination are the same',
   );
 
-  await planner.choosePlace('To', 'Mill Street 12');
-  await planner.getButton('Swap start and destination').click();
+  await choosePlace(page, 'To', 'Mill Street 12');
+  await getButton(page, 'Swap start and destination').click();
   await page.getByRole('radio', { name: 'Arrive' }).click();
-  await planner.getButton(/^Time: /).click();
+  await getButton(page, /^Time: /).click();
   await page.getByLabel('Date', { exact: true }).fill('2027-01-08');
   await page.getByLabel('Time', { exact: true }).fill('17:00');
   await expectAccessible(page);
-  await planner.closeSheet();
+  await closeSheet(page);
 
-  expect(await planner.submitSearch()).toMatchObject({
+  expect(await submitSearch(page)).toMatchObject({
     time: '2027-01-08T16:00:00Z',
     arriveBy: 'true',
   });
-  await expect(planner.getText('Tomorrow, arriving by 17:00')).toBeVisible();
-  await expect(planner.getText('Times are in Berlin time')).toBeVisible();
-  await planner.getJourneyCards().last().click();
+  await expect(
+    getVisibleText(page, 'Tomorrow, arriving by 17:00'),
+  ).toBeVisible();
+  await expect(getVisibleText(page, 'Times are in Berlin time')).toBeVisible();
+  await getJourneyCards(page).last().click();
   await expect(
     page.getByRole('group', { name: /^Departs 16:\d\d, Mill Street 12$/ }),
   ).toBeVisible();
@@ -98,21 +103,21 @@ test('the time picker offers the last connection of the service day', async ({
   phone,
 }) => {
   await phone.launchApp({ locationPermission: 'undetermined' });
-  await planner.choosePlace('To', 'Marlow');
-  await planner.getButton('Time: Now').click();
+  await choosePlace(page, 'To', 'Marlow');
+  await getButton(page, 'Time: Now').click();
   await page.getByRole('switch', { name: 'Last connection' }).click();
-  await planner.closeSheet();
+  await closeSheet(page);
   // The empty From field makes the search request the location permission.
-  await planner.submitSearch();
+  await submitSearch(page);
 
-  const cards = planner.getJourneyCards();
+  const cards = getJourneyCards(page);
   await expect(cards.nth(5)).toHaveAccessibleName(
     /Arrives 20:53.*Last connection/,
   );
-  await planner.getButton('Later').click();
-  await expect(page.getByRole('heading', { name: 'Tomorrow' })).toBeVisible();
+  await getButton(page, 'Later').click();
+  await expect(getHeading(page, 'Tomorrow')).toBeVisible();
   await expect(cards.nth(6)).toHaveAccessibleName(/Arrives 06:/);
-  await expect(planner.getButton(/Last connection/)).toHaveAccessibleName(
+  await expect(getButton(page, /Last connection/)).toHaveAccessibleName(
     /Arrives 20:53/,
   );
 });
@@ -122,17 +127,17 @@ test('routing options change the results and survive a restart', async ({
   phone,
 }) => {
   await phone.launchApp({ link: 'taktline://search?from=stop:old-town' });
-  await planner.choosePlace('To', 'Hospital Gate');
+  await choosePlace(page, 'To', 'Hospital Gate');
   await page.getByRole('checkbox', { name: 'Suburban' }).click();
-  await planner.getButton('Options').click();
+  await getButton(page, 'Options').click();
   for (const name of ['Slow', '5 minutes', 'Direct']) {
     await page.getByRole('radio', { name }).click();
   }
   await page.getByRole('switch', { name: 'Step-free' }).click();
   await expectAccessible(page);
-  await planner.closeSheet();
+  await closeSheet(page);
 
-  expect(await planner.submitSearch()).toEqual({
+  expect(await submitSearch(page)).toEqual({
     from: 'stop:old-town',
     to: 'stop:hospital-gate',
     modes: 'bus,tram,regional',
@@ -142,7 +147,7 @@ test('routing options change the results and survive a restart', async ({
     stepFree: 'true',
   });
   // Old Town has steps, so the journey starts with a walk to another stop.
-  await expect(planner.getJourneyCards().first()).toHaveAccessibleName(
+  await expect(getJourneyCards(page).first()).toHaveAccessibleName(
     /Direct, walk 11 minutes, Bus 31, scheduled, Step-free/,
   );
 
@@ -150,12 +155,13 @@ test('routing options change the results and survive a restart', async ({
     link: 'taktline://search?from=North+Park&to=stop:hospital-gate',
   });
   await expect(
-    planner.getText(
+    getVisibleText(
+      page,
       'Leaving now · Without Suburban · Step-free · Slow walking · +5 min to change · Direct only',
     ),
   ).toBeVisible();
-  await planner.getButton('Reset options').click();
-  await expect(planner.getJourneyCards().first()).toContainText('1 change');
+  await getButton(page, 'Reset options').click();
+  await expect(getJourneyCards(page).first()).toContainText('1 change');
 });
 
 test('a shared connection opens from its link on another phone', async ({
@@ -165,8 +171,8 @@ test('a shared connection opens from its link on another phone', async ({
   await phone.launchApp({
     link: 'taktline://search?from=stop:north-park&to=University+Hospital',
   });
-  await planner.getButton(/^Departs 08:28.*Tram T4.*Bus 31/).click();
-  await planner.getButton('Share').click();
+  await getButton(page, /^Departs 08:28.*Tram T4.*Bus 31/).click();
+  await getButton(page, 'Share').click();
   const [{ value: sharedText }] = (await phone.getState()).systemRequests;
   expect(sharedText).toContain('North Park → University Hospital');
   expect(sharedText).toContain('08:42 Museum, Stand A\n  Bus 31 to Lakeside');
@@ -178,11 +184,13 @@ test('a shared connection opens from its link on another phone', async ({
       name: 'Departs 08:42, Museum, Stand A, scheduled',
     }),
   ).toBeVisible();
-  await expect(planner.getText('University Hospital')).toBeVisible();
-  await planner.goBack();
+  await expect(getVisibleText(page, 'University Hospital')).toBeVisible();
+  await getButton(page, 'Back').click();
 
   await phone.openLink('taktline://unknown');
-  await expect(planner.getText('This link could not be opened.')).toBeVisible();
+  await expect(
+    getVisibleText(page, 'This link could not be opened.'),
+  ).toBeVisible();
   await phone.openLink('taktline://journey/truncated');
-  await expect(planner.getText(/check that it is complete/)).toBeVisible();
+  await expect(getVisibleText(page, /check that it is complete/)).toBeVisible();
 });

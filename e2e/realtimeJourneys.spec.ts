@@ -1,15 +1,12 @@
 import { expectAccessible } from './support/expectAccessible';
 import { expect, test } from './support/fixtures';
-import { PlannerPage } from './support/PlannerPage';
+import { getButton, getHeading, getVisibleText } from './support/locators';
 
 // North Park 08:28 T4 08:37 Museum > walk > 08:42 31 08:46 Hospital Gate
 const TRAM_TRIP = { tripId: 'T4-1-0828', serviceDate: '2027-01-07' };
 const BUS_TRIP = { tripId: '31-0-0828', serviceDate: '2027-01-07' };
 
-let planner: PlannerPage;
-
-test.beforeEach(async ({ backend, page }) => {
-  planner = new PlannerPage(page);
+test.beforeEach(async ({ backend }) => {
   await backend.callFakes('/realtime/reset', {
     seededDelays: false,
     seededAlerts: false,
@@ -25,7 +22,7 @@ test('results and detail show realtime changes while visible and on foreground',
   await phone.launchApp({
     link: 'taktline://search?from=stop:north-park&to=stop:hospital-gate',
   });
-  const card = planner.getButton(/Arrives 08:46.*Tram T4.*Bus 31/);
+  const card = getButton(page, /Arrives 08:46.*Tram T4.*Bus 31/);
   await expect(card).toHaveAccessibleName(/^Departs 08:28.*scheduled/);
 
   await backend.callFakes('/realtime/delay', { ...TRAM_TRIP, delayMinutes: 2 });
@@ -53,18 +50,18 @@ test('results and detail show realtime changes while visible and on foreground',
     stopId: 'museum-A',
   });
   await page.clock.fastForward(30_000);
-  await expect(planner.getText('Does not stop at Opera')).toBeVisible();
-  await expect(planner.getText(`Stand ${platform}, was A`)).toBeVisible();
+  await expect(getVisibleText(page, 'Does not stop at Opera')).toBeVisible();
+  await expect(getVisibleText(page, `Stand ${platform}, was A`)).toBeVisible();
 
   await backend.callFakes('/realtime/delay', { ...TRAM_TRIP, delayMinutes: 8 });
   await phone.resumeApp();
-  await expect(planner.getText('Change not possible')).toBeVisible();
+  await expect(getVisibleText(page, 'Change not possible')).toBeVisible();
   await expectAccessible(page);
 
   await backend.callFakes('/realtime/cancel', TRAM_TRIP);
   await phone.resumeApp();
   await expect(
-    planner.getText('Tram T4 from North Park is cancelled'),
+    getVisibleText(page, 'Tram T4 from North Park is cancelled'),
   ).toBeVisible();
 });
 
@@ -75,14 +72,14 @@ test('a followed journey has reminders that move with delays, works offline afte
 }) => {
   const getNotificationTitles = async () =>
     (await phone.getState()).notifications.map(({ title }) => title).sort();
-  const trackingCard = planner.getButton(/^To Hospital Gate/);
+  const trackingCard = getButton(page, /^To Hospital Gate/);
   const { lat, lon } = await backend.findStop('North Park');
   await phone.launchApp({
     position: { lat: lat + 0.001, lon },
     link: 'taktline://search?to=stop:hospital-gate',
   });
-  await planner.getButton(/Arrives 08:46.*Tram T4.*Bus 31/).click();
-  await planner.getButton('Follow').click();
+  await getButton(page, /Arrives 08:46.*Tram T4.*Bus 31/).click();
+  await getButton(page, 'Follow').click();
   await expect
     .poll(getNotificationTitles)
     .toEqual([
@@ -116,7 +113,7 @@ test('a followed journey has reminders that move with delays, works offline afte
     await expect(
       page.getByRole('group', { name: /^Departs 08:42, Museum/ }),
     ).toBeVisible();
-    await planner.goBack();
+    await getButton(page, 'Back').click();
   });
 
   await test.step('a missed transfer leads to alternatives from its stop', async () => {
@@ -129,20 +126,20 @@ test('a followed journey has reminders that move with delays, works offline afte
       .poll(getNotificationTitles)
       .toContain('You will probably miss Bus 31 at Museum');
     await expectAccessible(page);
-    await planner.getButton(/Show alternatives/).click();
+    await getButton(page, /Show alternatives/).click();
     await expect(
-      page.getByRole('heading', { name: 'From Museum to Hospital Gate' }),
+      getHeading(page, 'From Museum to Hospital Gate'),
     ).toBeVisible();
     await expect(
-      planner.getButton(/^Departs 08:57.*Direct, Bus 31/),
+      getButton(page, /^Departs 08:57.*Direct, Bus 31/),
     ).toBeVisible();
-    await planner.goBack();
+    await getButton(page, 'Back').click();
   });
 
   await expect
     .poll(getNotificationTitles)
     .toContain('Get off at Museum at 08:45');
-  await planner.getButton('Stop following').click();
+  await getButton(page, 'Stop following').click();
   await expect(trackingCard).toBeHidden();
   await expect
     .poll(getNotificationTitles)

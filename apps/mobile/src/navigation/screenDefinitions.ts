@@ -14,11 +14,11 @@ interface ScreenDefinition<Name extends ScreenName> {
 }
 
 export type TabRootScreens = {
-  [Name in TabRootName]?: ScreenDefinition<Name> & { icon: IconComponent };
+  [Name in TabRootName]: ScreenDefinition<Name> & { icon: IconComponent };
 };
 
 export type SharedScreens = {
-  [Name in keyof SharedParamList]?: ScreenDefinition<Name> & {
+  [Name in keyof SharedParamList]: ScreenDefinition<Name> & {
     /** Keeps the tab bar visible when the screen is pushed from one that shows it. */
     keepsTabBar?: boolean;
   };

@@ -58,7 +58,7 @@ export function Chip({
 
 const createStyles = ({ colors, radius, spacing }: Theme) =>
   StyleSheet.create({
-    target: { justifyContent: 'center', maxWidth: '100%' },
+    target: { justifyContent: 'center', paddingVertical: 2, maxWidth: '100%' },
     pill: {
       flexDirection: 'row',
       alignItems: 'center',

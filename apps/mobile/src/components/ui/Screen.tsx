@@ -6,12 +6,13 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useStyles, useTheme, type Theme } from '../../theme';
 import { TopBar, type TopBarProps } from './TopBar';
 
 interface ScreenProps extends TopBarProps {
   children: ReactNode;
-  /** A fixed panel under the top bar. */
+  /** A panel under the top bar. */
   header?: ReactNode;
   /** A fixed panel above the keyboard and the home indicator. */
   footer?: ReactNode;
@@ -30,6 +31,13 @@ export function Screen({
   const { spacing } = useTheme();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  // With large text, a fixed header would leave little room for the content.
+  const isHeaderFixed = !useIsLargeText() || !isScrollable;
+  const headerPanel = header ? (
+    <View style={[styles.header, !isHeaderFixed && styles.scrollingHeader]}>
+      {header}
+    </View>
+  ) : null;
   const bodyInset = footer ? 0 : insets.bottom;
   return (
     <KeyboardAvoidingView
@@ -45,7 +53,7 @@ export function Screen({
       ]}
     >
       <TopBar {...topBarProps} />
-      {header ? <View style={styles.header}>{header}</View> : null}
+      {isHeaderFixed && headerPanel}
       {isScrollable ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"
@@ -55,6 +63,7 @@ export function Screen({
             { paddingBottom: spacing.lg + bodyInset },
           ]}
         >
+          {!isHeaderFixed && headerPanel}
           {children}
         </ScrollView>
       ) : (
@@ -85,6 +94,11 @@ const createStyles = ({ colors, spacing }: Theme) => {
   return StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.card },
     header: { ...panel, borderBottomWidth: 1 },
+    scrollingHeader: {
+      marginTop: -spacing.md,
+      marginHorizontal: -spacing.lg,
+      backgroundColor: colors.card,
+    },
     body: { flex: 1, backgroundColor: colors.background },
     content: { ...padding, gap: spacing.md },
     footer: { ...panel, borderTopWidth: 1 },

@@ -24,7 +24,7 @@ export function TopBar({ title, titleColor, onBack, actions }: TopBarProps) {
   return (
     <View style={styles.bar}>
       {onBack && (
-        <View style={styles.side}>
+        <View style={styles.back}>
           <IconButton
             icon={ChevronLeft}
             label={t('common.back')}
@@ -43,7 +43,7 @@ export function TopBar({ title, titleColor, onBack, actions }: TopBarProps) {
       >
         {title}
       </Text>
-      <View style={[styles.side, styles.actions]}>{actions}</View>
+      <View style={styles.actions}>{actions}</View>
     </View>
   );
 }
@@ -58,9 +58,17 @@ const createStyles = ({ colors, sizes, spacing }: Theme) =>
       borderBottomWidth: 1,
       borderBottomColor: colors.border,
     },
-    // Equal side widths center the title with up to two actions.
-    side: { flexDirection: 'row', minWidth: 2 * sizes.touchTarget },
-    actions: { justifyContent: 'flex-end' },
-    centeredTitle: { flex: 1, textAlign: 'center' },
+    // Equal side widths center the title; a long title first takes the space after the back button.
+    back: {
+      flexDirection: 'row',
+      flexGrow: 100,
+      maxWidth: 2 * sizes.touchTarget,
+    },
+    actions: {
+      flexDirection: 'row',
+      justifyContent: 'flex-end',
+      minWidth: 2 * sizes.touchTarget,
+    },
+    centeredTitle: { flexGrow: 1, textAlign: 'center' },
     largeTitle: { flex: 1, paddingLeft: spacing.md },
   });

@@ -98,50 +98,52 @@ export function TrackedJourneyCardView({
 
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
-        <Touchable
-          aria-label={joinLabels([
-            ...headingLabels,
-            title,
-            formatCountdown(formatter.formatSpokenDuration),
-            step &&
-              isCurrent &&
-              describeRealtimeStatus(t, formatter, step.time),
-            nextLeg && describeLine(t, nextLeg),
-            ...boardingLabels,
-            ...ageLabels,
-          ])}
-          onPress={onOpen}
-          style={styles.content}
-        >
-          <Text size="caption" color="textSecondary">
-            {joinLabels(headingLabels, ' · ')}
-          </Text>
-          <Text size="headline" weight="bold">
-            {title}
-          </Text>
-          {nextLeg && (
-            <Row canWrap>
-              <LineBadge line={nextLeg} />
-              <Text size="label" style={styles.boarding}>
-                {joinLabels(boardingLabels, ' · ')}
-              </Text>
-            </Row>
-          )}
+      <Touchable
+        aria-label={joinLabels([
+          ...headingLabels,
+          title,
+          formatCountdown(formatter.formatSpokenDuration),
+          step && isCurrent && describeRealtimeStatus(t, formatter, step.time),
+          nextLeg && describeLine(t, nextLeg),
+          ...boardingLabels,
+          ...ageLabels,
+        ])}
+        onPress={onOpen}
+        style={styles.content}
+      >
+        <Text size="caption" color="textSecondary" style={styles.heading}>
+          {joinLabels(headingLabels, ' · ')}
+        </Text>
+        <Text size="headline" weight="bold">
+          {title}
+        </Text>
+        {nextLeg && (
           <Row canWrap>
-            {countdown && <Badge tone="primary" label={countdown} />}
-            {step && isCurrent && <RealtimeBadge time={step.time} />}
-            {!isCurrent && <Badge label={joinLabels(ageLabels, ' · ')} />}
+            <LineBadge line={nextLeg} />
+            {boardingLabels.filter(Boolean).map((label, index) => (
+              <Text
+                key={index}
+                size="label"
+                weight={index === 0 ? 'regular' : 'semibold'}
+              >
+                {label}
+              </Text>
+            ))}
           </Row>
-        </Touchable>
-        <View style={styles.stopButton}>
-          <IconButton
-            icon={X}
-            color="textSecondary"
-            label={t('tracking.stop')}
-            onPress={onStop}
-          />
-        </View>
+        )}
+        <Row canWrap>
+          {countdown && <Badge tone="primary" label={countdown} />}
+          {step && isCurrent && <RealtimeBadge time={step.time} />}
+          {!isCurrent && <Badge label={joinLabels(ageLabels, ' · ')} />}
+        </Row>
+      </Touchable>
+      <View style={styles.stopButton}>
+        <IconButton
+          icon={X}
+          color="textSecondary"
+          label={t('tracking.stop')}
+          onPress={onStop}
+        />
       </View>
       {interruption && (
         <InterruptionBanner
@@ -156,8 +158,7 @@ export function TrackedJourneyCardView({
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     card: { gap: spacing.md, paddingVertical: 14 },
-    row: { flexDirection: 'row' },
-    content: { flex: 1, gap: 6 },
-    boarding: { flexGrow: 1, flexBasis: '60%' },
-    stopButton: { marginTop: -spacing.md, marginRight: -14 },
+    content: { gap: 6 },
+    heading: { marginRight: spacing.xl },
+    stopButton: { position: 'absolute', top: 0, right: 0 },
   });

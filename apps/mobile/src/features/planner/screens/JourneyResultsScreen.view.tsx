@@ -4,14 +4,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LocationBanner } from '../../../components/common/LocationBanner';
+import { PendingState } from '../../../components/common/PendingState';
 import { TimeZoneNote } from '../../../components/common/TimeZoneNote';
-import {
-  EmptyState,
-  ErrorState,
-  Screen,
-  Skeleton,
-  Text,
-} from '../../../components/ui';
+import { EmptyState, Screen, Text } from '../../../components/ui';
 import { LOCATION_DENIED } from '../../../constants/errorCodes';
 import { useRegion } from '../../../hooks/useRegion';
 import { getEndpointName } from '../../../utils/journeyEndpoint';
@@ -86,12 +81,7 @@ export function JourneyResultsView({
       }
     >
       {errorCode === LOCATION_DENIED && <LocationBanner />}
-      {!journeys &&
-        (errorCode ? (
-          <ErrorState errorCode={errorCode} onRetry={onRetry} />
-        ) : (
-          <Skeleton cardCount={4} />
-        ))}
+      {!journeys && <PendingState errorCode={errorCode} onRetry={onRetry} />}
       {journeys && cacheNotice}
       {journeys?.length === 0 && (
         <EmptyState

@@ -40,6 +40,16 @@ test.each([
   },
 );
 
+test('a transfer onto a late vehicle stays feasible after the feed drops the boarding stop', () => {
+  const changes = { slackSeconds: -120, realtimeStart: null };
+  expect(
+    getNotes(
+      createJourneyWithBus({ ...changes, realtimeEnd: getSampleInstant(35) }),
+    ),
+  ).toEqual(['tightTransfer']);
+  expect(getNotes(createJourneyWithBus(changes))).toEqual(['missedTransfer']);
+});
+
 test('a journey without a prediction is scheduled, and a walk has no status', () => {
   expect(getBadgeTime(SAMPLE_JOURNEYS.scheduled).status).toBe('scheduled');
   expect(getBadgeTime(SAMPLE_JOURNEYS.walk)).toBeNull();
