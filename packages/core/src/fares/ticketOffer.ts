@@ -9,6 +9,8 @@ import {
 
 /** A time ticket starts this long before boarding, in case the vehicle is early. */
 const START_LEAD_MS = 5 * MINUTE_MS;
+/** A rider this close to boarding may take an earlier vehicle, so the ticket starts now. */
+const IMMEDIATE_START_MS = 30 * MINUTE_MS;
 
 export interface PurchaseTime {
   nowMs: number;
@@ -34,6 +36,13 @@ export function getStartForPeriod(
   }
   const calculateFrom = (requestedStartMs: number) =>
     calculateValidity(product, { ...purchaseTime, requestedStartMs });
+  const { nowMs } = purchaseTime;
+  if (
+    period.startMs - nowMs <= IMMEDIATE_START_MS &&
+    calculateFrom(nowMs).validToMs >= period.endMs
+  ) {
+    return null;
+  }
   const withLead = calculateFrom(
     period.startMs - (period.startMs % MINUTE_MS) - START_LEAD_MS,
   );
@@ -41,7 +50,7 @@ export function getStartForPeriod(
     withLead.validToMs >= period.endMs
       ? withLead
       : calculateFrom(period.startMs);
-  return validFromMs > purchaseTime.nowMs ? validFromMs : null;
+  return validFromMs > nowMs ? validFromMs : null;
 }
 
 /** Null when one ticket of `product` cannot cover `period`, whenever it is bought. */

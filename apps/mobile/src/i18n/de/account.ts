@@ -18,7 +18,7 @@ export const account = {
   codeResent: 'Ein neuer Code ist unterwegs',
   changeEmail: 'Andere Adresse verwenden',
   profileTitle: 'Profil',
-  profile: 'Name und Geburtsdatum',
+  profile: 'Name und Geburtstag',
   nameMissing: 'Noch kein Name',
   name: 'Vor- und Nachname',
   nameHint: 'Steht auf neuen Tickets. Schreiben Sie ihn wie im Ausweis.',
@@ -43,10 +43,10 @@ export const account = {
     'Sie haben {{count}} Ticket, das noch nicht abgelaufen ist.',
   unexpiredTickets_other:
     'Sie haben {{count}} Tickets, die noch nicht abgelaufen sind.',
-  orders: 'Bestellungen',
-  noOrders: 'Noch keine Bestellungen',
+  orders: 'Meine Käufe',
+  noOrders: 'Noch keine Käufe',
   noOrdersHint: 'Ihre Käufe erscheinen hier.',
-  olderOrders: 'Ältere Bestellungen anzeigen',
+  olderOrders: 'Ältere Käufe anzeigen',
   orderStatuses: {
     pending: 'Offen',
     paid: 'Bezahlt',

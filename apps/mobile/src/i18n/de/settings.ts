@@ -13,7 +13,7 @@ export const settings = {
     dark: 'Dunkel',
   },
   notifications: 'Mitteilungen',
-  ticketNotifications: 'Ticket-Erinnerungen',
+  ticketNotifications: 'An Tickets erinnern',
   ticketNotificationsHint:
     'Bevor ein Ticket endet und wenn eine Zahlung nachträglich bestätigt wird',
   notificationsDenied: 'Mitteilungen sind für Taktline ausgeschaltet',

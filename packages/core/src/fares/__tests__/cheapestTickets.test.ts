@@ -4,6 +4,7 @@ import {
   calculateValidity,
   findCheapestTickets,
   findValidityStartError,
+  getStartForPeriod,
 } from '..';
 import { MINUTE_MS } from '../../time';
 
@@ -79,6 +80,18 @@ test.each([
   ],
 ])('%s', (_rule, overrides, expected) => {
   expect(describeCheapest(overrides)).toBe(expected);
+});
+
+test.each([
+  ['now when boarding is near', createPeriod(30, 20), null],
+  ['5 minutes before a later boarding', createPeriod(60, 20), 55],
+  ['at boarding when it would not last otherwise', createPeriod(20, 238), 20],
+])('a time ticket starts %s', (_rule, period, expectedMinutes) => {
+  const startMs = getStartForPeriod(createProduct('time', 500), period, {
+    nowMs: NOW_MS,
+    timeZone: 'Europe/Berlin',
+  });
+  expect(startMs && (startMs - NOW_MS) / MINUTE_MS).toBe(expectedMinutes);
 });
 
 const searchArbitrary = fc

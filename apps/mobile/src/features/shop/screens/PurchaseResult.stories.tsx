@@ -16,6 +16,7 @@ const meta = {
     cartUnitCount: 1,
     errorCode: null,
     isRetrying: false,
+    canBuyAnyway: false,
     canEnableNotifications: true,
     nowMs: SAMPLE_TIME_MS,
     onBuyAnyway() {},
@@ -61,7 +62,7 @@ export const Cancelled: Story = {
 export const Unconfirmed: Story = {
   args: {
     phase: 'unconfirmed',
-    order: createSampleOrder({ paymentInProgress: true }),
+    canBuyAnyway: true,
   },
 };
 

@@ -25,6 +25,10 @@ export function PurchaseResultScreen({
   const { groups, nowMs } = useTicketGroups();
   const response = responses[orderId];
   const phase = getPurchasePhase(response?.order, polledOrderId === orderId);
+  // A capture that has only just started is normal, so it blocks nobody until Pay is tapped again.
+  const isBlocking =
+    phase === 'unconfirmed' ||
+    (phase === 'confirming' && request !== undefined);
 
   useLayoutEffect(
     () => orderTracker.startPolling(orderId),
@@ -54,6 +58,7 @@ export function PurchaseResultScreen({
       cartUnitCount={cartUnitCount}
       errorCode={getQueryErrorCode(retry)}
       isRetrying={retry.isPending}
+      canBuyAnyway={isBlocking && response?.order.paymentInProgress === true}
       canEnableNotifications={notifications.permission === 'undetermined'}
       nowMs={nowMs}
       onBuyAnyway={() =>

@@ -16,6 +16,7 @@ interface PurchaseResultViewProps {
   cartUnitCount: number;
   errorCode: string | null;
   isRetrying: boolean;
+  canBuyAnyway: boolean;
   canEnableNotifications: boolean;
   nowMs: number;
   onBuyAnyway(): void;
@@ -28,7 +29,7 @@ interface PurchaseResultViewProps {
 
 function RecoveryActions({
   phase,
-  order,
+  canBuyAnyway,
   cartUnitCount,
   errorCode,
   isRetrying,
@@ -45,7 +46,7 @@ function RecoveryActions({
           onPress={handlers.onRetry}
         />
       )}
-      {order?.status === 'pending' && order.paymentInProgress && (
+      {canBuyAnyway && (
         <ConfirmedAction
           title={t('checkout.buyAnywayQuestion')}
           message={t('checkout.buyAnywayHint')}

@@ -1,0 +1,62 @@
+import { expect, type Page } from '@playwright/test';
+import { createRiderClient } from '../../dev/ticketing/createRiderClient';
+import type { Backend } from './Backend';
+import { getButton, getHeading } from './locators';
+import type { Phone } from './Phone';
+
+/** Stores a new account's session in the phone's keychain. The returned client is that rider's second device. */
+export async function createSignedInRider(
+  phone: Phone,
+  backend: Backend,
+  name?: string,
+) {
+  const rider = createRiderClient(backend.urls);
+  await rider.signIn(name);
+  const state = await backend.callApi('/auth/verify', {
+    email: rider.email,
+    code: await rider.requestSignInCode(),
+  });
+  await phone.replaceStorage('secureStorage', {
+    session: JSON.stringify({ state, version: 1 }),
+  });
+  return rider;
+}
+
+export const createItem = (
+  productId: string,
+  validFrom: string | null = null,
+) => ({ productId, quantity: 1, validFrom });
+
+export const getGroup = (page: Page, name: string) =>
+  page.getByRole('group', { name, exact: true });
+
+export const getPaymentButton = (page: Page, name: string) =>
+  page
+    .getByTitle('Web view')
+    .contentFrame()
+    .getByRole('button', { name, exact: true });
+
+/** Presses a button of the open sheet or confirmation and waits until that has closed. */
+export async function submitDialog(page: Page, name: string | RegExp) {
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name, exact: true })
+    .click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+/** Launches the app through the product's link, as the widget does, and ends in the cart. */
+export async function launchWithCart(
+  page: Page,
+  phone: Phone,
+  productId: string,
+) {
+  await phone.launchApp({ link: `taktline://product/${productId}` });
+  await submitDialog(page, /^Buy now/);
+  await expect(getHeading(page, 'Cart')).toBeVisible();
+}
+
+export async function payCart(page: Page, paymentButtonName = 'Pay') {
+  await getButton(page, /^Pay · /).click();
+  await getPaymentButton(page, paymentButtonName).click();
+}
