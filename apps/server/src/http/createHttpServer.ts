@@ -7,7 +7,10 @@ import * as v from 'valibot';
 import type { ServerContext } from '../ServerContext';
 import { ApiError } from './ApiError';
 import type { HttpServer, ValibotTypeProvider } from './HttpServer';
-import { registerErrorHandlers } from './registerErrorHandlers';
+import {
+  registerErrorHandlers,
+  sendErrorResponse,
+} from './registerErrorHandlers';
 import { registerRequestTelemetry } from './registerRequestTelemetry';
 import { registerSchemaSupport } from './registerSchemaSupport';
 
@@ -26,6 +29,7 @@ export async function createHttpServer({
     loggerInstance: logger as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
+    frameworkErrors: sendErrorResponse,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     routerOptions: { maxParamLength: MAX_PATH_PARAMETER_LENGTH },

@@ -1,4 +1,4 @@
-import type { FastifyError } from 'fastify';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ConnectionError } from 'sequelize';
 import { ApiError } from './ApiError';
 import type { HttpServer } from './HttpServer';
@@ -23,20 +23,26 @@ function convertToApiError(error: FastifyError): ApiError {
   return new ApiError(500, 'internal_error', 'Internal server error');
 }
 
+export function sendErrorResponse(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): FastifyReply {
+  const apiError = convertToApiError(error);
+  const { statusCode, code, message, options } = apiError;
+  if (statusCode >= 500 && apiError !== error) {
+    request.log.error({ err: error }, 'request failed');
+  }
+  if (options.retryAfterSeconds !== undefined) {
+    reply.header('retry-after', options.retryAfterSeconds);
+  }
+  return reply
+    .code(statusCode)
+    .send({ error: { ...options.details, code, message } });
+}
+
 export function registerErrorHandlers(app: HttpServer): void {
-  app.setErrorHandler<FastifyError>((error, request, reply) => {
-    const apiError = convertToApiError(error);
-    const { statusCode, code, message, options } = apiError;
-    if (statusCode >= 500 && apiError !== error) {
-      request.log.error({ err: error }, 'request failed');
-    }
-    if (options.retryAfterSeconds !== undefined) {
-      reply.header('retry-after', options.retryAfterSeconds);
-    }
-    return reply
-      .code(statusCode)
-      .send({ error: { ...options.details, code, message } });
-  });
+  app.setErrorHandler(sendErrorResponse);
   app.setNotFoundHandler(request => {
     throw new ApiError(
       404,
