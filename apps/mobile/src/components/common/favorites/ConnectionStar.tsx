@@ -2,6 +2,7 @@ import { formatInstant, type Journey } from '@taktline/core';
 import { useTranslation } from 'react-i18next';
 import { useAppServices } from '../../../hooks/useAppServices';
 import { useFavorites } from '../../../hooks/useFavorites';
+import { useServedLinesUpdate } from '../../../hooks/useServedLinesUpdate';
 import { findFavoriteConnection } from '../../../store/favoriteActions';
 import { createUuid } from '../../../utils/createUuid';
 import type { JourneyEndpoint } from '../../../utils/journeyEndpoint';
@@ -21,6 +22,7 @@ export function ConnectionStar({ from, to, journeys }: ConnectionStarProps) {
   const { clock } = useAppServices();
   const { favorites, addFavorite, deleteFavorite } = useFavorites();
   const favorite = findFavoriteConnection(favorites, from, to);
+  useServedLinesUpdate(favorite, journeys, mergeConnectionLines);
 
   function starConnection() {
     if (favorite) {

@@ -42,6 +42,7 @@ export function StopDeparturesView({
     <>
       {response && <CachedDataBanner status={status} />}
       <AlertBanner {...alertBanner} />
+      <TimeZoneNote timeMs={nowMs} />
       <Card isList>
         <DepartureCardHeader
           {...headerProps}
@@ -56,11 +57,7 @@ export function StopDeparturesView({
           />
         )}
       </Card>
-      {response ? (
-        <TimeZoneNote timeMs={nowMs} />
-      ) : (
-        <PendingState errorCode={errorCode} onRetry={onRetry} />
-      )}
+      {!response && <PendingState errorCode={errorCode} onRetry={onRetry} />}
     </>
   );
 }

@@ -4,5 +4,6 @@ import type { Theme } from '../../../theme';
 export const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+    notices: { gap: spacing.sm },
     heading: { paddingVertical: spacing.sm },
   });

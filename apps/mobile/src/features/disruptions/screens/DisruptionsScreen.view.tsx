@@ -95,7 +95,13 @@ export function DisruptionsView({
         getItemType={getItemType}
         renderItem={renderItem}
         contentContainerStyle={styles.content}
-        ListHeaderComponent={<CachedDataBanner status={status} />}
+        ListHeaderComponent={
+          <>
+            <CachedDataBanner status={status} />
+            <TimeZoneNote timeMs={nowMs} />
+          </>
+        }
+        ListHeaderComponentStyle={styles.notices}
         ListEmptyComponent={
           <EmptyState
             icon={CircleCheck}
@@ -105,17 +111,14 @@ export function DisruptionsView({
           />
         }
         ListFooterComponent={
-          <>
-            <TimeZoneNote timeMs={nowMs} />
-            {onShowAll && (
-              <Button
-                label={t('disruptions.showAll')}
-                variant="plain"
-                isCompact
-                onPress={onShowAll}
-              />
-            )}
-          </>
+          onShowAll && (
+            <Button
+              label={t('disruptions.showAll')}
+              variant="plain"
+              isCompact
+              onPress={onShowAll}
+            />
+          )
         }
       />
     </Screen>
