@@ -9,7 +9,6 @@ import { CachedDataBanner } from '../../../components/common/CachedDataBanner';
 import { PendingState } from '../../../components/common/PendingState';
 import { TimeZoneNote } from '../../../components/common/TimeZoneNote';
 import { Screen } from '../../../components/ui';
-import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import type { DataStatus } from '../../../utils/dataStatus';
 import { TripHeader } from '../components/TripHeader';
 import { TripTimeline } from '../components/TripTimeline';
@@ -44,7 +43,6 @@ export function TripView({
   onBack,
 }: TripViewProps) {
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
   const screenProps = { title: t('trip.title'), onBack };
   if (!trip) {
     return (
@@ -60,24 +58,24 @@ export function TripView({
       ? findNextStopIndex(trip.stopTimes, nowMs)
       : null;
   const progressProps = { trip, fromIndex, nextStopIndex };
-  // With large text, a fixed header with a long direction would cover the stops.
-  const header = (
-    <TripHeader {...progressProps} nowMs={nowMs}>
-      {mapButton}
-    </TripHeader>
-  );
   return (
-    <Screen {...screenProps} header={!isLargeText && header}>
-      {isLargeText && header}
+    <Screen
+      {...screenProps}
+      header={
+        <TripHeader {...progressProps} nowMs={nowMs}>
+          {mapButton}
+        </TripHeader>
+      }
+    >
       <CachedDataBanner status={status} />
       <AlertBanner {...alertBanner} />
-      <TimeZoneNote timeMs={nowMs} />
       <TripTimeline
         {...progressProps}
         toIndex={toIndex}
         hasDestination={trip.stopTimes[toIndex]?.stopId === section.toStopId}
         onOpenStop={onOpenStop}
       />
+      <TimeZoneNote timeMs={nowMs} />
     </Screen>
   );
 }
