@@ -1,7 +1,7 @@
 import type { Timetable } from '../timetable/Timetable';
 import type { MatchCounts } from './MatchCounts';
 
-export const MAX_PREDICTION_AGE_SECONDS = 300;
+const MAX_PREDICTION_AGE_SECONDS = 300;
 
 /** Times are epoch seconds. */
 export interface FeedContext {
