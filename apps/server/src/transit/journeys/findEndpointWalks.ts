@@ -32,32 +32,42 @@ function createEndpointWalk(
   };
 }
 
+function findWalksWithin(
+  context: JourneyContext,
+  position: Coordinates,
+  maxMeters: number,
+): EndpointWalk[] {
+  const walks: EndpointWalk[] = [];
+  context.walkRouter.findStopWalks(
+    position,
+    { maxMeters, avoidSteps: context.options.stepFree },
+    (stopIndex, meters) =>
+      walks.push(createEndpointWalk(context, position, stopIndex, meters)),
+  );
+  return walks;
+}
+
 /** Lists the stops within 15 minutes or, if there is none, the nearest ones within 5 km. */
 export function findPositionWalks(
   context: JourneyContext,
   position: Coordinates,
 ): EndpointWalk[] {
-  const { walkRouter, options } = context;
-  function findWalksWithin(maxMeters: number): EndpointWalk[] {
-    const walks: EndpointWalk[] = [];
-    walkRouter.findStopWalks(
-      position,
-      { maxMeters, avoidSteps: options.stepFree },
-      (stopIndex, meters) =>
-        walks.push(createEndpointWalk(context, position, stopIndex, meters)),
-    );
-    return walks;
-  }
   const limitMeters = MAX_STOP_DISTANCE_METERS * DETOUR_FACTOR;
-  let radiusMeters = MAX_ACCESS_SECONDS * options.walkSpeed;
-  const nearbyWalks = findWalksWithin(radiusMeters);
+  let radiusMeters = MAX_ACCESS_SECONDS * context.options.walkSpeed;
+  const nearbyWalks = findWalksWithin(context, position, radiusMeters);
   while (nearbyWalks.length === 0 && radiusMeters < limitMeters) {
     radiusMeters = Math.min(2 * radiusMeters, limitMeters);
     const nearestMeters = Math.min(
-      ...findWalksWithin(radiusMeters).map(walk => walk.meters),
+      ...findWalksWithin(context, position, radiusMeters).map(
+        walk => walk.meters,
+      ),
     );
     if (nearestMeters < Infinity) {
-      return findWalksWithin(nearestMeters + NEARBY_STOP_METERS);
+      return findWalksWithin(
+        context,
+        position,
+        nearestMeters + NEARBY_STOP_METERS,
+      );
     }
   }
   return nearbyWalks;
@@ -69,6 +79,15 @@ export function findStationWalks(
   stationIndex: number,
 ): EndpointWalk[] {
   const { stops, stations, transfers } = context.timetable;
+  const position = getPoint(stations, stationIndex);
+  // The transfer graph leaves out stations without service.
+  if (stations.modeMasks[stationIndex] === 0 && !Number.isNaN(position.lat)) {
+    return findWalksWithin(
+      context,
+      position,
+      NEARBY_STOP_METERS * DETOUR_FACTOR,
+    );
+  }
   const { meters } = new TransferRules(transfers.forward, context.options);
   const { offsets, values: stopIndexes } = transfers.forward.edges;
   const walks = new Map<number, EndpointWalk>();

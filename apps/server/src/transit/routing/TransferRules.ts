@@ -32,7 +32,7 @@ export class TransferRules {
 
   constructor(
     readonly graph: TransferGraph,
-    private readonly options: TransferOptions,
+    readonly options: TransferOptions,
   ) {
     this.meters = options.stepFree ? graph.stepFreeMeters : graph.meters;
   }

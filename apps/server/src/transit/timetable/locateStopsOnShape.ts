@@ -1,5 +1,9 @@
 import type { Coordinates } from '@taktline/core';
-import { SegmentProjector, type PointArrays } from '../geometry/PointArrays';
+import {
+  getSegmentMeters,
+  SegmentProjector,
+  type PointArrays,
+} from '../geometry/PointArrays';
 
 /**
  * Returns each stop's position on `shape` as a segment index plus a fraction.
@@ -13,14 +17,20 @@ export function locateStopsOnShape(
   const segmentCount = shape.lats.length - 1;
   // Entry `n` is the least total with the previous stop on a segment up to `n`.
   const totalMeters = new Float64Array(segmentCount);
+  let previousPositions = new Float64Array(segmentCount);
   const bestPositions = stops.map(stop => {
     const projector = new SegmentProjector(stop);
     const positions = new Float64Array(segmentCount);
     let bestMeters = Infinity;
     let bestPosition = 0;
     for (let segment = 0; segment < segmentCount; segment++) {
-      const meters =
+      let meters =
         totalMeters[segment] + projector.projectOntoSegment(shape, segment);
+      const backwardFraction =
+        previousPositions[segment] - segment - projector.fraction;
+      if (backwardFraction > 0) {
+        meters += backwardFraction * getSegmentMeters(shape, segment);
+      }
       if (meters < bestMeters) {
         bestMeters = meters;
         bestPosition = segment + projector.fraction;
@@ -28,6 +38,7 @@ export function locateStopsOnShape(
       totalMeters[segment] = bestMeters;
       positions[segment] = bestPosition;
     }
+    previousPositions = positions;
     return positions;
   });
   let nextPosition = segmentCount;

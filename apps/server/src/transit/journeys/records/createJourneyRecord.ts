@@ -14,19 +14,24 @@ import {
   shiftEvent,
 } from './legEvents';
 
-/** Returns `leg`, preceded by the walk from `previousLeg` if there is one. */
-function createLegsAfterChange(
+/** Returns the transit leg at `index`, preceded by its transfer walk if it has one. */
+function createLegWithTransfer(
   context: JourneyContext,
-  previousLeg: TransitLeg,
-  leg: TransitLeg,
+  transitLegs: TransitLeg[],
+  index: number,
 ): Leg[] {
+  const previousLeg = transitLegs[index - 1];
+  const [leg, nextLeg] = transitLegs.slice(index);
+  if (index === 0 || leg.inSeatTransfer) {
+    return [createTransitLeg(context, leg, nextLeg, null)];
+  }
   const arrival = getArrival(previousLeg);
   const walk = findTransferWalk(context, previousLeg, leg);
   const slackSeconds =
     getExpectedTime(getDeparture(leg)) -
     getExpectedTime(arrival) -
     (walk?.seconds ?? 0);
-  const transitLeg = createTransitLeg(context, leg, slackSeconds);
+  const transitLeg = createTransitLeg(context, leg, nextLeg, slackSeconds);
   return walk
     ? [createWalkLeg(context.timetable, walk, arrival), transitLeg]
     : [transitLeg];
@@ -36,10 +41,8 @@ function createLegs(
   context: JourneyContext,
   { from, to, transitLegs }: TransitItinerary,
 ): Leg[] {
-  const legs = transitLegs.flatMap((leg, index) =>
-    index === 0 || leg.inSeatTransfer
-      ? createTransitLeg(context, leg, null)
-      : createLegsAfterChange(context, transitLegs[index - 1], leg),
+  const legs = transitLegs.flatMap((_, index) =>
+    createLegWithTransfer(context, transitLegs, index),
   );
   const departure = getDeparture(transitLegs[0]);
   const accessWalk = from.getWalkPath(departure.stopIndex);

@@ -13,18 +13,21 @@ import {
   type Timetable,
 } from '../../timetable/Timetable';
 import { encodeTripPolyline } from '../../timetable/tripGeometry';
+import type { TripInstance } from '../../timetable/TripInstance';
 import type { JourneyContext } from '../JourneyContext';
 import { createLegEndpoint } from './createWalkLeg';
 import { getArrival, getDeparture } from './legEvents';
 
 function isStepFree(
   { stops, trips }: Timetable,
-  leg: TransitLeg,
+  trip: TripInstance,
+  usedPositions: number[],
 ): boolean | null {
   const values = [
-    trips.wheelchairAccessible[leg.trip.tripIndex],
-    stops.wheelchairBoarding[getDeparture(leg).stopIndex],
-    stops.wheelchairBoarding[getArrival(leg).stopIndex],
+    trips.wheelchairAccessible[trip.tripIndex],
+    ...usedPositions.map(
+      position => stops.wheelchairBoarding[trip.stopTimes[position].stopIndex],
+    ),
   ];
   if (values.includes(WHEELCHAIR_NO)) {
     return false;
@@ -35,16 +38,22 @@ function isStepFree(
 export function createTransitLeg(
   { timetable, overlay, alertIndex }: JourneyContext,
   leg: TransitLeg,
+  nextLeg: TransitLeg | undefined,
   slackSeconds: number | null,
 ): Leg {
   const { trip, fromPosition, toPosition } = leg;
-  const stopTimes = [];
+  const stopTimes: Leg['stopTimes'] = [];
   for (let position = fromPosition; position <= toPosition; position++) {
     const event = position === toPosition ? 'arrival' : 'departure';
     stopTimes.push(
       createStopTimeRecord(timetable, overlay, trip, position, event),
     );
   }
+  // A rider who stays on board does not use the stop.
+  const usedPositions = [
+    ...(leg.inSeatTransfer ? [] : [fromPosition]),
+    ...(nextLeg?.inSeatTransfer ? [] : [toPosition]),
+  ];
   const first = stopTimes[0];
   const last = stopTimes[stopTimes.length - 1];
   const { mode, line, lineId, lineColor, lineTextColor } = createLineRecord(
@@ -69,11 +78,15 @@ export function createTransitLeg(
     plannedEnd: last.plannedArrival,
     realtimeStart: first.realtimeDeparture,
     realtimeEnd: last.realtimeArrival,
-    cancelled: first.cancelled || last.cancelled,
+    cancelled:
+      trip.status !== 'running' ||
+      usedPositions.some(
+        position => stopTimes[position - fromPosition].cancelled,
+      ),
     walkMeters: null,
     inSeatTransfer: leg.inSeatTransfer,
     slackSeconds,
-    stepFree: isStepFree(timetable, leg),
+    stepFree: isStepFree(timetable, trip, usedPositions),
     alertIds: findAlertIds(timetable, alertIndex, trip, [
       fromPosition,
       toPosition,

@@ -1,9 +1,7 @@
 import { CAN_ALIGHT, CAN_BOARD } from '../../timetable/Timetable';
+import { RouteQueue } from './RouteQueue';
 import type { RouteTable } from './RouteTable';
 import { FORWARD, type Sign } from './Sign';
-
-const ROUND_BITS = 4;
-const ROUND_MASK = (1 << ROUND_BITS) - 1;
 
 /** Boarding or alighting: the stop flag that permits it, and its time column. */
 export interface StopEvent {
@@ -22,8 +20,7 @@ export interface RunStop {
 export class DirectedRoutes {
   readonly boarding: StopEvent;
   readonly alighting: StopEvent;
-  /** Search state by route stop: the first run ridden onward from it, and in which round. */
-  private readonly reachedRuns: Int32Array;
+  readonly queue: RouteQueue;
 
   constructor(
     readonly table: RouteTable,
@@ -33,7 +30,7 @@ export class DirectedRoutes {
     const arrival = { flag: CAN_ALIGHT, times: table.arrivals };
     this.boarding = sign === FORWARD ? departure : arrival;
     this.alighting = sign === FORWARD ? arrival : departure;
-    this.reachedRuns = new Int32Array(table.stopIndexes.length);
+    this.queue = new RouteQueue(table);
   }
 
   /** `offsets` is `table.runOffsets` or `table.routeStopOffsets`. */
@@ -52,6 +49,15 @@ export class DirectedRoutes {
     );
   }
 
+  getLastRouteStop(routeStop: number): number {
+    return (
+      this.getEndIndex(
+        this.table.routeStopOffsets,
+        this.table.routeIndexes[routeStop],
+      ) - this.sign
+    );
+  }
+
   getPosition(routeStop: number): number {
     const { routeStopOffsets, routeIndexes } = this.table;
     return routeStop - routeStopOffsets[routeIndexes[routeStop]];
@@ -66,16 +72,8 @@ export class DirectedRoutes {
     );
   }
 
-  permitsEvent(
-    event: StopEvent,
-    routeStop: number,
-    excludedMask: number,
-  ): boolean {
-    const { stopFlags, attributeMasks, routeIndexes } = this.table;
-    return (
-      (stopFlags[routeStop] & event.flag) !== 0 &&
-      (attributeMasks[routeIndexes[routeStop]] & excludedMask) === 0
-    );
+  isRouteIncluded(route: number, excludedMask: number): boolean {
+    return (this.table.attributeMasks[route] & excludedMask) === 0;
   }
 
   /** Returns the first run before `endRun` with `event` at or after `minTime`, else `endRun`. */
@@ -88,16 +86,8 @@ export class DirectedRoutes {
     const { sign, table } = this;
     const route = table.routeIndexes[routeStop];
     const position = routeStop - table.routeStopOffsets[route];
-    const firstRun = this.getFirstIndex(table.runOffsets, route);
-    // Most calls end here: the run before the one already ridden has left.
-    if (
-      firstRun === endRun ||
-      this.getTime(event, endRun - sign, position) < minTime
-    ) {
-      return endRun;
-    }
-    let missedRun = firstRun - sign;
-    let run = endRun - sign;
+    let missedRun = this.getFirstIndex(table.runOffsets, route) - sign;
+    let run = endRun;
     while (missedRun + sign !== run) {
       const middleRun = (missedRun + run) >> 1;
       if (this.getTime(event, middleRun, position) < minTime) {
@@ -116,19 +106,5 @@ export class DirectedRoutes {
       nextRun += this.sign;
     }
     return nextRun;
-  }
-
-  clearReachedRuns(): void {
-    this.reachedRuns.fill(-1);
-  }
-
-  /** The first run ridden onward from `routeStop` in `round` or before, else `endRun`. */
-  getReachedRun(routeStop: number, round: number, endRun: number): number {
-    const entry = this.reachedRuns[routeStop];
-    return (entry & ROUND_MASK) <= round ? entry >> ROUND_BITS : endRun;
-  }
-
-  setReachedRun(routeStop: number, round: number, run: number): void {
-    this.reachedRuns[routeStop] = (run << ROUND_BITS) | round;
   }
 }

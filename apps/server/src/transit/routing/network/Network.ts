@@ -1,6 +1,7 @@
 import type { Timetable } from '../../timetable/Timetable';
 import type { TransferGraph } from '../../timetable/Transfers';
 import type { DirectedRoutes } from './DirectedRoutes';
+import { EdgeSecondsCache } from './EdgeSecondsCache';
 import type { Directed, Sign } from './Sign';
 import type { StationGraph } from './stationGraph';
 import { StopLabels } from './StopLabels';
@@ -11,10 +12,13 @@ export interface SearchMemory {
   arrivalLabels: StopLabels;
   /** From when any run can be boarded at a stop. */
   boardingLabels: StopLabels;
-  /** By stop: the walk to the search's target, or `UNREACHABLE`. */
-  targetWalkSeconds: Int32Array;
-  /** By station: a lower bound of the time to the search's target. */
+  /** By marked stop: the target limit of journeys that board there. */
+  limitsByStop: Int32Array;
+  edgeSecondsCache: EdgeSecondsCache;
+  /** By stop: a lower bound of the time to the search's target. */
   remainingSeconds: Int32Array;
+  /** The same by station. */
+  stationSeconds: Int32Array;
 }
 
 export interface DirectedNetwork {
@@ -38,7 +42,9 @@ export function createSearchMemory({
   return {
     arrivalLabels: new StopLabels(stops.lats.length),
     boardingLabels: new StopLabels(stops.lats.length),
-    targetWalkSeconds: new Int32Array(stops.lats.length),
-    remainingSeconds: new Int32Array(stations.lats.length),
+    limitsByStop: new Int32Array(stops.lats.length),
+    edgeSecondsCache: new EdgeSecondsCache(),
+    remainingSeconds: new Int32Array(stops.lats.length),
+    stationSeconds: new Int32Array(stations.lats.length),
   };
 }

@@ -20,7 +20,13 @@ export interface RouteTable {
   routeIndexes: Int32Array;
   stopIndexes: Int32Array;
   stopFlags: Uint8Array;
-  routeStopsByStop: IndexLists;
+
+  /**
+   * The route stops of each stop, four numbers each so that they share a cache
+   * line: route stop, route, hourly time mask, daily time mask.
+   */
+  stopEntries: Int32Array;
+  stopEntryOffsets: Int32Array;
 
   /** By run. */
   startTimes: Int32Array;
@@ -36,3 +42,8 @@ export interface RouteTable {
   arrivals: Int32Array;
   departures: Int32Array;
 }
+
+export type UnindexedRouteTable = Omit<
+  RouteTable,
+  'stopEntries' | 'stopEntryOffsets'
+>;

@@ -1,61 +1,80 @@
 import { UNREACHABLE } from '../getTransferSeconds';
 import { MAX_CHANGES } from '../RoutingOptions';
 
-/** Round `n` holds the results of at most `n` transit legs; round 0 is the walk from the origin. */
+/** Round `n` holds the results of at most `n` boardings; round 0 is the walk from the source. */
 export const ROUND_COUNT = MAX_CHANGES + 2;
 
-/** The earliest time by stop and round, and the stops whose time has just improved. */
+/** The earliest time by round and stop, and the stops whose time has just improved. */
 export class StopLabels {
-  /** The result of `takeMarkedStops`, which new marks leave untouched. */
-  readonly takenStops: Int32Array;
+  readonly timesByRound: Int32Array[];
+  readonly markedStops: Int32Array;
+  /** Parallel to `markedStops`: the time before the improvement. */
+  readonly previousTimes: Int32Array;
   markedCount = 0;
-  private readonly markedStops: Int32Array;
-  private readonly isMarked: Uint8Array;
-  private readonly times: Int32Array;
+  readonly isMarked: Uint8Array;
+  /** Later rounds would equal this one, so they are neither written nor read. */
+  private lastRound = 0;
 
   constructor(stopCount: number) {
-    this.takenStops = new Int32Array(stopCount);
+    this.timesByRound = Array.from(
+      { length: ROUND_COUNT },
+      () => new Int32Array(stopCount),
+    );
     this.markedStops = new Int32Array(stopCount);
+    this.previousTimes = new Int32Array(stopCount);
     this.isMarked = new Uint8Array(stopCount);
-    this.times = new Int32Array(stopCount * ROUND_COUNT);
   }
 
   clearTimes(): void {
-    this.times.fill(UNREACHABLE);
-    this.takeMarkedStops();
+    this.timesByRound[0].fill(UNREACHABLE);
+    this.lastRound = 0;
+    this.clearMarks();
   }
 
-  /** Moves the marked stops to `takenStops` and returns their count. */
-  takeMarkedStops(): number {
-    const { markedStops, markedCount } = this;
+  clearMarks(): void {
+    const { markedStops, markedCount, isMarked } = this;
     for (let index = 0; index < markedCount; index++) {
-      this.takenStops[index] = markedStops[index];
-      this.isMarked[markedStops[index]] = 0;
+      isMarked[markedStops[index]] = 0;
     }
     this.markedCount = 0;
-    return markedCount;
+  }
+
+  /** Must precede the first write to `round`. */
+  openRound(round: number): void {
+    if (round > this.lastRound) {
+      this.timesByRound[round].set(this.timesByRound[this.lastRound++]);
+    }
   }
 
   getTime(stop: number, round: number): number {
-    return this.times[stop * ROUND_COUNT + round];
+    return this.timesByRound[Math.min(round, this.lastRound)][stop];
   }
 
-  /** Lowers the time of `round` and of all later rounds to at most `time`. */
-  lowerTime(stop: number, round: number, time: number): void {
-    const { times } = this;
-    const end = (stop + 1) * ROUND_COUNT;
-    for (
-      let index = stop * ROUND_COUNT + round;
-      index < end && times[index] > time;
-      index++
-    ) {
-      times[index] = time;
+  improveTime(stop: number, round: number, time: number): void {
+    if (time < this.timesByRound[round][stop]) {
+      this.markStop(stop, this.timesByRound[round][stop]);
+      this.timesByRound[round][stop] = time;
     }
   }
 
-  markStop(stop: number): void {
+  /** Returns the time of `round`, after applying it to the later rounds. */
+  propagateTime(stop: number, round: number): number {
+    const { timesByRound, lastRound } = this;
+    const time = timesByRound[round][stop];
+    for (
+      let index = round + 1;
+      index <= lastRound && timesByRound[index][stop] > time;
+      index++
+    ) {
+      timesByRound[index][stop] = time;
+    }
+    return time;
+  }
+
+  markStop(stop: number, previousTime: number): void {
     if (this.isMarked[stop] === 0) {
       this.isMarked[stop] = 1;
+      this.previousTimes[this.markedCount] = previousTime;
       this.markedStops[this.markedCount++] = stop;
     }
   }

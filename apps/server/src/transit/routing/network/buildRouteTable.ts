@@ -4,8 +4,9 @@ import {
   CAN_BOARD,
   type Timetable,
 } from '../../timetable/Timetable';
-import type { RouteTable } from './RouteTable';
+import type { RouteTable, UnindexedRouteTable } from './RouteTable';
 import type { Run, RunGroup } from './RunGroup';
+import { buildTimeMasks } from './timeMasks';
 
 type TimeColumns = Pick<RouteTable, 'arrivals' | 'departures'>;
 
@@ -97,6 +98,22 @@ function buildRunColumns(routes: RunGroup[]) {
   return columns;
 }
 
+function buildStopEntries(table: UnindexedRouteTable, stopCount: number) {
+  const { offsets, values: routeStops } = groupIndexesUnshared(
+    table.stopIndexes,
+    stopCount,
+  );
+  const { hourly, daily } = buildTimeMasks(table);
+  const stopEntries = new Int32Array(4 * routeStops.length);
+  routeStops.forEach((routeStop, index) => {
+    stopEntries[4 * index] = routeStop;
+    stopEntries[4 * index + 1] = table.routeIndexes[routeStop];
+    stopEntries[4 * index + 2] = hourly[routeStop];
+    stopEntries[4 * index + 3] = daily[routeStop];
+  });
+  return { stopEntries, stopEntryOffsets: offsets.map(offset => 4 * offset) };
+}
+
 export function buildRouteTable(
   { stops, trips }: Timetable,
   groups: RunGroup[],
@@ -105,17 +122,14 @@ export function buildRouteTable(
   const routes = groups.flatMap(group => splitIntoRoutes(group, times));
   const routeStops = buildRouteStopColumns(routes);
   const runs = buildRunColumns(routes);
-  return {
+  const table = {
     lineIndexes: Int32Array.from(routes, route => route.runs[0].lineIndex),
     attributeMasks: Uint8Array.from(routes, route => route.attributeMask),
-    routeStopsByStop: groupIndexesUnshared(
-      routeStops.stopIndexes,
-      stops.lats.length,
-    ),
     runsByTrip: groupIndexesUnshared(runs.tripIndexes, trips.idIndexes.length),
     arrivals: times.arrivals,
     departures: times.departures,
     ...routeStops,
     ...runs,
   };
+  return Object.assign(table, buildStopEntries(table, stops.lats.length));
 }

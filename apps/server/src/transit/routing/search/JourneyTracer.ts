@@ -73,29 +73,30 @@ export class JourneyTracer {
       return NO_PATH;
     }
     let best = NO_PATH;
-    this.space.visitRuns('boarding', stop, minTime, (boarding, time) => {
-      if (time > maxTime) {
-        return false;
-      }
-      const isPermitted = getMinTime === null || time >= getMinTime(boarding);
-      const path = isPermitted ? this.traceRun(boarding, round, []) : NO_PATH;
-      best = selectShorterWalk(best, path, 0);
-      return path === NO_PATH;
-    });
+    this.space.visitRuns(
+      'boarding',
+      stop,
+      minTime,
+      maxTime,
+      (boarding, time) => {
+        const isPermitted = getMinTime === null || time >= getMinTime(boarding);
+        const path = isPermitted ? this.traceRun(boarding, round, []) : NO_PATH;
+        best = selectShorterWalk(best, path, 0);
+        return path === NO_PATH;
+      },
+    );
     return best;
   }
 
-  /** `seatedRuns` holds the runs since the last change, which ends a cycle of in-seat transfers. */
+  /** `seatedRunKeys` holds the runs since the last change, which ends a cycle of in-seat transfers. */
   private traceRun(
     boarding: RunStop,
     round: number,
-    seatedRuns: RunStop[],
+    seatedRunKeys: number[],
   ): Path {
     const { routes, run } = boarding;
     const { sign, alighting, table } = routes;
-    const route = table.routeIndexes[boarding.routeStop];
-    const lastRouteStop =
-      routes.getEndIndex(table.routeStopOffsets, route) - sign;
+    const lastRouteStop = routes.getLastRouteStop(boarding.routeStop);
     let best = NO_PATH;
     let routeStop = boarding.routeStop;
     function considerPath(
@@ -131,18 +132,14 @@ export class JourneyTracer {
         );
       }
     }
-    const visitedRuns = [...seatedRuns, boarding];
-    for (const next of findInSeatRuns(this.space.network, {
+    const runKeys = [...seatedRunKeys, this.space.getRunKey(boarding)];
+    for (const next of findInSeatRuns(this.space, {
       routes,
       routeStop,
       run,
     })) {
-      if (
-        !visitedRuns.some(
-          visited => visited.routes === next.routes && visited.run === next.run,
-        )
-      ) {
-        considerPath(this.traceRun(next, round, visitedRuns), true);
+      if (!runKeys.includes(this.space.getRunKey(next))) {
+        considerPath(this.traceRun(next, round, runKeys), true);
       }
     }
     return best;
@@ -150,16 +147,18 @@ export class JourneyTracer {
 
   private traceAlighting(arrival: RunStop, time: number, round: number): Path {
     const { space } = this;
-    const { layers, memory } = space.network;
+
     const { stopIndexes } = arrival.routes.table;
     const stop = stopIndexes[arrival.routeStop];
     if (!space.isStopUsable(stop)) {
       return NO_PATH;
     }
     if (round === 0) {
-      const walk =
-        time + memory.targetWalkSeconds[stop] <= this.summary.endTime &&
-        this.query.targets.find(target => target.stopIndex === stop);
+      const walk = this.query.targets.find(
+        target =>
+          target.stopIndex === stop &&
+          time + target.seconds <= this.summary.endTime,
+      );
       return walk ? { firstLeg: null, walkMeters: walk.meters } : NO_PATH;
     }
     if (
@@ -168,11 +167,9 @@ export class JourneyTracer {
     ) {
       return NO_PATH;
     }
-    const runStopKey = arrival.run * stopIndexes.length + arrival.routeStop;
-    const key =
-      (runStopKey * layers.length + layers.indexOf(arrival.routes)) *
-        ROUND_COUNT +
-      round;
+    const runStopKey =
+      space.getRunKey(arrival) * stopIndexes.length + arrival.routeStop;
+    const key = runStopKey * ROUND_COUNT + round;
     let path = this.transferPaths.get(key);
     if (!path) {
       path = this.traceTransfers(arrival, time, round);

@@ -5,25 +5,44 @@ import { RaptorSearch } from './RaptorSearch';
 import type { SearchSpace } from './SearchSpace';
 import { SearchState } from './SearchState';
 
-/** A single search from the query's sources, whose labels prune the range search from its targets. */
+/** Budgets in scanned stops, relative to the network's stop count. They affect speed only. */
+const FIRST_PROBE_BUDGET = 0.03;
+const RANGE_SEARCH_BUDGET = 2;
+const MAX_RANGE_SEARCH_STOP_COUNT = 20_000;
+
+/**
+ * A single search from the query's sources, whose labels prune the range search
+ * from its targets. The first one covers only the cheap early rounds; a complete
+ * one follows whenever the range search has done more work than it would cost.
+ */
 export class Probe {
   readonly state: SearchState;
   /** By round: no journey that is still to be found ends earlier. */
   private readonly minEndTimes = new Int32Array(ROUND_COUNT).fill(-UNREACHABLE);
   private startTime = 0;
-  /** The range search's `scannedStopCount` from which probing again is worth its cost. */
-  private refreshThreshold = 0;
+  private isComplete = false;
+  private refreshStopCount: number;
 
   constructor(
     private readonly space: SearchSpace,
     private readonly query: RangeQuery,
+    startTime: number,
   ) {
-    this.state = new SearchState(space, query.targets, null);
-    this.runSearch(query.minStartTime, 1, 0);
+    const stopCount = space.network.timetable.stops.lats.length;
+    this.state = new SearchState(space, null);
+    this.runSearch(startTime, 1, Math.ceil(stopCount * FIRST_PROBE_BUDGET));
+    this.refreshStopCount = Math.min(
+      stopCount * RANGE_SEARCH_BUDGET,
+      MAX_RANGE_SEARCH_STOP_COUNT,
+    );
   }
 
   getMinEndTime(): number {
-    return this.minEndTimes[this.space.maxRound];
+    let minEndTime = UNREACHABLE;
+    for (let round = 1; round <= this.space.maxRound; round++) {
+      minEndTime = Math.min(minEndTime, this.minEndTimes[round]);
+    }
+    return minEndTime;
   }
 
   /**
@@ -41,11 +60,13 @@ export class Probe {
         continue;
       }
       // Labels from an earlier start stay valid but prune less and less.
+      const isOutdated = startTime > this.startTime || !this.isComplete;
       if (
         startTime < this.startTime ||
-        (startTime > this.startTime && scannedStopCount > this.refreshThreshold)
+        (isOutdated && scannedStopCount > this.refreshStopCount)
       ) {
-        this.runSearch(startTime, round, scannedStopCount);
+        this.refreshStopCount =
+          scannedStopCount + this.runSearch(startTime, round, UNREACHABLE);
       }
       if (this.minEndTimes[round] <= endTime) {
         return round;
@@ -54,14 +75,20 @@ export class Probe {
     return null;
   }
 
+  /** Returns the number of scanned stops. */
   private runSearch(
     startTime: number,
     firstRound: number,
-    scannedStopCount: number,
-  ): void {
+    maxStopCount: number,
+  ): number {
     const { state, query, minEndTimes } = this;
-    const search = new RaptorSearch(this.space, state, query.maxEndTime);
-    search.runRounds(query.sources, startTime);
+    const search = new RaptorSearch(
+      this.space,
+      state,
+      query.targets,
+      query.maxEndTime,
+    );
+    search.runRounds(query.sources, startTime, maxStopCount);
     for (let round = firstRound; round < ROUND_COUNT; round++) {
       minEndTimes[round] = Math.max(
         minEndTimes[round],
@@ -69,6 +96,7 @@ export class Probe {
       );
     }
     this.startTime = startTime;
-    this.refreshThreshold = scannedStopCount + search.scannedStopCount;
+    this.isComplete = search.scannedStopCount <= maxStopCount;
+    return search.scannedStopCount;
   }
 }

@@ -1,7 +1,8 @@
+import { UNREACHABLE } from '../getTransferSeconds';
 import { RouteScanner } from './RouteScanner';
 import type { SearchSpace, StopWalk } from './SearchSpace';
 import type { SearchState } from './SearchState';
-import { SpecificTransfers } from './SpecificTransfers';
+import { TripTransfers } from './TripTransfers';
 
 /**
  * RAPTOR (Delling, Pajor and Werneck) in either direction. Labels persist in
@@ -10,70 +11,98 @@ import { SpecificTransfers } from './SpecificTransfers';
 export class RaptorSearch {
   /** A measure of the work done so far. */
   scannedStopCount = 0;
-  private readonly specificTransfers: SpecificTransfers;
+  private readonly tripTransfers: TripTransfers;
   private readonly scanner: RouteScanner;
 
   constructor(
     private readonly space: SearchSpace,
     private readonly state: SearchState,
+    private readonly targets: StopWalk[],
     targetLimit: number,
   ) {
     state.clearLabels(targetLimit);
-    this.specificTransfers = new SpecificTransfers(space, state);
-    this.scanner = new RouteScanner(space, state, this.specificTransfers);
+    this.tripTransfers = new TripTransfers(space, state);
+    this.scanner = new RouteScanner(space, state, this.tripTransfers);
   }
 
-  /** Returns the rounds that improved `state.targetTimes`. */
-  runRounds(sources: StopWalk[], startTime: number): number[] {
+  /** Returns the rounds that improved `state.targetTimes`. Ends before a round that would exceed `maxStopCount`. */
+  runRounds(
+    sources: StopWalk[],
+    startTime: number,
+    maxStopCount = UNREACHABLE,
+  ): number[] {
     const { space, state, scanner } = this;
+    const { arrivalLabels, boardingLabels } = state;
+    const { boardings } = this.tripTransfers;
     for (const { stopIndex, seconds } of sources) {
-      state.relaxBoarding(stopIndex, 0, startTime + seconds);
+      boardingLabels.improveTime(stopIndex, 0, startTime + seconds);
     }
     const improvedRounds: number[] = [];
-    for (let round = 1; ; round++) {
-      const singleBoardings = this.specificTransfers.takeBoardings();
-      const boardingCount =
-        state.boardingLabels.markedCount + singleBoardings.length;
-      if (boardingCount === 0 || round > space.maxRound) {
-        state.boardingLabels.takeMarkedStops();
-        return improvedRounds;
+    for (
+      let round = 1;
+      round <= space.maxRound &&
+      boardingLabels.markedCount + boardings.length > 0;
+      round++
+    ) {
+      this.scannedStopCount += boardingLabels.markedCount;
+      if (this.scannedStopCount > maxStopCount) {
+        state.targetTimes.fill(startTime, round);
+        break;
       }
-      this.scannedStopCount += boardingCount;
-      const previousTargetTime = state.targetTimes[round];
-      scanner.boardAtMarkedStops(round);
-      for (const boarding of singleBoardings) {
-        scanner.boardSingleRun(boarding, round);
-      }
-      if (state.targetTimes[round] < previousTargetTime) {
+      arrivalLabels.openRound(round);
+      boardingLabels.openRound(round);
+      scanner.scanRoutes(round);
+      if (state.improveTargetTime(round, this.getTargetTime(round))) {
         improvedRounds.push(round);
-        state.lowerTargetLimits(round, state.targetTimes[round] - 1);
       }
       this.relaxTransfers(round);
+      this.tripTransfers.relaxTransfers(round);
     }
+    boardingLabels.clearMarks();
+    boardings.length = 0;
+    return improvedRounds;
+  }
+
+  private getTargetTime(round: number): number {
+    const arrivalTimes = this.state.arrivalLabels.timesByRound[round];
+    let time = UNREACHABLE;
+    for (const { stopIndex, seconds } of this.targets) {
+      time = Math.min(time, arrivalTimes[stopIndex] + seconds);
+    }
+    return time;
   }
 
   /** The second half of a round: turns new arrival labels into boarding labels. */
   private relaxTransfers(round: number): void {
     const { state } = this;
-    const { arrivalLabels, boardingLabels } = state;
-    const { rules } = this.space;
+    const { arrivalLabels, boardingLabels, remainingSeconds } = state;
+    const { markedStops, markedCount } = arrivalLabels;
+    const boardingTimes = boardingLabels.timesByRound[round];
+    const { edgeSeconds, rules } = this.space;
     const { offsets, values: targetStops } = rules.graph.edges;
-    const stopCount = arrivalLabels.takeMarkedStops();
-    for (let index = 0; index < stopCount; index++) {
-      const stop = arrivalLabels.takenStops[index];
-      const time = arrivalLabels.getTime(stop, round);
-      if (!state.canReachTarget(stop, round, time)) {
+    for (let index = 0; index < markedCount; index++) {
+      const stop = markedStops[index];
+      const arrivalTime = arrivalLabels.propagateTime(stop, round);
+      const limit = state.getTargetLimit(stop, round, arrivalTime, true);
+      if (
+        arrivalTime > limit ||
+        (this.tripTransfers.isNeeded && rules.hasSpecificRules(stop))
+      ) {
         continue;
       }
-      for (let edge = offsets[stop]; edge < offsets[stop + 1]; edge++) {
-        if (time < boardingLabels.getTime(targetStops[edge], round)) {
-          state.relaxBoarding(
-            targetStops[edge],
-            round,
-            time + rules.getEdgeSeconds(edge),
-          );
+      const endEdge = offsets[stop + 1];
+      for (let edge = offsets[stop]; edge < endEdge; edge++) {
+        const targetStop = targetStops[edge];
+        const time = arrivalTime + edgeSeconds[edge];
+        if (
+          time < boardingTimes[targetStop] &&
+          time + remainingSeconds[targetStop] <= limit
+        ) {
+          boardingLabels.markStop(targetStop, boardingTimes[targetStop]);
+          boardingTimes[targetStop] = time;
         }
       }
     }
+    arrivalLabels.clearMarks();
   }
 }

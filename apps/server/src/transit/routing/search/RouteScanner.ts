@@ -1,159 +1,195 @@
 import type { DirectedRoutes, RunStop } from '../network/DirectedRoutes';
-import { findInSeatRuns } from './findInSeatRuns';
 import type { SearchSpace } from './SearchSpace';
 import type { SearchState } from './SearchState';
-import type { SpecificTransfers } from './SpecificTransfers';
+import type { TripTransfers } from './TripTransfers';
 
 /** The first half of a round: boards runs and turns their later stops into arrival labels. */
 export class RouteScanner {
-  /** By layer and run: the earliest round that entered the run by an in-seat transfer. */
-  private readonly inSeatRounds: Map<number, number>[];
-  private readonly hasInSeatTransfers: boolean;
-
   constructor(
     private readonly space: SearchSpace,
     private readonly state: SearchState,
-    private readonly specificTransfers: SpecificTransfers,
-  ) {
-    this.inSeatRounds = space.network.layers.map(() => new Map());
-    this.hasInSeatTransfers =
-      space.network.transfers.inSeatTripIds.values.length > 0;
-  }
+    private readonly tripTransfers: TripTransfers,
+  ) {}
 
-  boardAtMarkedStops(round: number): void {
-    const { boardingLabels } = this.state;
-    const stopCount = boardingLabels.takeMarkedStops();
-    for (const routes of this.space.network.layers) {
-      for (let index = 0; index < stopCount; index++) {
-        const stop = boardingLabels.takenStops[index];
-        const time = boardingLabels.getTime(stop, round - 1);
-        if (this.state.canReachTarget(stop, round, time)) {
-          this.boardAtStop(routes, stop, time, round);
+  scanRoutes(round: number): void {
+    const { space, tripTransfers } = this;
+    this.queueRoutes(round);
+    for (const routes of space.network.layers) {
+      const { queue } = routes;
+      for (let index = 0; index < queue.routeCount; index++) {
+        const route = queue.routes[index];
+        if (routes.isRouteIncluded(route, space.excludedMask)) {
+          this.scanRoute(routes, route, round);
         }
       }
+      queue.clearRoutes();
+    }
+    this.state.boardingLabels.clearMarks();
+    while (tripTransfers.boardings.length > 0) {
+      this.scanSingleRun(tripTransfers.boardings.pop()!, round);
     }
   }
 
-  /** Boards one run whose successors on the route may be out of reach. */
-  boardSingleRun({ routes, routeStop, run }: RunStop, round: number): void {
-    this.scanRun(routes, routeStop, run, run + routes.sign, round, false);
-  }
-
-  /** Boards the routes on which an earlier run than before is within reach. */
-  private boardAtStop(
-    routes: DirectedRoutes,
-    stop: number,
-    time: number,
-    round: number,
-  ): void {
-    const { excludedMask } = this.space;
-    const { boarding } = routes;
-    const { offsets, values: routeStops } = routes.table.routeStopsByStop;
-    for (let index = offsets[stop]; index < offsets[stop + 1]; index++) {
-      const routeStop = routeStops[index];
-      if (routes.permitsEvent(boarding, routeStop, excludedMask)) {
-        const endRun = routes.getReachedRun(
-          routeStop,
-          round,
-          routes.getEndRun(routeStop),
-        );
-        const run = routes.findFirstRun(boarding, routeStop, time, endRun);
-        if (run !== endRun) {
-          this.scanRun(routes, routeStop, run, endRun, round, true);
-        }
-      }
-    }
-  }
-
-  /**
-   * Follows `run` until it meets an earlier scan of the same or an earlier run.
-   * The runs up to `endRun` are newly within reach too, which matters only
-   * where transfers depend on the trip.
-   */
-  private scanRun(
-    routes: DirectedRoutes,
-    boardingRouteStop: number,
-    run: number,
-    endRun: number,
-    round: number,
-    reachesAllLaterRuns: boolean,
-  ): void {
+  /** Unmarks the stops that cannot improve the result, and queues the routes at the others. */
+  private queueRoutes(round: number): void {
     const { state } = this;
-    const { rules } = this.space;
-    const { sign, alighting } = routes;
-    const { routeIndexes, routeStopOffsets, stopIndexes, stopFlags } =
-      routes.table;
-    const route = routeIndexes[boardingRouteStop];
-    const lastRouteStop = routes.getEndIndex(routeStopOffsets, route) - sign;
-    const routeStopOffset = routeStopOffsets[route];
-    let routeStop = boardingRouteStop;
-    while (routeStop !== lastRouteStop) {
-      if (
-        Math.imul(sign, routes.getReachedRun(routeStop, round, endRun) - run) <=
-        0
-      ) {
-        return;
-      }
-      if (reachesAllLaterRuns) {
-        routes.setReachedRun(routeStop, round, run);
-      }
-      routeStop += sign;
-      const stop = stopIndexes[routeStop];
-      const time = routes.getTime(alighting, run, routeStop - routeStopOffset);
-      if (!state.canReachTarget(stop, round, time)) {
-        return;
-      }
-      if ((stopFlags[routeStop] & alighting.flag) === 0) {
+    const { boardingLabels, remainingSeconds } = state;
+    const { markedStops, markedCount, isMarked, previousTimes } =
+      boardingLabels;
+    const { layers, sign, memory } = this.space.network;
+    for (let index = 0; index < markedCount; index++) {
+      const stop = markedStops[index];
+      const time = boardingLabels.propagateTime(stop, round - 1);
+      const limit = state.getTargetLimit(stop, round - 1, time, false);
+      if (time > limit) {
+        isMarked[stop] = 0;
         continue;
       }
-      if (rules.hasSpecificRules(stop)) {
-        this.specificTransfers.alightFromRuns(
-          { routes, routeStop, run },
-          endRun,
-          round,
+      memory.limitsByStop[stop] = limit;
+      // Runs from the previous label's time on were within reach before.
+      const maxTime = Math.min(
+        limit - remainingSeconds[stop],
+        previousTimes[index] - 1,
+      );
+      for (let layer = 0; layer < layers.length; layer++) {
+        layers[layer].queue.addRoutesAt(
+          stop,
+          sign > 0 ? time : 0 - maxTime,
+          sign > 0 ? maxTime : 0 - time,
         );
-      } else {
-        state.relaxArrival(stop, round, time);
       }
-    }
-    if (this.hasInSeatTransfers) {
-      this.followInSeatTransfers({ routes, routeStop, run }, endRun, round);
     }
   }
 
-  /** Staying on board is no change, so the continuation belongs to the same round. */
-  private followInSeatTransfers(
-    { routes, routeStop, run: firstRun }: RunStop,
-    endRun: number,
+  /** Switches to an earlier run at each marked stop where one is within reach. */
+  private scanRoute(
+    routes: DirectedRoutes,
+    route: number,
     round: number,
   ): void {
-    const { network } = this.space;
-    const stop = routes.table.stopIndexes[routeStop];
+    const { isMarked, timesByRound } = this.state.boardingLabels;
+    const labelTimes = timesByRound[round - 1];
+    const { sign, boarding, queue, table } = routes;
+    const { stopIndexes, stopFlags } = table;
+    const offset = table.routeStopOffsets[route];
+    const firstRun = routes.getFirstIndex(table.runOffsets, route);
+    const start =
+      sign > 0 ? queue.minRouteStops[route] : queue.maxRouteStops[route];
+    const end =
+      (sign > 0 ? queue.maxRouteStops[route] : queue.minRouteStops[route]) +
+      sign;
+    let run = routes.getEndIndex(table.runOffsets, route);
+    let boardedRouteStop = -1;
     for (
-      let run = firstRun;
-      run !== endRun;
-      run = routes.getNextRun(run, endRun)
+      let routeStop = start;
+      routeStop !== end && run !== firstRun;
+      routeStop += sign
     ) {
-      const time = routes.getTime(
-        routes.alighting,
-        run,
-        routes.getPosition(routeStop),
-      );
-      if (!this.state.canReachTarget(stop, round, time)) {
-        return;
+      const stop = stopIndexes[routeStop];
+      if (
+        isMarked[stop] === 0 ||
+        routes.getTime(boarding, run - sign, routeStop - offset) <
+          labelTimes[stop] ||
+        (stopFlags[routeStop] & boarding.flag) === 0
+      ) {
+        continue;
       }
-      for (const continuation of findInSeatRuns(network, {
-        routes,
+      const earlierRun = routes.findFirstRun(
+        boarding,
         routeStop,
+        labelTimes[stop],
         run,
-      })) {
-        const rounds =
-          this.inSeatRounds[network.layers.indexOf(continuation.routes)];
-        if (round < (rounds.get(continuation.run) ?? Infinity)) {
-          rounds.set(continuation.run, round);
-          this.boardSingleRun(continuation, round);
+      );
+      if (earlierRun !== run) {
+        if (boardedRouteStop >= 0) {
+          this.scanSegment(routes, run, boardedRouteStop, routeStop, round);
         }
+        run = earlierRun;
+        boardedRouteStop = routeStop;
       }
     }
+    if (boardedRouteStop >= 0) {
+      this.scanSegment(
+        routes,
+        run,
+        boardedRouteStop,
+        routes.getLastRouteStop(start),
+        round,
+      );
+    }
+  }
+
+  private scanSegment(
+    routes: DirectedRoutes,
+    run: number,
+    first: number,
+    last: number,
+    round: number,
+  ): void {
+    const limit =
+      this.space.network.memory.limitsByStop[routes.table.stopIndexes[first]];
+    const lastReached = this.scanRun(routes, run, first, last, round, limit);
+    if (this.tripTransfers.isNeeded) {
+      const endRun = routes.getEndRun(first);
+      this.tripTransfers.addSegment(
+        { routes, run, endRun, first, last: lastReached, limit },
+        round,
+      );
+    }
+  }
+
+  /** Unlike with a boarding label, the later runs of the route may be out of reach. */
+  private scanSingleRun(
+    { routes, routeStop: first, run }: RunStop,
+    round: number,
+  ): void {
+    const limit = this.state.getLoosestLimit(round);
+    const last = this.scanRun(
+      routes,
+      run,
+      first,
+      routes.getLastRouteStop(first),
+      round,
+      limit,
+    );
+    this.tripTransfers.addSegment(
+      { routes, run, endRun: run + routes.sign, first, last, limit },
+      round,
+    );
+  }
+
+  /** Follows `run` from route stop `first` to `last`. Returns the last one that can meet `limit`. */
+  private scanRun(
+    routes: DirectedRoutes,
+    run: number,
+    first: number,
+    last: number,
+    round: number,
+    limit: number,
+  ): number {
+    const { arrivalLabels, remainingSeconds } = this.state;
+    const labelTimes = arrivalLabels.timesByRound[round];
+    const { sign, table } = routes;
+    const { flag, times: eventTimes } = routes.alighting;
+    const { stopIndexes, stopFlags } = table;
+    const startTime = table.startTimes[run];
+    const rowOffset =
+      table.timeOffsets[run] + routes.getPosition(first) - first;
+    for (let routeStop = first; routeStop !== last;) {
+      routeStop += sign;
+      const stop = stopIndexes[routeStop];
+      const time = Math.imul(
+        sign,
+        startTime + eventTimes[rowOffset + routeStop],
+      );
+      if (time + remainingSeconds[stop] > limit) {
+        return routeStop - sign;
+      }
+      if (time < labelTimes[stop] && (stopFlags[routeStop] & flag) !== 0) {
+        arrivalLabels.markStop(stop, labelTimes[stop]);
+        labelTimes[stop] = time;
+      }
+    }
+    return last;
   }
 }

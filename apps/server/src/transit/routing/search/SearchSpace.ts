@@ -22,6 +22,7 @@ export class SearchSpace {
   readonly rules: TransferRules;
   /** Routes with one of these attribute bits are not used. */
   readonly excludedMask: number;
+  readonly edgeSeconds: Int32Array;
   readonly maxRound: number;
   private readonly stepFree: boolean;
 
@@ -32,6 +33,9 @@ export class SearchSpace {
     this.rules = new TransferRules(network.transfers, options);
     this.excludedMask = ~(
       options.modeMask | (options.stepFree ? 0 : NOT_WHEELCHAIR_ACCESSIBLE)
+    );
+    this.edgeSeconds = network.memory.edgeSecondsCache.getEdgeSeconds(
+      this.rules,
     );
     this.maxRound = options.maxChanges + 1;
     this.stepFree = options.stepFree;
@@ -53,14 +57,21 @@ export class SearchSpace {
     );
   }
 
+  /** Identifies a run across layers. */
+  getRunKey({ routes, run }: RunStop): number {
+    const { layers } = this.network;
+    return run * layers.length + layers.indexOf(routes);
+  }
+
   /**
-   * Visits, route by route, the runs with the event at `stop` at or after
-   * `minTime`. `visitRun` returns whether to continue with the route's next run.
+   * Visits, route by route, the runs with the event at `stop` between two times.
+   * `visitRun` returns whether to continue with the route's next run.
    */
   visitRuns(
     eventName: 'boarding' | 'alighting',
     stop: number,
     minTime: number,
+    maxTime: number,
     visitRun: (runStop: RunStop, time: number) => boolean,
   ): void {
     if (!this.isStopUsable(stop)) {
@@ -69,23 +80,31 @@ export class SearchSpace {
     for (const routes of this.network.layers) {
       const event =
         eventName === 'boarding' ? routes.boarding : routes.alighting;
-      const { offsets, values } = routes.table.routeStopsByStop;
-      for (let index = offsets[stop]; index < offsets[stop + 1]; index++) {
-        const routeStop = values[index];
-        if (!routes.permitsEvent(event, routeStop, this.excludedMask)) {
+      const { stopEntries, stopEntryOffsets, stopFlags } = routes.table;
+      for (
+        let entry = stopEntryOffsets[stop];
+        entry < stopEntryOffsets[stop + 1];
+        entry += 4
+      ) {
+        const routeStop = stopEntries[entry];
+        if (
+          (stopFlags[routeStop] & event.flag) === 0 ||
+          !routes.isRouteIncluded(stopEntries[entry + 1], this.excludedMask)
+        ) {
           continue;
         }
         const position = routes.getPosition(routeStop);
         const endRun = routes.getEndRun(routeStop);
-        let run = routes.findFirstRun(event, routeStop, minTime, endRun);
-        while (
-          run !== endRun &&
-          visitRun(
-            { routes, routeStop, run },
-            routes.getTime(event, run, position),
-          )
+        const firstRun = routes.findFirstRun(event, routeStop, minTime, endRun);
+        for (
+          let run = firstRun;
+          run !== endRun;
+          run = routes.getNextRun(run, endRun)
         ) {
-          run = routes.getNextRun(run, endRun);
+          const time = routes.getTime(event, run, position);
+          if (time > maxTime || !visitRun({ routes, routeStop, run }, time)) {
+            break;
+          }
         }
       }
     }
@@ -98,7 +117,7 @@ export class SearchSpace {
     minTime: number,
   ): number {
     let nextTime = UNREACHABLE;
-    this.visitRuns(eventName, stop, minTime, (_, time) => {
+    this.visitRuns(eventName, stop, minTime, UNREACHABLE, (_, time) => {
       nextTime = Math.min(nextTime, time);
       return false;
     });

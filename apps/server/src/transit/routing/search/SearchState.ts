@@ -1,134 +1,99 @@
 import { UNREACHABLE } from '../getTransferSeconds';
-import type { SearchMemory } from '../network/Network';
 import { ROUND_COUNT, type StopLabels } from '../network/StopLabels';
-import type { SearchSpace, StopWalk } from './SearchSpace';
+import type { SearchSpace } from './SearchSpace';
 
-/** The labels of one search, and the bounds that decide whether a label is worth keeping. */
+/** The labels of one search, and the bounds that decide whether a label is worth following. */
 export class SearchState {
   readonly arrivalLabels: StopLabels;
   readonly boardingLabels: StopLabels;
-  /** By round: the earliest time at the target. */
-  readonly targetTimes = new Int32Array(ROUND_COUNT).fill(UNREACHABLE);
+  /** By stop: a lower bound of the time to the target. */
+  readonly remainingSeconds: Int32Array;
+  /** By round: the earliest time at the target, or a lower bound of it. Labels are exact up to this time. */
+  readonly targetTimes = new Int32Array(ROUND_COUNT);
   /** By round: the latest time at the target that is still of interest. */
-  readonly targetLimits = new Int32Array(ROUND_COUNT).fill(UNREACHABLE - 1);
+  readonly targetLimits = new Int32Array(ROUND_COUNT);
   /** No journey of interest ends in an earlier round. */
   minTargetRound = 1;
-  private readonly memory: SearchMemory;
-  private readonly stationIndexes: Int32Array;
-  private readonly maxRound: number;
 
   /** `opposite` is a search from this one's target, in the other direction. */
   constructor(
     private readonly space: SearchSpace,
-    targets: StopWalk[],
     private readonly opposite: SearchState | null,
   ) {
-    this.memory = space.network.memory;
-    this.arrivalLabels = this.memory.arrivalLabels;
-    this.boardingLabels = this.memory.boardingLabels;
-    this.stationIndexes = space.network.timetable.stops.stationIndexes;
-    this.maxRound = space.maxRound;
-    this.memory.remainingSeconds.fill(0);
-    this.memory.targetWalkSeconds.fill(UNREACHABLE);
-    for (const { stopIndex, seconds } of targets) {
-      this.memory.targetWalkSeconds[stopIndex] = seconds;
-    }
+    const { memory } = space.network;
+    this.arrivalLabels = memory.arrivalLabels;
+    this.boardingLabels = memory.boardingLabels;
+    this.remainingSeconds = memory.remainingSeconds.fill(0);
   }
 
   clearLabels(targetLimit: number): void {
     this.arrivalLabels.clearTimes();
     this.boardingLabels.clearTimes();
-    this.space.network.layers.forEach(routes => routes.clearReachedRuns());
     this.targetTimes.fill(UNREACHABLE);
     this.targetLimits.fill(targetLimit);
   }
 
+  /** Returns whether `time` improves the result of `round`. */
+  improveTargetTime(round: number, time: number): boolean {
+    if (time > this.targetLimits[round]) {
+      return false;
+    }
+    lowerFromRound(this.targetTimes, round, time);
+    this.lowerTargetLimits(round, time - 1);
+    return true;
+  }
+
   lowerTargetLimits(firstRound: number, limit: number): void {
-    for (let round = firstRound; round < ROUND_COUNT; round++) {
-      this.targetLimits[round] = Math.min(this.targetLimits[round], limit);
-    }
+    lowerFromRound(this.targetLimits, firstRound, limit);
   }
 
-  /** Once false for a run, it is false for the run's later stops and for later runs. */
-  canReachTarget(stop: number, round: number, time: number): boolean {
-    return (
-      time + this.memory.remainingSeconds[this.stationIndexes[stop]] <=
-      this.targetLimits[Math.max(round, this.minTargetRound)]
-    );
-  }
-
-  /** Records an arrival without scheduling the stop's transfers. */
-  recordArrival(stop: number, round: number, time: number): void {
-    this.arrivalLabels.lowerTime(stop, round, time);
-    const targetTime = time + this.memory.targetWalkSeconds[stop];
-    if (targetTime <= this.targetLimits[round]) {
-      for (let laterRound = round; laterRound < ROUND_COUNT; laterRound++) {
-        this.targetTimes[laterRound] = Math.min(
-          this.targetTimes[laterRound],
-          targetTime,
-        );
-      }
-      // Equal times stay of interest within the round: one of them may need less walking.
-      this.lowerTargetLimits(round, targetTime);
-    }
-  }
-
-  relaxArrival(stop: number, round: number, time: number): void {
-    if (
-      time < this.arrivalLabels.getTime(stop, round) &&
-      this.isPromising(stop, round, time, true)
-    ) {
-      this.recordArrival(stop, round, time);
-      this.arrivalLabels.markStop(stop);
-    }
-  }
-
-  relaxBoarding(stop: number, round: number, time: number): void {
-    if (
-      time < this.boardingLabels.getTime(stop, round) &&
-      this.isPromising(stop, round, time, false)
-    ) {
-      this.boardingLabels.lowerTime(stop, round, time);
-      this.boardingLabels.markStop(stop);
-    }
+  /** The limit for any journey that reaches `round`. */
+  getLoosestLimit(round: number): number {
+    return this.targetLimits[Math.max(round, this.minTargetRound)];
   }
 
   /**
-   * The opposite search tells how many more rounds the target needs from here,
-   * and so which limit the label has to meet. Its labels are exact only up to
-   * its own target times, at which it stopped.
+   * The limit for journeys that board again after this label, or `-UNREACHABLE`
+   * if none can meet it. The opposite search tells how many rounds they need at least.
    */
-  private isPromising(
+  getTargetLimit(
     stop: number,
     round: number,
     time: number,
     isArrival: boolean,
-  ): boolean {
-    const { opposite, targetLimits } = this;
-    if (!this.space.isStopUsable(stop)) {
-      return false;
-    }
-    if (opposite === null) {
-      return time <= targetLimits[round];
-    }
-    const labels = isArrival ? opposite.boardingLabels : opposite.arrivalLabels;
-    const minTargetTime =
-      time + this.memory.remainingSeconds[this.stationIndexes[stop]];
+  ): number {
+    const { opposite, targetLimits, space } = this;
+    const minTargetTime = time + this.remainingSeconds[stop];
     for (
-      let targetRound = Math.max(round, this.minTargetRound);
-      targetRound <= this.maxRound &&
+      let targetRound = Math.max(round + 1, this.minTargetRound);
+      targetRound <= space.maxRound &&
       minTargetTime <= targetLimits[targetRound];
       targetRound++
     ) {
-      const oppositeRound = targetRound - round;
-      const oppositeTime = Math.min(
-        labels.getTime(stop, oppositeRound),
-        opposite.targetTimes[oppositeRound],
-      );
-      if (time + oppositeTime <= 0) {
-        return true;
+      if (
+        opposite === null ||
+        time + opposite.getMinTime(stop, targetRound - round, !isArrival) <= 0
+      ) {
+        return space.isStopUsable(stop)
+          ? targetLimits[targetRound]
+          : -UNREACHABLE;
       }
     }
-    return false;
+    return -UNREACHABLE;
+  }
+
+  private getMinTime(stop: number, round: number, isArrival: boolean): number {
+    const labels = isArrival ? this.arrivalLabels : this.boardingLabels;
+    return Math.min(labels.getTime(stop, round), this.targetTimes[round]);
+  }
+}
+
+function lowerFromRound(
+  timesByRound: Int32Array,
+  firstRound: number,
+  time: number,
+): void {
+  for (let round = firstRound; round < ROUND_COUNT; round++) {
+    timesByRound[round] = Math.min(timesByRound[round], time);
   }
 }

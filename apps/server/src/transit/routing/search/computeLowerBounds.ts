@@ -1,39 +1,67 @@
 import FlatQueue from 'flatqueue';
+import { UNREACHABLE } from '../getTransferSeconds';
 import type { DirectedNetwork } from '../network/Network';
-import type { StopWalk } from './SearchSpace';
+import type { RangeQuery } from './RangeQuery';
+
+/** Stations farther than the targets by this factor prune no better with an exact value. */
+const RADIUS_FACTOR = 1.25;
+const RADIUS_MARGIN_SECONDS = 300;
 
 const queue = new FlatQueue<number>();
 
 /**
- * Fills `secondsByStation` with the travel time from `sources` if nobody ever
- * waited, capped at `maxSeconds` (Dijkstra's algorithm).
+ * Fills `secondsByStop` with lower bounds of the travel time from the query's
+ * sources (Dijkstra's algorithm, without waiting). Returns the bound for the targets.
  */
 export function computeLowerBounds(
-  { timetable, stationGraphs }: DirectedNetwork,
-  sources: StopWalk[],
-  maxSeconds: number,
-  secondsByStation: Int32Array,
-): void {
+  { timetable, stationGraphs, memory }: DirectedNetwork,
+  { sources, targets }: RangeQuery,
+  secondsByStop: Int32Array,
+): number {
+  const { stationIndexes } = timetable.stops;
+  const secondsByStation = memory.stationSeconds.fill(UNREACHABLE);
   function relaxStation(station: number, seconds: number): void {
     if (seconds < secondsByStation[station]) {
       secondsByStation[station] = seconds;
       queue.push(station, seconds);
     }
   }
-  secondsByStation.fill(maxSeconds);
+  queue.clear();
   for (const { stopIndex, seconds } of sources) {
-    relaxStation(timetable.stops.stationIndexes[stopIndex], seconds);
+    relaxStation(stationIndexes[stopIndex], seconds);
   }
-  while (queue.length > 0) {
+  const nearestTarget = targets.reduce((nearest, target) =>
+    target.seconds < nearest.seconds ? target : nearest,
+  );
+  const targetStation = stationIndexes[nearestTarget.stopIndex];
+  let radiusSeconds = UNREACHABLE;
+  while (queue.length > 0 && queue.peekValue()! < radiusSeconds) {
     const stationSeconds = queue.peekValue()!;
     const station = queue.pop()!;
     if (stationSeconds > secondsByStation[station]) {
       continue;
     }
-    for (const { offsets, targets, seconds } of stationGraphs) {
-      for (let edge = offsets[station]; edge < offsets[station + 1]; edge++) {
-        relaxStation(targets[edge], stationSeconds + seconds[edge]);
+    if (station === targetStation) {
+      radiusSeconds =
+        (stationSeconds * RADIUS_FACTOR + RADIUS_MARGIN_SECONDS) | 0;
+    }
+    for (let layer = 0; layer < stationGraphs.length; layer++) {
+      const { offsets, targets: neighbors, seconds } = stationGraphs[layer];
+      const endEdge = offsets[station + 1];
+      for (let edge = offsets[station]; edge < endEdge; edge++) {
+        relaxStation(neighbors[edge], stationSeconds + seconds[edge]);
       }
     }
   }
+  for (let stop = 0; stop < stationIndexes.length; stop++) {
+    secondsByStop[stop] = Math.min(
+      secondsByStation[stationIndexes[stop]],
+      radiusSeconds,
+    );
+  }
+  return Math.min(
+    ...targets.map(
+      ({ stopIndex, seconds }) => secondsByStop[stopIndex] + seconds,
+    ),
+  );
 }

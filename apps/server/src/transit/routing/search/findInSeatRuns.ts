@@ -2,7 +2,7 @@ import { findPartitionIndex } from '../../timetable/binarySearch';
 import { getIndexList } from '../../timetable/indexLists';
 import { NO_INDEX } from '../../timetable/sharedArrays';
 import type { DirectedRoutes, RunStop } from '../network/DirectedRoutes';
-import type { DirectedNetwork } from '../network/Network';
+import type { SearchSpace } from './SearchSpace';
 
 function findRunStart(
   routes: DirectedRoutes,
@@ -31,9 +31,11 @@ function findRunStart(
 
 /** Lists, each at its first stop, the runs that a vehicle continues as after the last stop of a run. */
 export function findInSeatRuns(
-  { timetable: { trips, tripsById }, transfers, layers, sign }: DirectedNetwork,
+  { network, excludedMask }: SearchSpace,
   { routes: arrivingRoutes, routeStop, run }: RunStop,
 ): RunStop[] {
+  const { transfers, layers, sign } = network;
+  const { trips, tripsById } = network.timetable;
   const { table, alighting } = arrivingRoutes;
   const tripIndex = table.tripIndexes[run];
   if (tripIndex === NO_INDEX) {
@@ -70,6 +72,10 @@ export function findInSeatRuns(
   );
   return runStarts.filter(
     ({ routes, ...start }) =>
+      routes.isRouteIncluded(
+        routes.table.routeIndexes[start.routeStop],
+        excludedMask,
+      ) &&
       routes.getTime(
         routes.boarding,
         start.run,

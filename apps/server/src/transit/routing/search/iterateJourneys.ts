@@ -68,29 +68,44 @@ function findNextStartTime(
  */
 export function* iterateJourneys(
   network: Network,
-  query: RangeQuery,
+  unfilteredQuery: RangeQuery,
 ): Generator<FoundJourney> {
-  const { sign, sources, options, minStartTime } = query;
+  const { sign, options } = unfilteredQuery;
   const space = new SearchSpace(selectDirected(network, sign), options);
-  const probe = new Probe(space, query);
-  if (probe.getMinEndTime() > query.maxEndTime) {
+  const isUsable = (walk: StopWalk) => space.isStopUsable(walk.stopIndex);
+  const sources = unfilteredQuery.sources.filter(isUsable);
+  const query = {
+    ...unfilteredQuery,
+    sources,
+    targets: unfilteredQuery.targets.filter(isUsable),
+  };
+  const firstStartTime = findNextStartTime(space, sources, query.minStartTime);
+  if (firstStartTime > query.maxEndTime || query.targets.length === 0) {
     return;
   }
+  const probe = new Probe(space, query, firstStartTime);
   const rangeSpace = new SearchSpace(
     selectDirected(network, invertSign(sign)),
     options,
   );
-  const state = new SearchState(rangeSpace, sources, probe.state);
-  const firstStartTime = findNextStartTime(space, sources, minStartTime);
-  const search = new RaptorSearch(rangeSpace, state, 0 - firstStartTime);
-  computeLowerBounds(
-    space.network,
+  const state = new SearchState(rangeSpace, probe.state);
+  const search = new RaptorSearch(
+    rangeSpace,
+    state,
     sources,
-    probe.getMinEndTime() - firstStartTime,
-    rangeSpace.network.memory.remainingSeconds,
+    0 - firstStartTime,
+  );
+  const minDurationSeconds = computeLowerBounds(
+    space.network,
+    query,
+    state.remainingSeconds,
   );
 
-  const firstEndTime = Math.max(probe.getMinEndTime(), query.minEndTime - 1);
+  const firstEndTime = Math.max(
+    firstStartTime + minDurationSeconds,
+    probe.getMinEndTime(),
+    query.minEndTime - 1,
+  );
   for (const [endTime, targets] of iterateEndTimes(
     space,
     query,
@@ -102,6 +117,9 @@ export function* iterateJourneys(
       state.targetLimits,
       search.scannedStopCount,
     );
+    if (probe.getMinEndTime() > query.maxEndTime) {
+      return;
+    }
     if (minRound === null) {
       continue;
     }
