@@ -52,6 +52,7 @@ function createGuardedStorage<State>(
   canWrite: () => boolean,
 ): PersistStorage<State> {
   const { storage, version } = options;
+  let lastWrite = Promise.resolve();
   return {
     async getItem(key) {
       const text = await storage.getItem(key);
@@ -67,7 +68,10 @@ function createGuardedStorage<State>(
     },
     async setItem(key, value) {
       if (canWrite()) {
-        await storage.setItem(key, JSON.stringify(value));
+        // The Android keychain runs calls on a thread pool, where an older state could finish last.
+        const writeValue = () => storage.setItem(key, JSON.stringify(value));
+        lastWrite = lastWrite.then(writeValue, writeValue);
+        await lastWrite;
       }
     },
     removeItem: key => storage.removeItem(key),

@@ -9,6 +9,8 @@ let storage;
 let clock;
 
 async function startClock() {
+  // Lets the previous instance finish its writes.
+  await jest.advanceTimersByTimeAsync(0);
   clock = createServerClock(storage, { getTimeMs: () => deviceTimeMs });
   await clock.hydrate();
 }

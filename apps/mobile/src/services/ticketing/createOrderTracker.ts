@@ -83,6 +83,7 @@ export function createOrderTracker(context: TicketingContext) {
     progress,
     checkOrder,
     recordResponse,
+    stopPolling,
     untrackOrder,
     /** Checks the order until it is final or `POLL_TIMEOUT_MS` has passed. Failed checks are ignored. */
     startPolling(orderId: string) {

@@ -94,3 +94,24 @@ test('a failed write is reported and keeps the state in memory', async () => {
   expect(listener).toHaveBeenCalledTimes(1);
   expect(store.getState()).toEqual({ names: ['a'] });
 });
+
+test('a slow write never overwrites a later one', async () => {
+  const storage = createMemoryStorage();
+  const delaysMs = [100, 10];
+  const store = createNameStore({
+    ...storage,
+    async setItem(key, value) {
+      await new Promise(resolve => setTimeout(resolve, delaysMs.shift()));
+      await storage.setItem(key, value);
+    },
+  });
+  await store.hydrate();
+  await Promise.all([
+    store.updateState(appendName('a')),
+    store.updateState(appendName('b')),
+    jest.advanceTimersByTimeAsync(200),
+  ]);
+  expect(await storage.getItem('names')).toBe(
+    serializeState({ names: ['a', 'b'] }),
+  );
+});

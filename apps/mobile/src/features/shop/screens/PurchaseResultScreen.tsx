@@ -30,10 +30,11 @@ export function PurchaseResultScreen({
     phase === 'unconfirmed' ||
     (phase === 'confirming' && request !== undefined);
 
-  useLayoutEffect(
-    () => orderTracker.startPolling(orderId),
-    [orderTracker, orderId],
-  );
+  useLayoutEffect(() => {
+    orderTracker.startPolling(orderId);
+    // The account sync then takes over, and it announces the outcome.
+    return orderTracker.stopPolling;
+  }, [orderTracker, orderId]);
 
   const retry = useMutation({
     mutationFn: (operation: typeof checkout.retryOrder) =>

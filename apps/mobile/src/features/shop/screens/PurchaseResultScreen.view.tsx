@@ -6,6 +6,7 @@ import { ConfirmedAction } from '../../../components/common/ConfirmedAction';
 import { ErrorBanner } from '../../../components/common/ErrorBanner';
 import { TicketSummaryCard } from '../../../components/common/TicketSummaryCard';
 import { Banner, Button, Screen } from '../../../components/ui';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { PurchaseStatus } from '../components/PurchaseStatus';
 import type { PurchasePhase } from '../utils/getPurchasePhase';
 
@@ -95,20 +96,22 @@ export function PurchaseResultView(props: PurchaseResultViewProps) {
   } = props;
   const [firstTicket] = tickets;
   const isPaid = phase === 'paid';
+  // With large text, three fixed buttons would cover the status.
+  const isLargeText = useIsLargeText();
+  const actions =
+    isPaid && firstTicket ? (
+      <Button
+        label={t('fares.showTicket')}
+        onPress={() => onOpenTicket(firstTicket)}
+      />
+    ) : (
+      <RecoveryActions {...props} />
+    );
   return (
     <Screen
       title={t('checkout.resultTitle')}
       onBack={props.onClose}
-      footer={
-        isPaid && firstTicket ? (
-          <Button
-            label={t('fares.showTicket')}
-            onPress={() => onOpenTicket(firstTicket)}
-          />
-        ) : (
-          <RecoveryActions {...props} />
-        )
-      }
+      footer={!isLargeText && actions}
     >
       <PurchaseStatus
         phase={phase}
@@ -142,6 +145,7 @@ export function PurchaseResultView(props: PurchaseResultViewProps) {
           onPress={props.onEnableNotifications}
         />
       )}
+      {isLargeText && actions}
     </Screen>
   );
 }

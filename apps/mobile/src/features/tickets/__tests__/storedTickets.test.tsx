@@ -1,13 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createFakeApp } from '../../../../../../dev/fakes/app/createFakeApp';
 import {
   createSampleTicket,
   SAMPLE_PROFILE,
 } from '../../../../../../dev/fakes/app/samples/sampleTicketing';
-import {
-  advanceTimers,
-  renderOnPhone,
-} from '../../../../__tests__/renderOnPhone';
+import { pressElement } from '../../../../__tests__/pressElement';
+import { renderOnPhone } from '../../../../__tests__/renderOnPhone';
 import { App } from '../../../../App';
 
 const TICKET = createSampleTicket(-10, 80);
@@ -21,11 +19,6 @@ async function createSignedInApp(options) {
   }));
   await stores.tickets.updateState(() => ({ tickets: [TICKET] }));
   return app;
-}
-
-async function pressElement(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTimers();
 }
 
 test('a sync that finishes after sign-out stores nothing', async () => {

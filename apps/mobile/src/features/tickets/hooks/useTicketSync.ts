@@ -9,7 +9,7 @@ import { isOutcomeOpen } from '../../../utils/orderOutcome';
 import { getAccountSyncQuery } from '../sync/getAccountSyncQuery';
 import { syncTicketReminders } from '../sync/ticketNotifications';
 
-const OPEN_ORDER_INTERVAL_MS = 15 * SECOND_MS;
+const OPEN_ORDER_INTERVAL_MS = 10 * SECOND_MS;
 
 /** Syncs at launch, on sign-in, foreground and reconnect, and keeps the reminders scheduled. */
 export function useTicketSync() {
