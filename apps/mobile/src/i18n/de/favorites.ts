@@ -38,7 +38,7 @@ export const favorites = {
   delete: 'Löschen',
   gestureHint: 'Zum Sortieren am Griff ziehen, zum Löschen nach links wischen.',
   stripHint:
-    'Markieren Sie eine Verbindung oder Haltestelle mit dem Stern, um hier die nächste Abfahrt zu sehen.',
+    'Verbindungen und Haltestellen, die Sie mit dem Stern markieren, erscheinen hier.',
   offline: 'Offline',
   showTimes: 'Zeiten anzeigen',
   nextDeparture: 'nächste Abfahrt: {{line}}, {{time}}',

@@ -34,7 +34,7 @@ export const favorites = {
   moveDown: 'Move down',
   delete: 'Delete',
   gestureHint: 'Drag the handle to reorder. Swipe left to delete.',
-  stripHint: 'Star a connection or a stop to see its next departure here.',
+  stripHint: 'Star a connection or a stop to keep it here.',
   offline: 'Offline',
   showTimes: 'Show times',
   nextDeparture: 'next: {{line}}, {{time}}',
