@@ -114,6 +114,7 @@ test('the time picker offers the last connection of the service day', async ({
   await expect(cards.nth(5)).toHaveAccessibleName(
     /Arrives 20:53.*Last connection/,
   );
+  await expect(cards.nth(5)).toBeInViewport();
   await getButton(page, 'Later').click();
   await expect(getHeading(page, 'Tomorrow')).toBeVisible();
   await expect(cards.nth(6)).toHaveAccessibleName(/Arrives 06:/);

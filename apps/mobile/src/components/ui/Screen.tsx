@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -18,6 +18,8 @@ interface ScreenProps extends TopBarProps {
   footer?: ReactNode;
   /** Pass `false` for a list or a map, which then fills the body without padding. */
   isScrollable?: boolean;
+  /** Scrolls to the end once, when the content first changes size while this is true. */
+  startsAtEnd?: boolean;
 }
 
 /** Owns the safe-area insets and keyboard avoidance of every screen. */
@@ -26,6 +28,7 @@ export function Screen({
   header,
   footer,
   isScrollable = true,
+  startsAtEnd,
   ...topBarProps
 }: ScreenProps) {
   const { spacing } = useTheme();
@@ -39,6 +42,16 @@ export function Screen({
     </View>
   ) : null;
   const bodyInset = footer ? 0 : insets.bottom;
+  const scrollViewRef = useRef<ScrollView>(null);
+  const hasScrolledToEndRef = useRef(false);
+
+  function handleContentSizeChange() {
+    if (startsAtEnd && !hasScrolledToEndRef.current) {
+      hasScrolledToEndRef.current = true;
+      scrollViewRef.current?.scrollToEnd({ animated: false });
+    }
+  }
+
   return (
     <KeyboardAvoidingView
       // Edge-to-edge Android does not resize the window, so both platforms need padding.
@@ -56,6 +69,8 @@ export function Screen({
       {isHeaderFixed && headerPanel}
       {isScrollable ? (
         <ScrollView
+          ref={scrollViewRef}
+          onContentSizeChange={handleContentSizeChange}
           keyboardShouldPersistTaps="handled"
           style={styles.body}
           contentContainerStyle={[

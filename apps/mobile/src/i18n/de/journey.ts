@@ -51,6 +51,7 @@ export const tracking = {
   channel: 'Erinnerungen unterwegs',
   destination: 'Ziel: {{destination}}',
   reminderBody: 'Ihr Ziel: {{destination}}',
+  departureTime: 'ab {{time}}',
   steps: {
     leave: 'Um {{time}} losgehen: {{place}}',
     board: 'Um {{time}} einsteigen: {{place}}',

@@ -81,7 +81,9 @@ export const results = {
   later: 'Später',
   empty: 'Keine Verbindung gefunden',
   emptyHint:
-    'Versuchen Sie eine andere Zeit oder eine Haltestelle in der Nähe.',
+    'Versuchen Sie einen anderen Tag oder eine Haltestelle in der Nähe.',
+  emptyStepFreeHint:
+    'Der Fahrplan kennt mit Ihren Optionen keinen stufenfreien Weg. Versuchen Sie eine andere Haltestelle in der Nähe.',
   emptyWithOptionsHint:
     'Ihre Optionen schließen vielleicht alle Verbindungen aus.',
   resetOptions: 'Optionen zurücksetzen',

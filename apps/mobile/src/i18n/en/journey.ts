@@ -50,6 +50,7 @@ export const tracking = {
   channel: 'Journey reminders',
   destination: 'To {{destination}}',
   reminderBody: 'On your way to {{destination}}',
+  departureTime: 'leaves {{time}}',
   steps: {
     leave: 'Leave at {{time}} for {{place}}',
     board: 'Board at {{place}} at {{time}}',

@@ -76,7 +76,9 @@ export const results = {
   earlier: 'Earlier',
   later: 'Later',
   empty: 'No connections found',
-  emptyHint: 'Try another time or a stop nearby.',
+  emptyHint: 'Try another day or a stop nearby.',
+  emptyStepFreeHint:
+    'The timetable lists no step-free way with your options. Try another stop nearby.',
   emptyWithOptionsHint: 'Your options may rule out every connection.',
   resetOptions: 'Reset options',
   changeSearch: 'Change search',

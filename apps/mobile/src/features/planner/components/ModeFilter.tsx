@@ -5,6 +5,9 @@ import { showToast } from '../../../components/modals';
 import { Chip, Row } from '../../../components/ui';
 import { useRegion } from '../../../hooks/useRegion';
 
+/** Chips stretch only to fill a single row. */
+const MAX_CHIPS_PER_ROW = 4;
+
 interface ModeFilterProps {
   excludedModes: TransitMode[];
   onChange(excludedModes: TransitMode[]): void;
@@ -43,7 +46,7 @@ export function ModeFilter({ excludedModes, onChange }: ModeFilterProps) {
           label={t(`transit.modes.${mode}`)}
           isSelected={!excludedModes.includes(mode)}
           onPress={() => toggleMode(mode)}
-          style={styles.chip}
+          style={modes.length <= MAX_CHIPS_PER_ROW && styles.chip}
         />
       ))}
     </Row>

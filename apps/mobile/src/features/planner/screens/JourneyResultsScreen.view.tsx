@@ -56,7 +56,11 @@ export function JourneyResultsView({
     ...describeRoutingOptions(t, options),
   ];
   const hasOptions = optionLabels.length > 0;
+  const optionsHintKey = options.isStepFree
+    ? 'results.emptyStepFreeHint'
+    : 'results.emptyWithOptionsHint';
   const searchTimeMs = time.type === 'now' ? listProps.nowMs : time.timeMs;
+  const isLatestJourneyBest = time.type === 'arrive' || time.type === 'last';
   const names = { from: getEndpointName(t, from), to: getEndpointName(t, to) };
 
   return (
@@ -64,6 +68,9 @@ export function JourneyResultsView({
       title={t('results.title')}
       onBack={onBack}
       actions={actions}
+      startsAtEnd={
+        isLatestJourneyBest && journeys !== undefined && errorCode === null
+      }
       header={
         <View>
           <Text
@@ -87,9 +94,7 @@ export function JourneyResultsView({
         <EmptyState
           icon={RouteOff}
           title={t('results.empty')}
-          message={t(
-            hasOptions ? 'results.emptyWithOptionsHint' : 'results.emptyHint',
-          )}
+          message={t(hasOptions ? optionsHintKey : 'results.emptyHint')}
           action={
             hasOptions
               ? { label: t('results.resetOptions'), onPress: onResetOptions }
@@ -97,7 +102,7 @@ export function JourneyResultsView({
           }
         />
       )}
-      {journeys && (
+      {journeys && journeys.length > 0 && (
         <JourneyList
           {...listProps}
           journeys={journeys}

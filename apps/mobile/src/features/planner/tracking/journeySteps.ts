@@ -107,7 +107,10 @@ export function describeBoarding(
     nextLeg.direction &&
       t('journey.direction', { direction: nextLeg.direction }),
     // The title of a boarding step already has the time.
-    type !== 'board' && formatTime(getLegDeparture(nextLeg).timeMs),
+    type !== 'board' &&
+      t('tracking.departureTime', {
+        time: formatTime(getLegDeparture(nextLeg).timeMs),
+      }),
     describePlatform(t, nextLeg.mode, stopTime),
   ];
 }

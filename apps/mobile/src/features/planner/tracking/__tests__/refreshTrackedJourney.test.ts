@@ -51,7 +51,7 @@ test('reminders precede leaving by 5 minutes, and changing and alighting by 2', 
     '08:29 Get off at Hospital Gate at 08:31',
   ]);
   expect(app.phone.getState().notifications[1].body).toBe(
-    'Bus 31 to Lakeside · 08:25 · Stand B',
+    'Bus 31 to Lakeside · leaves 08:25 · Stand B',
   );
 });
 
