@@ -1,18 +1,24 @@
 const resolveWithReanimated = require('react-native-reanimated/jest/resolver');
 
+const SOURCE_MODULES = [
+  '@gorhom/bottom-sheet',
+  'react-native-gesture-handler',
+  'react-native-gesture-handler/ReanimatedSwipeable',
+];
+
 const selectSourceEntry = manifest => ({
   ...manifest,
   main: manifest['react-native'],
 });
 
 /**
- * Resolves gesture-handler to its `react-native` entry points, as Metro does.
- * The worklets plugin does not recognize the gesture callbacks in its CommonJS build.
+ * Resolves `SOURCE_MODULES` to their `react-native` entry points, as Metro does.
+ * In their CommonJS builds, the worklets plugin misses callbacks or captures whole modules.
  */
 module.exports = (request, options) =>
   resolveWithReanimated(
     request,
-    /^react-native-gesture-handler(\/ReanimatedSwipeable)?$/.test(request)
+    SOURCE_MODULES.includes(request)
       ? { ...options, packageFilter: selectSourceEntry }
       : options,
   );
