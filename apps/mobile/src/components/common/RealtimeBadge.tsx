@@ -12,7 +12,13 @@ export const REALTIME_TEXT_COLORS: Record<RealtimeStatus, ColorName> = {
   early: 'warning',
 };
 
-export function RealtimeBadge({ time }: { time: EventTime }) {
+interface RealtimeBadgeProps {
+  time: EventTime;
+  /** Labels a delay as the arrival's where it could be read as the departure's. */
+  isArrival?: boolean;
+}
+
+export function RealtimeBadge({ time, isArrival }: RealtimeBadgeProps) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatter();
   if (time.status === 'scheduled') {
@@ -22,9 +28,10 @@ export function RealtimeBadge({ time }: { time: EventTime }) {
     return <Badge label={t('transit.onTime')} tone="success" icon={Radio} />;
   }
   const sign = time.status === 'late' ? '+' : '−';
+  const delay = `${sign}${formatDuration(Math.abs(time.delayMinutes))}`;
   return (
     <Badge
-      label={`${sign}${formatDuration(Math.abs(time.delayMinutes))}`}
+      label={isArrival ? t('transit.arrivalDelay', { delay }) : delay}
       tone="warning"
       icon={Radio}
     />

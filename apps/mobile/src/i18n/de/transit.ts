@@ -15,6 +15,7 @@ export const transit = {
   onTime: 'Pünktlich',
   cancelled: 'Fällt aus',
   disruption: 'Störung',
+  arrivalDelay: 'Ankunft {{delay}}',
   spokenLate: '{{duration}} später',
   spokenEarly: '{{duration}} früher',
   platforms: {

@@ -15,6 +15,7 @@ export const transit = {
   onTime: 'On time',
   cancelled: 'Cancelled',
   disruption: 'Disruption',
+  arrivalDelay: 'Arrival {{delay}}',
   spokenLate: '{{duration}} late',
   spokenEarly: '{{duration}} early',
   platforms: {

@@ -47,6 +47,9 @@ export const JourneyCard = memo(function JourneyCardContent({
   const { departure, arrival, durationMinutes } = getJourneyTimes(journey);
   const isInterrupted = findInterruption(journey) !== null;
   const badgeTime = isInterrupted || hasDeparted ? null : getBadgeTime(journey);
+  const realtimeLabel = badgeTime
+    ? describeRealtimeStatus(t, formatter, badgeTime.time)
+    : '';
   const notes = getJourneyNotes(journey, { isLastJourney, isStepFree });
   const timeColor = isInterrupted || hasDeparted ? 'textSecondary' : 'text';
   const nextDayLabel =
@@ -60,7 +63,9 @@ export const JourneyCard = memo(function JourneyCardContent({
         describeJourney(t, formatter, journey),
         nextDayLabel,
         hasDeparted && t('journey.departed'),
-        badgeTime && describeRealtimeStatus(t, formatter, badgeTime),
+        badgeTime?.isArrival
+          ? t('transit.arrivalDelay', { delay: realtimeLabel })
+          : realtimeLabel,
         ...notes.map(note => t(`journey.notes.${note}`)),
         fare && describeFare(t, formatter, fare),
       ])}
@@ -90,7 +95,7 @@ export const JourneyCard = memo(function JourneyCardContent({
       <LegSummary legs={journey.legs} />
       <Row canWrap>
         {hasDeparted && <Badge label={t('journey.departed')} />}
-        {badgeTime && <RealtimeBadge time={badgeTime} />}
+        {badgeTime && <RealtimeBadge {...badgeTime} />}
         {notes.map(note => (
           <NoteBadge key={note} note={note} />
         ))}

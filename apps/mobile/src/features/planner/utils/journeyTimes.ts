@@ -46,7 +46,7 @@ export function getJourneyTimes(journey: Journey) {
 }
 
 /** The first departure, unless only the last arrival is late. Null for a walk. */
-export function getBadgeTime(journey: Journey): EventTime | null {
+export function getBadgeTime(journey: Journey) {
   const legs = getTransitLegs(journey);
   const [firstLeg, lastLeg] = [legs[0], legs.at(-1)];
   if (!firstLeg || !lastLeg) {
@@ -55,6 +55,6 @@ export function getBadgeTime(journey: Journey): EventTime | null {
   const departure = getLegDeparture(firstLeg);
   const arrival = getLegArrival(lastLeg);
   return departure.delayMinutes === 0 && arrival.status === 'late'
-    ? arrival
-    : departure;
+    ? { time: arrival, isArrival: true }
+    : { time: departure, isArrival: false };
 }

@@ -51,14 +51,14 @@ test('a transfer onto a late vehicle stays feasible after the feed drops the boa
 });
 
 test('a journey without a prediction is scheduled, and a walk has no status', () => {
-  expect(getBadgeTime(SAMPLE_JOURNEYS.scheduled).status).toBe('scheduled');
+  expect(getBadgeTime(SAMPLE_JOURNEYS.scheduled).time.status).toBe('scheduled');
   expect(getBadgeTime(SAMPLE_JOURNEYS.walk)).toBeNull();
 });
 
-test('a late arrival overrides a departure on time', () => {
+test('a delay after a departure on time is attributed to the arrival', () => {
   expect(
     getBadgeTime(createJourneyWithBus({ realtimeEnd: getSampleInstant(35) })),
-  ).toMatchObject({ status: 'late', delayMinutes: 4 });
+  ).toMatchObject({ time: { delayMinutes: 4 }, isArrival: true });
 });
 
 test('the last journey is neither cancelled, a walk, nor in the next service day', () => {
