@@ -1,5 +1,6 @@
 export const shop = {
   network: 'Netz',
+  allZones: 'Alle',
   kinds: {
     single: 'Einzeltickets',
     day: 'Tagestickets',

@@ -1,5 +1,6 @@
 export const shop = {
   network: 'Network',
+  allZones: 'All',
   kinds: {
     single: 'Single tickets',
     day: 'Day tickets',

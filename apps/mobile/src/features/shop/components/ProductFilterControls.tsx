@@ -1,9 +1,12 @@
 import { NETWORK_ZONES, type Product } from '@taktline/core';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { SegmentedControl, Text } from '../../../components/ui';
 import { useTicketLabels } from '../../../hooks/useTicketLabels';
 import { PassengerControl } from './PassengerControl';
 
+/** Below this window width, "Network" does not fit beside five touch targets. */
+const MIN_FULL_LABEL_WIDTH = 340;
 const ZONE_COUNTS = Array.from(
   { length: NETWORK_ZONES },
   (_value, index) => index + 1,
@@ -22,6 +25,8 @@ export function ProductFilterControls({
 }: ProductFilterControlsProps) {
   const { t } = useTranslation();
   const { describeZones } = useTicketLabels();
+  const isNarrow = useWindowDimensions().width < MIN_FULL_LABEL_WIDTH;
+  const networkLabel = t(isNarrow ? 'shop.allZones' : 'shop.network');
   return (
     <>
       <Text size="caption" color="textSecondary" aria-hidden>
@@ -31,7 +36,7 @@ export function ProductFilterControls({
         label={t('fares.zonesLabel')}
         options={ZONE_COUNTS.map(zones => ({
           value: zones,
-          label: zones === NETWORK_ZONES ? t('shop.network') : String(zones),
+          label: zones === NETWORK_ZONES ? networkLabel : String(zones),
           accessibilityLabel: describeZones(zones),
         }))}
         value={filter.zones}

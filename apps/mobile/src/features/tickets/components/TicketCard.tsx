@@ -11,6 +11,8 @@ import { SecurityBand } from './SecurityBand';
 import { TicketBarcode } from './TicketBarcode';
 import { TicketDetails } from './TicketDetails';
 
+const MAX_LARGE_NAME_LENGTH = 24;
+
 interface TicketCardProps {
   ticket: Ticket;
   nowMs: number;
@@ -46,7 +48,15 @@ export function TicketCard({
           {ticket.revokedAt === null && (
             <TicketBarcode payload={ticket.barcodePayload} />
           )}
-          <Text size="largeTitle" weight="bold" align="center">
+          <Text
+            size={
+              ticket.holderName.length > MAX_LARGE_NAME_LENGTH
+                ? 'headline'
+                : 'largeTitle'
+            }
+            weight="bold"
+            align="center"
+          >
             {ticket.holderName}
           </Text>
         </View>
