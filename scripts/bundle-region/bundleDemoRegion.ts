@@ -1,6 +1,5 @@
 import { startDevServer } from '../../dev/startDevServer';
 import { bundleRegion } from './bundleRegion';
-import { readTileArchive } from './readTileArchive';
 
 export async function bundleDemoRegion(outputDirectory: string) {
   const server = await startDevServer({
@@ -8,11 +7,11 @@ export async function bundleDemoRegion(outputDirectory: string) {
     hasTiles: true,
   });
   try {
-    return await bundleRegion(
-      server.apiUrl,
-      await readTileArchive(server.context.region),
+    return await bundleRegion({
+      apiUrl: server.apiUrl,
+      tilesPath: server.context.region.tilesPath,
       outputDirectory,
-    );
+    });
   } finally {
     await server.close();
   }

@@ -11,6 +11,7 @@ import { OperatorError } from '../../apps/server/src/OperatorError';
 import { hashContent } from '../../apps/server/src/transit/maps/mapFileUrls';
 import { createGlyphFiles } from './createGlyphFiles';
 import { createSpriteFiles } from './createSpriteFiles';
+import { readTileArchive } from './readTileArchive';
 
 export const NATIVE_OUTPUT_DIRECTORY = join(
   import.meta.dirname,
@@ -50,28 +51,41 @@ export async function writeStyleAssets(outputDirectory: string): Promise<void> {
   ]);
 }
 
-/** Writes what one build of the app carries of its region. A failed download leaves `outputDirectory` unchanged. */
-export async function bundleRegion(
-  apiUrl: string,
-  tileArchive: Buffer | undefined,
-  outputDirectory: string,
-) {
+async function readTileFile(tilesPath: string): Promise<OutputFile> {
+  const archive = await readTileArchive(tilesPath);
+  return [`${TILES_FILE_KEY}.${hashContent([archive])}.pmtiles`, archive];
+}
+
+interface BundleOptions {
+  apiUrl: string;
+  tilesPath: string | undefined;
+  outputDirectory: string;
+  /** When given, a defective map file is reported here and left out. Otherwise it fails the call. */
+  onDefectiveFile?(error: Error): void;
+}
+
+/** Writes what one build of the app carries of its region. Nothing is written until all input is read. */
+export async function bundleRegion({
+  apiUrl,
+  tilesPath,
+  outputDirectory,
+  onDefectiveFile,
+}: BundleOptions) {
   const region = v.parse(
     RegionSchema,
     JSON.parse(String(await downloadFile(`${apiUrl}/region`))),
   );
-  const mapFiles = await Promise.all(
-    listMapFileUrls(region).map(async (url): Promise<OutputFile> => [
+  const reads = [
+    ...listMapFileUrls(region).map(async (url): Promise<OutputFile> => [
       getMapFileName(url),
       await downloadFile(apiUrl + url),
     ]),
+    ...(tilesPath ? [readTileFile(tilesPath)] : []),
+  ];
+  const results = await Promise.all(
+    reads.map(read => read.catch(onDefectiveFile)),
   );
-  if (tileArchive) {
-    mapFiles.push([
-      `${TILES_FILE_KEY}.${hashContent([tileArchive])}.pmtiles`,
-      tileArchive,
-    ]);
-  }
+  const mapFiles = results.filter(file => file !== undefined);
   const fileNames = mapFiles.map(([fileName]) => fileName);
 
   await rm(join(outputDirectory, ASSET_DIRECTORY), {

@@ -6,7 +6,6 @@ import {
 import { loadRegionConfig } from '../../apps/server/src/region/loadRegionConfig';
 import { bundleDemoRegion } from './bundleDemoRegion';
 import { bundleRegion, NATIVE_OUTPUT_DIRECTORY } from './bundleRegion';
-import { readTileArchive } from './readTileArchive';
 
 async function bundleRequestedRegion({
   api,
@@ -23,12 +22,12 @@ async function bundleRequestedRegion({
   if (demo || !api || !region) {
     throw new OperatorError('Expected either --api and --region, or --demo');
   }
-  const tileArchive = await readTileArchive(await loadRegionConfig(region));
-  return bundleRegion(
-    api.replace(/\/$/, ''),
-    tileArchive,
-    NATIVE_OUTPUT_DIRECTORY,
-  );
+  const { tilesPath } = await loadRegionConfig(region);
+  return bundleRegion({
+    apiUrl: api.replace(/\/$/, ''),
+    tilesPath,
+    outputDirectory: NATIVE_OUTPUT_DIRECTORY,
+  });
 }
 
 new Command('npm run bundle:region --')

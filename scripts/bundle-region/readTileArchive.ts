@@ -23,15 +23,7 @@ function findDefect(archive: Buffer): string | null {
     : null;
 }
 
-/** Resolves to undefined for a region without tiles. */
-export async function readTileArchive({
-  tilesPath,
-}: {
-  tilesPath?: string;
-}): Promise<Buffer | undefined> {
-  if (tilesPath === undefined) {
-    return undefined;
-  }
+export async function readTileArchive(tilesPath: string): Promise<Buffer> {
   const archive = await readFile(tilesPath).catch((error: Error) => {
     throw new OperatorError(`${tilesPath}: ${error.message}`);
   });

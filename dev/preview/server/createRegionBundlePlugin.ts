@@ -5,7 +5,6 @@ import { join } from 'node:path';
 import sirv from 'sirv';
 import type { Plugin, PreviewServer, ViteDevServer } from 'vite';
 import { bundleRegion } from '../../../scripts/bundle-region/bundleRegion';
-import { readTileArchive } from '../../../scripts/bundle-region/readTileArchive';
 import { BUNDLE_PATH } from '../maps/bundlePaths';
 
 /** Serves the output of `writeBundle` as the stand-in for the files inside a native app. */
@@ -31,11 +30,13 @@ export function createRegionBundlePlugin(
   apiUrl: string,
   region: { tilesPath?: string },
 ): Plugin {
-  return createBundlePlugin(async outputDirectory => {
-    const tileArchive = await readTileArchive(region).catch((error: Error) => {
-      console.error(`The preview has no base map. ${error.message}`);
-      return undefined;
-    });
-    await bundleRegion(apiUrl, tileArchive, outputDirectory);
-  });
+  return createBundlePlugin(outputDirectory =>
+    bundleRegion({
+      apiUrl,
+      tilesPath: region.tilesPath,
+      outputDirectory,
+      onDefectiveFile: ({ message }) =>
+        console.error(`The preview lacks a map file. ${message}`),
+    }),
+  );
 }

@@ -16,7 +16,7 @@ afterAll(() => rmSync(directory, { recursive: true }));
 
 test('a complete archive is read', async () => {
   writeFileSync(tilesPath, archive);
-  expect(archive.equals(await readTileArchive({ tilesPath }))).toBe(true);
+  expect(archive.equals(await readTileArchive(tilesPath))).toBe(true);
 });
 
 test.each([
@@ -24,7 +24,7 @@ test.each([
   ['expected a PMTiles archive of version 3', 'SQLite format 3'.padEnd(200)],
 ])('a defective archive is refused: %s', async (cause, content) => {
   writeFileSync(tilesPath, content);
-  await expect(readTileArchive({ tilesPath })).rejects.toThrow(
+  await expect(readTileArchive(tilesPath)).rejects.toThrow(
     `${tilesPath}: ${cause}`,
   );
 });

@@ -10,7 +10,7 @@ import type { Ref } from 'react';
 
 export const MAP_ZOOM_LIMITS = { minZoom: 5, maxZoom: 19 };
 /** In points. It leaves room for the labels of markers at the edge. */
-export const MAP_FIT_PADDING = { top: 56, right: 60, bottom: 64, left: 60 };
+export const MAP_FIT_PADDING = { top: 56, right: 76, bottom: 64, left: 76 };
 export const MAX_DOCUMENT_SCALE = 10;
 
 /** A GeoJSON source and its layers, drawn above the style's own. */

@@ -8,7 +8,7 @@ export const map = {
     'Haltestellen und Linien funktionieren weiter. Prüfen Sie den freien Speicher oder installieren Sie die App neu.',
   recenter: 'Meinen Standort zeigen',
   positionUnavailable: 'Ihr Standort wurde nicht gefunden.',
-  stopsInArea: 'Haltestellen im Ausschnitt',
+  stopsInArea: 'Haltestellen hier',
   noStops:
     'Hier gibt es keine Haltestellen. Verschieben oder verkleinern Sie die Karte.',
   longPressHint:

@@ -10,6 +10,9 @@ const TOLERANCE_DEGREES = 0.00002;
 /** `x` is the longitude and `y` the latitude. */
 type Path = { x: number; y: number }[];
 
+/** `hasShape` is false for straight segments between stations. */
+type LinePath = { path: Path; hasShape: boolean };
+
 const roundDegrees = (degrees: number) => Math.round(degrees * 1e5) / 1e5;
 
 function readShapePath({ shapes }: Timetable, shapeIndex: number): Path {
@@ -50,7 +53,7 @@ function listStationPaths(
 function listLinePaths(
   timetable: Timetable,
   patternIndexes: Int32Array,
-): Path[] {
+): LinePath[] {
   const { patterns, stations, stops, trips } = timetable;
   const countTrips = (index: number) =>
     patterns.tripOffsets[index + 1] - patterns.tripOffsets[index];
@@ -71,32 +74,33 @@ function listLinePaths(
           ? listStationPaths(timetable, stationIndexes, drawnStations)
           : [simplify(readShapePath(timetable, shapeIndex), TOLERANCE_DEGREES)];
       stationIndexes.forEach(index => drawnStations.add(index));
-      return paths.filter(path => path.length > 1);
+      return paths
+        .filter(path => path.length > 1)
+        .map(path => ({ path, hasShape: shapeIndex !== NO_INDEX }));
     });
 }
 
-/** Returns GeoJSON with one feature per line; its properties are the `Line` record. */
+/** Returns GeoJSON. A feature's properties are its `Line` record and `hasShape`. */
 export function createLineFeatures(timetable: Timetable) {
   const { lines, patterns } = timetable;
   const patternsByLine = groupIndexesByKey(
     patterns.lineIndexes,
     lines.modeIndexes.length,
   );
-  const features = Array.from(lines.modeIndexes.keys(), lineIndex => ({
-    type: 'Feature',
-    properties: createLineRecord(timetable, lineIndex),
-    geometry: {
-      type: 'MultiLineString',
-      coordinates: listLinePaths(
-        timetable,
-        getIndexList(patternsByLine, lineIndex),
-      ).map(path => path.map(({ x, y }) => [roundDegrees(x), roundDegrees(y)])),
-    },
-  }));
-  return {
-    type: 'FeatureCollection',
-    features: features.filter(
-      ({ geometry }) => geometry.coordinates.length > 0,
+  const features = [...lines.modeIndexes.keys()].flatMap(lineIndex =>
+    listLinePaths(timetable, getIndexList(patternsByLine, lineIndex)).map(
+      ({ path, hasShape }) => ({
+        type: 'Feature',
+        properties: { ...createLineRecord(timetable, lineIndex), hasShape },
+        geometry: {
+          type: 'LineString',
+          coordinates: path.map(({ x, y }) => [
+            roundDegrees(x),
+            roundDegrees(y),
+          ]),
+        },
+      }),
     ),
-  };
+  );
+  return { type: 'FeatureCollection', features };
 }

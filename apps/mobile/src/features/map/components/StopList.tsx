@@ -17,6 +17,7 @@ import {
   Text,
 } from '../../../components/ui';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useStyles, type Theme } from '../../../theme';
 import { joinLabels } from '../../../utils/transitLabels';
 import { getPrimaryMode } from '../utils/getPrimaryMode';
@@ -49,6 +50,10 @@ export function StopList({
       {text}
     </Text>
   );
+  // In large text the hint would push the stops out of view.
+  const hintSlot = useIsLargeText()
+    ? 'ListFooterComponent'
+    : 'ListHeaderComponent';
   return (
     <FlashList
       data={rows}
@@ -56,7 +61,7 @@ export function StopList({
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       ItemSeparatorComponent={Divider}
-      ListHeaderComponent={renderHint(t('map.longPressHint'))}
+      {...{ [hintSlot]: renderHint(t('map.longPressHint')) }}
       ListEmptyComponent={
         stops ? (
           renderHint(t('map.noStops'))

@@ -72,7 +72,7 @@ export function createRouteLayers(theme: Theme): MapOverlay['layers'] {
       'line-width': 4.5,
       'line-dasharray': [0, 1.7],
     }),
-    createRingLayer('intermediate', 2.2, 1.2),
+    { ...createRingLayer('intermediate', 2.2, 1.2), minzoom: 11 },
     createRingLayer('transfer', 4.5, 3),
     createRingLayer('origin', 4, 4),
     {

@@ -15,6 +15,7 @@ import {
   createPointFeature,
   matchKind,
   NAME_LAYOUT,
+  SIDE_ANCHORS,
 } from './overlayParts';
 
 const source = 'station';
@@ -102,7 +103,10 @@ export function createStationOverlay(
         paint: createLabelPaint(theme, colors.primary),
       },
       createBadgeLayer(source, {
-        // With overlap allowed, the higher key is drawn on top.
+        // A badge moves aside where it would cover another, and overlaps only as a last resort.
+        'text-variable-anchor': ['center', ...SIDE_ANCHORS],
+        'text-radial-offset': 1.3,
+        'text-padding': 4,
         'symbol-sort-key': ['case', ['get', 'isHighlighted'], 1, 0],
         'icon-allow-overlap': true,
         'text-allow-overlap': true,

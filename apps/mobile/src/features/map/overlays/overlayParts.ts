@@ -24,22 +24,24 @@ export function matchKind(...kinds: string[]): ExpressionSpecification {
   return ['match', ['get', 'kind'], kinds, true, false];
 }
 
+export const SIDE_ANCHORS = [
+  'top',
+  'bottom',
+  'left',
+  'right',
+  'top-left',
+  'top-right',
+  'bottom-left',
+  'bottom-right',
+] as const;
+
 /** Sets the feature's `name` on a free side of its marker. */
 export const NAME_LAYOUT: SymbolLayerSpecification['layout'] = {
   'text-field': ['get', 'name'],
   'text-font': [MAP_FONT_NAME],
   'text-size': 12,
   'text-max-width': 8,
-  'text-variable-anchor': [
-    'top',
-    'bottom',
-    'left',
-    'right',
-    'top-left',
-    'top-right',
-    'bottom-left',
-    'bottom-right',
-  ],
+  'text-variable-anchor': [...SIDE_ANCHORS],
   'text-radial-offset': 1.15,
   'text-justify': 'auto',
 };

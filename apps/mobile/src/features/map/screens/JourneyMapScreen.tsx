@@ -5,6 +5,7 @@ import { getQueryErrorCode } from '../../../api/getQueryErrorCode';
 import { getJourneyQuery } from '../../../api/journeyQueries';
 import { PendingView } from '../../../components/common/PendingScreen.view';
 import { useAppServices } from '../../../hooks/useAppServices';
+import { useRefreshWhileFocused } from '../../../hooks/useRefreshWhileFocused';
 import type { ScreenProps } from '../../../navigation/types';
 import { useBaseMap } from '../hooks/useBaseMap';
 import { useWatchedPosition } from '../hooks/useWatchedPosition';
@@ -17,7 +18,10 @@ export function JourneyMapScreen({
   const { t } = useTranslation();
   const { api } = useAppServices();
   const { journeyId, fromName, toName } = route.params;
-  const query = useQuery(getJourneyQuery(api.transit, journeyId));
+  const query = useQuery({
+    ...getJourneyQuery(api.transit, journeyId),
+    ...useRefreshWhileFocused(),
+  });
   const baseMap = useBaseMap();
   const position = useWatchedPosition();
   const journey = useMemo(

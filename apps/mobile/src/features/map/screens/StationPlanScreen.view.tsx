@@ -83,7 +83,7 @@ export function StationPlanView({
           overlays={[createPositionOverlay(theme, position), stationOverlay]}
         />
       )}
-      <MapPanel title={t('map.platforms')} isInitiallyExpanded>
+      <MapPanel title={t('map.platforms')} isInitiallyExpanded={!plan.fileUrl}>
         <StationPartList
           plan={plan}
           transfer={transfer}

@@ -40,7 +40,9 @@ export function createMapStyle(
         paint: { 'background-color': colors.land },
       },
       ...(hasTiles ? createTerrainLayers(colors) : []),
-      ...(hasLines ? createNetworkLayers(theme, !isNetworkProminent) : []),
+      ...(hasLines
+        ? createNetworkLayers(theme, { hasTiles, isMuted: !isNetworkProminent })
+        : []),
       ...(hasTiles ? createLabelLayers(theme) : []),
     ],
   };

@@ -10,6 +10,12 @@ import { MAP_COLORS } from './mapColors';
 export const LINES_SOURCE = 'lines';
 
 const IS_BUS: ExpressionSpecification = ['==', ['get', 'mode'], 'bus'];
+/** Straight segments between stops would contradict the streets of a base map. */
+const FITS_BASE_MAP: ExpressionSpecification = [
+  'any',
+  ['==', ['get', 'hasShape'], true],
+  ['all', ['!', IS_BUS], ['<', ['zoom'], 12]],
+];
 const LINE_COLOR: ExpressionSpecification = [
   'to-color',
   [
@@ -39,17 +45,21 @@ function mixColor(
 /** Draws all lines of the region; `isMuted` makes them the backdrop of a route. */
 export function createNetworkLayers(
   theme: Theme,
-  isMuted: boolean,
+  { hasTiles, isMuted }: { hasTiles: boolean; isMuted: boolean },
 ): LayerSpecification[] {
   const colors = MAP_COLORS[theme.name];
   const lineColor =
     theme.name === 'dark'
       ? mixColor(LINE_COLOR, theme.colors.text, 0.35)
       : LINE_COLOR;
+  const selection = {
+    source: LINES_SOURCE,
+    ...(hasTiles && { filter: FITS_BASE_MAP }),
+  };
   const strokeLayer: LayerSpecification = {
     id: 'network-line',
     type: 'line',
-    source: LINES_SOURCE,
+    ...selection,
     layout: {
       'line-cap': 'round',
       'line-join': 'round',
@@ -68,7 +78,7 @@ export function createNetworkLayers(
   const labelLayer: LayerSpecification = {
     id: 'network-line-label',
     type: 'symbol',
-    source: LINES_SOURCE,
+    ...selection,
     minzoom: 13,
     layout: {
       'symbol-placement': 'line',

@@ -17,11 +17,13 @@ const stops = Object.fromEntries(
   ]),
 );
 
-async function listPaths(tables) {
+async function listPaths(tables, hasShape = false) {
   const { features } = createLineFeatures(
     (await compileTestSnapshot(tables)).timetable,
   );
-  return features.flatMap(feature => feature.geometry.coordinates);
+  return features
+    .filter(({ properties }) => properties.hasShape === hasShape)
+    .map(feature => feature.geometry.coordinates);
 }
 
 test('without shapes a line runs from stop to stop, with its branches but without return trips and shortcuts', async () => {
@@ -49,7 +51,7 @@ test('a line follows its shape, without redundant points', async () => {
     shape_pt_lon: lon,
     shape_pt_sequence: index,
   }));
-  expect(await listPaths({ ...tables, shapes })).toEqual([[A, B, C]]);
+  expect(await listPaths({ ...tables, shapes }, true)).toEqual([[A, B, C]]);
 });
 
 test('a stop without coordinates is left out of the path', async () => {
