@@ -38,7 +38,7 @@ export function createTextScorer(
     const localityOffset =
       (entries.length + entries[entryIndex].localityIndex) * words.length;
     let penalty = 0;
-    let missingWordCount = 0;
+    let hasMissingWord = false;
     let hasDistinctiveMatch = false;
     for (let wordIndex = 0; wordIndex < words.length; wordIndex++) {
       const quality =
@@ -54,11 +54,14 @@ export function createTextScorer(
           isDistinctive[wordIndex] && quality === EXACT_QUALITY;
       } else if (isNumber[wordIndex]) {
         penalty += MISSING_NUMBER_PENALTY;
+      } else if (hasMissingWord) {
+        return -Infinity;
       } else {
-        missingWordCount++;
+        hasMissingWord = true;
+        penalty += MISSING_WORD_PENALTY;
       }
     }
-    if (missingWordCount > Number(hasDistinctiveMatch)) {
+    if (hasMissingWord && !hasDistinctiveMatch) {
       return -Infinity;
     }
     const significantMask = significantWordMasks[entryIndex];
@@ -66,7 +69,6 @@ export function createTextScorer(
       ((1 << wordCounts[entryIndex]) - 1) & ~nameWordMasks[entryIndex];
     return -(
       penalty +
-      MISSING_WORD_PENALTY * missingWordCount +
       OMITTED_TOWN_WORD_PENALTY * countBits(unmatchedMask & ~significantMask) +
       INCOMPLETE_NAME_PENALTY *
         (countBits(unmatchedMask & significantMask) /

@@ -1,4 +1,5 @@
 import type { AnalyzedText, Term } from './analyzeText';
+import { isSuffixWord } from './canonicalizeToken';
 import type { PlaceIndex } from './createPlaceIndex';
 import { isNumericToken } from './normalizeText';
 import {
@@ -21,6 +22,15 @@ export interface WordMatches {
   nameWordMasks: Uint16Array;
   /** The best match of each query word, at `documentIndex * wordCount + wordIndex`. */
   qualities: Uint8Array;
+}
+
+function canContainTypo({ text, kind }: Term): boolean {
+  return (
+    kind !== 'variant' &&
+    text.length >= MIN_TYPO_LENGTH &&
+    !isNumericToken(text) &&
+    !isSuffixWord(text)
+  );
 }
 
 export function matchQueryWords(
@@ -97,11 +107,10 @@ export function matchQueryWords(
     if (kind === 'unfolded' && (wordMask & ~knownWordMask) === 0) {
       continue;
     }
-    const isNumber = isNumericToken(text);
     const range = findPrefixRange(dictionary, text);
     knownWordMask |= range.start < range.end ? wordMask : 0;
-    addSpelling(term, text, range, !isNumber);
-    if (kind !== 'variant' && !isNumber && text.length >= MIN_TYPO_LENGTH) {
+    addSpelling(term, text, range, !isNumericToken(text));
+    if (canContainTypo(term)) {
       const allowsPrefix = text.length >= MIN_TYPO_PREFIX_LENGTH;
       findCorrections(dictionary, text).forEach((correctedRange, spelling) =>
         addSpelling(term, spelling, correctedRange, allowsPrefix),
