@@ -1,6 +1,3 @@
-import * as v from 'valibot';
-import { IntegerSchema } from '../common';
-
 /** The HTTP status of each error code of the account and ticketing endpoints. */
 export const TICKETING_ERROR_STATUSES = {
   unauthorized: 401,
@@ -30,11 +27,8 @@ export const TICKETING_ERROR_STATUSES = {
 export type TicketingErrorCode = keyof typeof TICKETING_ERROR_STATUSES;
 
 /** Members of the response's `error` object beside `code` and `message`. */
-export const TicketingErrorDetailsSchema = v.object({
-  itemIndex: v.optional(IntegerSchema),
-  orderId: v.optional(v.string()),
-  totalCents: v.optional(IntegerSchema),
-});
-export type TicketingErrorDetails = v.InferOutput<
-  typeof TicketingErrorDetailsSchema
->;
+export interface TicketingErrorDetails {
+  itemIndex?: number;
+  orderId?: string;
+  totalCents?: number;
+}
