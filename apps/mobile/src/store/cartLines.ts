@@ -7,7 +7,7 @@ import {
 } from '@taktline/core';
 import type { CartLine, StoredCart } from './cartStore';
 
-export function isSameItem(first: CartItem, second: CartItem): boolean {
+function isSameItem(first: CartItem, second: CartItem): boolean {
   return (
     first.productId === second.productId && first.validFrom === second.validFrom
   );

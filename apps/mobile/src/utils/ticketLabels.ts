@@ -62,5 +62,3 @@ export function createTicketLabels(t: TFunction, formatter: Formatter) {
     },
   };
 }
-
-export type TicketLabels = ReturnType<typeof createTicketLabels>;
