@@ -11,12 +11,19 @@ import type {
 } from '../routingMessages';
 
 const RETRY_AFTER_SECONDS = 2;
+/** A worker's data is in typed arrays, outside these heaps. The defaults add about 25 MiB per worker. */
+const WORKER_LIMITS = {
+  maxYoungGenerationSizeMb: 8,
+  maxOldGenerationSizeMb: 512,
+};
 
 /** The routing workers of one snapshot. */
 export class RoutingPool {
   private readonly workers: Piscina<RoutingTask, RoutingResult>;
   private readonly maxPendingCount: number;
-  private readonly pendingRequests = new Set<Promise<string>>();
+  /** A Set of promises would keep every response body alive until a major garbage collection. */
+  private pendingCount = 0;
+  private onDrained: (() => void) | undefined;
   private realtime: JourneyRealtime | undefined;
   private realtimeVersion = 0;
   /** How many more tasks carry the current realtime state unasked. */
@@ -34,6 +41,7 @@ export class RoutingPool {
       maxThreads: settings.ROUTING_WORKERS,
       workerData: { timetable, streets } satisfies RoutingSnapshot,
       recordTiming: false,
+      resourceLimits: WORKER_LIMITS,
     });
     this.workers.on('error', error =>
       logger.error({ err: error }, 'routing worker failed'),
@@ -46,7 +54,7 @@ export class RoutingPool {
     { overlay, alertIndex }: JourneyRealtime,
   ): Promise<string> {
     if (
-      this.pendingRequests.size >= this.maxPendingCount &&
+      this.pendingCount >= this.maxPendingCount &&
       request.type !== 'prepare'
     ) {
       throw new ApiError(
@@ -66,17 +74,20 @@ export class RoutingPool {
       this.realtimeVersion++;
       this.attachmentCount = this.workers.maxThreads;
     }
-    const response = this.runTask(request, this.attachmentCount-- > 0);
-    this.pendingRequests.add(response);
+    this.pendingCount++;
     try {
-      return await response;
+      return await this.runTask(request, this.attachmentCount-- > 0);
     } finally {
-      this.pendingRequests.delete(response);
+      if (--this.pendingCount === 0) {
+        this.onDrained?.();
+      }
     }
   }
 
   async close(): Promise<void> {
-    await Promise.allSettled(this.pendingRequests);
+    if (this.pendingCount > 0) {
+      await new Promise<void>(resolve => (this.onDrained = resolve));
+    }
     await this.workers.destroy();
   }
 
