@@ -106,6 +106,11 @@ function checkAppInfo(appTarget: PBXNativeTarget): void {
     undefined,
     'Info.plist allows cleartext traffic in Release',
   );
+  assert.match(
+    JSON.stringify(info.UIApplicationSceneManifest ?? null),
+    /"UISceneDelegateClassName":"\$\(PRODUCT_MODULE_NAME\)\.SceneDelegate"/,
+    'Info.plist does not name SceneDelegate in UIApplicationSceneManifest',
+  );
   const usageKey = 'NSLocationWhenInUseUsageDescription';
   assert.ok(info[usageKey], `Info.plist lacks ${usageKey}`);
   for (const language of LANGUAGES) {
@@ -153,5 +158,5 @@ export function checkIosProject(): string {
   [appTarget, widgetTarget].forEach(checkTargetInputs);
   checkAppInfo(appTarget);
   checkWidgetEmbedding(appTarget, widgetTarget);
-  return 'widget target, App Group, fonts, usage strings, URL scheme, privacy manifests';
+  return 'scene delegate, widget target, App Group, fonts, usage strings, URL scheme, privacy manifests';
 }
