@@ -13,7 +13,7 @@ import { createNoise } from './random';
 import type { Point } from './vector';
 
 export const BLOCK_METERS = 125;
-export const CITY_RADIUS_CELLS = 8;
+const CITY_RADIUS_CELLS = 8;
 const CITY_BLOCKS_PER_CELL = 4;
 const RURAL_BLOCKS_PER_CELL = 16;
 const ORIGIN = { lat: 50.5, lon: 10 };

@@ -50,6 +50,6 @@ export function useMapFile(url: string): MapFileState {
     file: isUnreadable ? null : storedFile,
     errorCode: isUnreadable ? MAP_FILE_UNAVAILABLE : downloadErrorCode,
     onRenderError: () => setCorruptFileName(storedFile?.fileName),
-    onRetry: () => void retryFile(),
+    onRetry: retryFile,
   };
 }

@@ -45,8 +45,6 @@ export function useRiderCamera(position: Coordinates | null) {
   return {
     camera: riderCamera ?? regionCamera,
     onRecenter: () =>
-      void recenterCamera().catch(() =>
-        showToast(t('map.positionUnavailable')),
-      ),
+      recenterCamera().catch(() => showToast(t('map.positionUnavailable'))),
   };
 }

@@ -53,6 +53,6 @@ export function useStopsInBounds(bounds: Bounds | null) {
   return {
     stops: storedStops ?? serverQuery.data,
     errorCode: storedStops || isReadingFile ? null : errorCode,
-    onRetry: () => void serverQuery.refetch(),
+    onRetry: serverQuery.refetch,
   };
 }

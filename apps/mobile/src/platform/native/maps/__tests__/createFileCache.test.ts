@@ -24,7 +24,9 @@ function createTestCache({
     cp: jest.fn(async (_source, target) => Boolean(files.add(target))),
     mv: async (source, target) =>
       files.delete(source) && Boolean(files.add(target)),
-    unlink: async path => void files.delete(path),
+    unlink: async path => {
+      files.delete(path);
+    },
   } satisfies Partial<typeof BlobUtil.fs>;
   const config = ({ path }) => ({
     async fetch() {
