@@ -1,8 +1,8 @@
-import type { Coordinates } from '@taktline/core';
 import {
   getLongitudeScale,
   METERS_PER_DEGREE,
-} from '../../apps/server/src/transit/geometry/distance';
+  type Coordinates,
+} from '@taktline/core';
 import type { TestRow } from './testFeed';
 
 const ORIGIN = { lat: 50, lon: 10 };

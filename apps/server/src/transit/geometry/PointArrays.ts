@@ -1,9 +1,9 @@
-import type { Coordinates } from '@taktline/core';
 import {
   getDistanceMeters,
   getLongitudeScale,
   METERS_PER_DEGREE,
-} from './distance';
+  type Coordinates,
+} from '@taktline/core';
 
 /** Segment `i` of a polyline joins the points `i` and `i + 1`. */
 export interface PointArrays {

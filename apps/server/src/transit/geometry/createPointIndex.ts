@@ -1,7 +1,10 @@
-import type { Coordinates } from '@taktline/core';
+import {
+  getDistanceMeters,
+  getRadiusBounds,
+  type Coordinates,
+} from '@taktline/core';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
-import { getDistanceMeters, getRadiusBounds } from './distance';
 import type { PointArrays } from './PointArrays';
 
 export interface PointIndex {

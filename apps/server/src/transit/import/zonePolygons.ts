@@ -1,8 +1,7 @@
-import type { Bounds, Coordinates } from '@taktline/core';
+import { getBounds, type Bounds, type Coordinates } from '@taktline/core';
 import pointInPolygon from 'point-in-polygon-hao';
 import * as v from 'valibot';
 import { readJsonFile } from '../../region/readJsonFile';
-import { getBounds } from '../geometry/getBounds';
 
 export interface ZonePolygon {
   zoneId: string;

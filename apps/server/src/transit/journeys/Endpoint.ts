@@ -1,6 +1,9 @@
-import type { Coordinates, Place } from '@taktline/core';
+import {
+  getDistanceBetween,
+  type Coordinates,
+  type Place,
+} from '@taktline/core';
 import { ApiError } from '../../http/ApiError';
-import { getDistanceBetween } from '../geometry/distance';
 import { getStationIndex } from '../stops/getStationIndex';
 import type { WalkEndpoint } from '../streets/createWalkLocator';
 import { getIndexList } from '../timetable/indexLists';

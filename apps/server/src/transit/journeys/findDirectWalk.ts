@@ -1,4 +1,4 @@
-import { getDistanceBetween } from '../geometry/distance';
+import { getDistanceBetween } from '@taktline/core';
 import type { Endpoint } from './Endpoint';
 import type { JourneyContext } from './JourneyContext';
 import {

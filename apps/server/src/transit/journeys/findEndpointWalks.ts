@@ -1,5 +1,4 @@
-import type { Coordinates } from '@taktline/core';
-import { getDistanceBetween } from '../geometry/distance';
+import { getDistanceBetween, type Coordinates } from '@taktline/core';
 import { getPoint } from '../geometry/PointArrays';
 import { getWalkSeconds } from '../routing/RoutingOptions';
 import type { StopWalk } from '../routing/search/SearchSpace';

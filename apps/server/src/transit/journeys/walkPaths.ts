@@ -1,5 +1,4 @@
-import type { Coordinates } from '@taktline/core';
-import { getDistanceBetween } from '../geometry/distance';
+import { getDistanceBetween, type Coordinates } from '@taktline/core';
 import { getWalkSeconds } from '../routing/RoutingOptions';
 import { DETOUR_FACTOR, type WalkEndpoint } from '../streets/createWalkLocator';
 import type { Walk } from '../streets/createWalkRouter';

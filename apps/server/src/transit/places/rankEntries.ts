@@ -1,6 +1,9 @@
-import type { Coordinates, Place } from '@taktline/core';
+import {
+  getDistanceBetween,
+  type Coordinates,
+  type Place,
+} from '@taktline/core';
 import FlatQueue from 'flatqueue';
-import { getDistanceBetween } from '../geometry/distance';
 import { analyzeText } from './analyzeText';
 import type { PlaceIndex } from './createPlaceIndex';
 import { createTextScorer } from './createTextScorer';

@@ -1,5 +1,8 @@
-import type { Coordinates, Place } from '@taktline/core';
-import { getDistanceBetween } from '../geometry/distance';
+import {
+  getDistanceBetween,
+  type Coordinates,
+  type Place,
+} from '@taktline/core';
 import { getPoint } from '../geometry/PointArrays';
 import type { Snapshot } from '../snapshot/Snapshot';
 import { createStationPlace } from '../timetable/stationRecords';

@@ -1,5 +1,4 @@
-import type { Region } from '@taktline/core';
-import { getBounds } from '../geometry/getBounds';
+import { getBounds, type Region } from '@taktline/core';
 import { getPoint } from '../geometry/PointArrays';
 import { getValidity } from '../snapshot/getValidity';
 import type { Snapshot } from '../snapshot/Snapshot';

@@ -1,7 +1,10 @@
-import type { Bounds, Coordinates } from '@taktline/core';
+import {
+  getDistanceBetween,
+  type Bounds,
+  type Coordinates,
+} from '@taktline/core';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
-import { getDistanceBetween } from '../geometry/distance';
 import { getPoint } from '../geometry/PointArrays';
 import type { Snapshot } from '../snapshot/Snapshot';
 import {

@@ -1,4 +1,5 @@
 import {
+  getDistanceBetween,
   StopResponseSchema,
   StopsResponseSchema,
   type Stop,
@@ -6,7 +7,6 @@ import {
 import * as v from 'valibot';
 import { ApiError } from '../../http/ApiError';
 import type { HttpServer } from '../../http/HttpServer';
-import { getDistanceBetween } from '../geometry/distance';
 import {
   GtfsIdSchema,
   LatitudeParameterSchema,

@@ -1,5 +1,5 @@
+import { getLongitudeScale, METERS_PER_DEGREE } from '@taktline/core';
 import FlatQueue from 'flatqueue';
-import { getLongitudeScale, METERS_PER_DEGREE } from '../geometry/distance';
 import type { EdgePosition } from './createEdgeFinder';
 import type { WalkLocation } from './createWalkLocator';
 import { EDGE_HAS_STEPS, type StreetGraph } from './StreetNetwork';

@@ -1,6 +1,5 @@
-import type { Coordinates } from '@taktline/core';
+import { getRadiusBounds, type Coordinates } from '@taktline/core';
 import Flatbush from 'flatbush';
-import { getRadiusBounds } from '../geometry/distance';
 import { getSegmentMeters, SegmentProjector } from '../geometry/PointArrays';
 import type { StreetGraph } from './StreetNetwork';
 

@@ -1,6 +1,5 @@
-import type { Coordinates } from '@taktline/core';
+import { getDistanceBetween, type Coordinates } from '@taktline/core';
 import { createPointIndex } from '../geometry/createPointIndex';
-import { getDistanceBetween } from '../geometry/distance';
 import {
   createWalkLocator,
   estimateWalkMeters,

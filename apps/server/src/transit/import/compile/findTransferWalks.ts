@@ -1,4 +1,4 @@
-import { getDistanceBetween } from '../../geometry/distance';
+import { getDistanceBetween } from '@taktline/core';
 import { estimateWalkMeters } from '../../streets/createWalkLocator';
 import { createWalkRouter } from '../../streets/createWalkRouter';
 import type { StreetNetwork } from '../../streets/StreetNetwork';

@@ -1,5 +1,5 @@
+import { getDistanceBetween } from '@taktline/core';
 import { createPointIndex } from '../../geometry/createPointIndex';
-import { getDistanceBetween } from '../../geometry/distance';
 import { createPointArrays } from '../../geometry/PointArrays';
 import { DisjointSets } from '../collections/DisjointSets';
 import { getOrCreate, groupBy } from '../collections/grouping';

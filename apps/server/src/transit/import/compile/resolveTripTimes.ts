@@ -1,5 +1,4 @@
-import type { Coordinates } from '@taktline/core';
-import { getDistanceBetween } from '../../geometry/distance';
+import { getDistanceBetween, type Coordinates } from '@taktline/core';
 import { DAY_SECONDS } from '../../timetable/serviceDays';
 import { NO_TIME, type StopTimeRows } from '../gtfs/readStopTimes';
 

@@ -1,5 +1,5 @@
+import { METERS_PER_DEGREE } from '@taktline/core';
 import simplify from 'simplify-js';
-import { METERS_PER_DEGREE } from '../../geometry/distance';
 import { getIndexList, groupIndexesByKey } from '../../timetable/indexLists';
 import type { Shapes } from '../../timetable/Timetable';
 import { createOffsets } from '../collections/grouping';

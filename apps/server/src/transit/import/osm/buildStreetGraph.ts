@@ -1,7 +1,6 @@
+import { getBounds, getDistanceBetween } from '@taktline/core';
 import Flatbush from 'flatbush';
 import { OperatorError } from '../../../OperatorError';
-import { getBounds } from '../../geometry/getBounds';
-import { getDistanceBetween } from '../../geometry/distance';
 import { createPointArrays } from '../../geometry/PointArrays';
 import type { StreetGraph } from '../../streets/StreetNetwork';
 import { groupIndexesByKey } from '../../timetable/indexLists';

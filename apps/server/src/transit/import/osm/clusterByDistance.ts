@@ -1,5 +1,4 @@
-import type { Coordinates } from '@taktline/core';
-import { getDistanceBetween } from '../../geometry/distance';
+import { getDistanceBetween, type Coordinates } from '@taktline/core';
 
 /** Single linkage: a point joins a cluster if it is within `maxMeters` of any member. */
 export function clusterByDistance<Point extends Coordinates>(

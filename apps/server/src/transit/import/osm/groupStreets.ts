@@ -1,5 +1,4 @@
-import type { Coordinates } from '@taktline/core';
-import { getDistanceBetween } from '../../geometry/distance';
+import { getDistanceBetween, type Coordinates } from '@taktline/core';
 import { getCentroid } from '../../geometry/getCentroid';
 import { groupBy } from '../collections/grouping';
 import { clusterByDistance } from './clusterByDistance';

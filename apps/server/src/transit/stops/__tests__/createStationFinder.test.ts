@@ -1,3 +1,4 @@
+import { getBounds } from '@taktline/core';
 import { expect, test } from 'vitest';
 import { compileTestSnapshot } from '../../../../../../dev/testing/compileTestSnapshot';
 import {
@@ -5,7 +6,6 @@ import {
   createTestPosition,
   createTestTables,
 } from '../../../../../../dev/testing/createTestTables';
-import { getBounds } from '../../geometry/getBounds';
 import { getString } from '../../timetable/stringTable';
 import { createStationFinder } from '../createStationFinder';
 

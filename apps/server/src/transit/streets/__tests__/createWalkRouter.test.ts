@@ -1,3 +1,4 @@
+import { getDistanceBetween } from '@taktline/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { compileTestSnapshot } from '../../../../../../dev/testing/compileTestSnapshot';
@@ -7,7 +8,6 @@ import {
   createTestPosition,
   createTestTables,
 } from '../../../../../../dev/testing/createTestTables';
-import { getDistanceBetween } from '../../geometry/distance';
 import { createWalkRouter } from '../createWalkRouter';
 
 /** Stop A is at 0,0. */
