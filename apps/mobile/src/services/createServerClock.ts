@@ -80,5 +80,3 @@ export function createServerClock(
       }),
   };
 }
-
-export type ServerClock = ReturnType<typeof createServerClock>;

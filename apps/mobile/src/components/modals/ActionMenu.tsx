@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { ListRow, type IconComponent, type LabeledAction } from '../ui';
 import { Sheet } from './Sheet';
 
-export interface MenuAction extends LabeledAction {
+interface MenuAction extends LabeledAction {
   icon: IconComponent;
   isDestructive?: boolean;
 }

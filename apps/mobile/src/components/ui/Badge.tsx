@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
-import { TONES, useStyles, useTheme, type Theme, type Tone } from '../../theme';
+import { View } from 'react-native';
+import { TONES, useStyles, useTheme, type Tone } from '../../theme';
+import { createStyles } from './Badge.styles';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 
@@ -22,16 +23,3 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
     </View>
   );
 }
-
-const createStyles = ({ radius, spacing }: Theme) =>
-  StyleSheet.create({
-    badge: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: spacing.xs,
-      maxWidth: '100%',
-      paddingHorizontal: 6,
-      paddingVertical: 3,
-      borderRadius: radius.badge,
-    },
-  });

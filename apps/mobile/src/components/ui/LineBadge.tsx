@@ -1,11 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import {
   getLineColors,
   useStyles,
   useTheme,
   type LineAppearance,
-  type Theme,
 } from '../../theme';
+import { createStyles } from './Badge.styles';
 import { MODE_ICONS } from './modeIcons';
 import { Text } from './Text';
 
@@ -34,16 +34,3 @@ export function LineBadge({ line }: LineBadgeProps) {
     </View>
   );
 }
-
-const createStyles = ({ radius, spacing }: Theme) =>
-  StyleSheet.create({
-    badge: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: spacing.xs,
-      maxWidth: '100%',
-      paddingHorizontal: 7,
-      paddingVertical: 2,
-      borderRadius: radius.badge,
-    },
-  });
