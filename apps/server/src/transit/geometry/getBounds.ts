@@ -1,1 +1,0 @@
-export { getBounds } from '@taktline/core';
