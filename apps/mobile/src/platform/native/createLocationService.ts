@@ -1,7 +1,4 @@
-import Geolocation, {
-  type GeolocationResponse,
-} from '@react-native-community/geolocation';
-import type { Coordinates } from '@taktline/core';
+import Geolocation from '@react-native-community/geolocation';
 import { Platform } from 'react-native';
 import {
   checkMultiple,
@@ -11,13 +8,7 @@ import {
 } from 'react-native-permissions';
 import type { KeyValueStorage, LocationService } from '../deviceServices';
 import { createPermissionService } from './createPermissionService';
-
-const POSITION_OPTIONS = {
-  enableHighAccuracy: true,
-  maximumAge: 30_000,
-  timeout: 10_000,
-};
-const WATCH_DISTANCE_METERS = 10;
+import { createPositionSource } from './createPositionSource';
 
 // Android 12 ignores a request for the fine permission alone.
 const LOCATION_PERMISSIONS: Permission[] =
@@ -27,10 +18,6 @@ const LOCATION_PERMISSIONS: Permission[] =
         PERMISSIONS.ANDROID.ACCESS_FINE_LOCATION,
         PERMISSIONS.ANDROID.ACCESS_COARSE_LOCATION,
       ];
-
-function getCoordinates({ coords }: GeolocationResponse): Coordinates {
-  return { lat: coords.latitude, lon: coords.longitude };
-}
 
 export function createLocationService(
   storage: KeyValueStorage,
@@ -51,20 +38,8 @@ export function createLocationService(
       },
       storage,
     ),
-    getCurrentPosition: () =>
-      new Promise<GeolocationResponse>((resolve, reject) =>
-        Geolocation.getCurrentPosition(resolve, reject, POSITION_OPTIONS),
-      ).then(getCoordinates),
-    watchPosition(listener) {
-      const watchId = Geolocation.watchPosition(
-        response => listener(getCoordinates(response)),
-        undefined,
-        {
-          ...POSITION_OPTIONS,
-          distanceFilter: WATCH_DISTANCE_METERS,
-        },
-      );
-      return () => Geolocation.clearWatch(watchId);
-    },
+    ...createPositionSource(Geolocation, {
+      ignoresMaximumAge: Platform.OS === 'ios',
+    }),
   };
 }

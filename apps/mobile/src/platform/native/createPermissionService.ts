@@ -26,6 +26,10 @@ export function createPermissionService(
       return isRequestable ? 'undetermined' : 'denied';
     },
     async requestPermission() {
+      // With approximate location granted, Android would ask for the precise one on every request.
+      if ((await permissions.checkStatuses()).includes('granted')) {
+        return 'granted';
+      }
       const status = (await permissions.requestStatuses()).includes('granted')
         ? 'granted'
         : 'denied';

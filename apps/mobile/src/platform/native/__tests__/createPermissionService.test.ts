@@ -38,3 +38,8 @@ test('an expired one-time grant is undetermined again', async () => {
   expect(await service.requestPermission()).toBe('granted');
   expect(await service.getPermission()).toBe('undetermined');
 });
+
+test('approximate location is not requested again', async () => {
+  const service = createService(['denied', 'granted'], ['denied', 'denied']);
+  expect(await service.requestPermission()).toBe('granted');
+});
