@@ -70,6 +70,12 @@ test("each style passes MapLibre's validator and names no host", () => {
   expect(JSON.stringify(styles)).not.toMatch(/https?:/);
 });
 
+test('no icon-padding is a number, which crashes a Layer on Android', () => {
+  expect(
+    layouts.filter(layout => typeof layout['icon-padding'] === 'number'),
+  ).toEqual([]);
+});
+
 test('each font stack has all 256 glyph ranges, with Latin, Greek and Cyrillic letters', () => {
   // A layer without `text-font` would ask for MapLibre's default stack.
   const fontStacks = new Set(

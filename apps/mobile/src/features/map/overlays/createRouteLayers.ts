@@ -24,7 +24,7 @@ function createObstacleLayer(
       'symbol-spacing': 10,
       'icon-image': 'pin',
       'icon-size': iconSize,
-      'icon-padding': 0,
+      'icon-padding': [0],
       'icon-allow-overlap': true,
     },
     paint: { 'icon-opacity': 0 },

@@ -63,7 +63,7 @@ export function createBadgeLayer(
       'icon-image': MAP_BADGE_IMAGE,
       'icon-text-fit': 'both',
       'icon-text-fit-padding': [2, 6, 2, 6],
-      'icon-padding': 0,
+      'icon-padding': [0],
       ...layout,
     },
     paint: {
