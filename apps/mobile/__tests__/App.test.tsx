@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeApp } from '../../../dev/fakes/app/createFakeApp';
 import { App } from '../App';
 import { advanceTimers, renderOnPhone } from './renderOnPhone';
@@ -23,5 +23,16 @@ test('the app starts when every storage read and write fails', async () => {
   };
   const { services } = createFakeApp({ storage, secureStorage: storage });
   await renderOnPhone(<App services={services} />);
+  expect(screen.getByRole('heading', { name: 'Taktline' })).toBeVisible();
+});
+
+test('a link that arrives at launch and again as an event opens one screen', async () => {
+  const initialUrl = 'taktline://ticket/1';
+  const { services, openLink } = createFakeApp({ initialUrl });
+  await renderOnPhone(<App services={services} />);
+  act(() => openLink(initialUrl));
+  await advanceTimers();
+  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+  await advanceTimers();
   expect(screen.getByRole('heading', { name: 'Taktline' })).toBeVisible();
 });

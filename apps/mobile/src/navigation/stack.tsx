@@ -10,6 +10,8 @@ export const Stack = createNativeStackNavigator<StackParamList>();
 /** `Screen` draws the top bar. */
 export const STACK_OPTIONS: NativeStackNavigationOptions = {
   headerShown: false,
+  // From iOS 26, a swipe anywhere goes back by default, also on a map, a ticket or the payment page.
+  fullScreenGestureEnabled: false,
 };
 
 type ScreenEntry = [

@@ -1,7 +1,9 @@
+import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import {
   StackActions,
   type NavigationContainerRef,
 } from '@react-navigation/native';
+import isEqual from 'fast-deep-equal';
 import { useEffect } from 'react';
 import { showToast } from '../components/modals';
 import { useAppServices } from '../hooks/useAppServices';
@@ -10,7 +12,6 @@ import { openTab } from './openTab';
 import { parseDeepLink } from './parseDeepLink';
 import { TAB_ROOT_SCREENS } from './screens';
 import type { StackParamList, TabRootName } from './types';
-import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 
 /** `navigation` is null until the navigator is ready. */
 export function useDeepLinks(
@@ -33,9 +34,12 @@ export function useDeepLinks(
         return;
       }
       dismissSheets();
+      // A notification that launches the app arrives both as the initial URL and as an event.
+      const { name, params } = navigation.getCurrentRoute() ?? {};
+      const isOpen = isEqual(route, { name, params });
       if (route.name in TAB_ROOT_SCREENS) {
         openTab(navigation, route.name as TabRootName, route.params);
-      } else {
+      } else if (!isOpen) {
         navigation.dispatch(StackActions.push(route.name, route.params));
       }
     };

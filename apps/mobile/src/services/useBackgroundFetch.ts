@@ -16,6 +16,7 @@ export function useBackgroundFetch() {
   const isSignedIn = useStore(stores.session, state => state.token !== null);
   const isEnabled = isNotifying || isTracking || isSignedIn;
   useEffect(() => {
-    void platform.backgroundFetch.setEnabled(isEnabled);
+    // iOS rejects while Background App Refresh is off, as in Low Power Mode.
+    platform.backgroundFetch.setEnabled(isEnabled).catch(() => null);
   }, [platform, isEnabled]);
 }
