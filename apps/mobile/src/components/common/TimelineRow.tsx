@@ -28,12 +28,15 @@ export interface TimelinePoint {
 
 interface TimelineRowProps extends TimelineRailProps {
   point: TimelinePoint;
+  /** Leaves the focus to the enclosing button, which TalkBack would otherwise read without a label. */
+  isInsideButton?: boolean;
   /** Describes the way to the next row, and sets the distance to it. */
   children?: ReactNode;
 }
 
 export function TimelineRow({
   point,
+  isInsideButton,
   children,
   ...railProps
 }: TimelineRowProps) {
@@ -77,7 +80,7 @@ export function TimelineRow({
       <TimelineRail {...railProps} />
       <View style={styles.content}>
         <View
-          accessible
+          accessible={!isInsideButton}
           role="group"
           aria-label={joinLabels([
             t(`journey.${event}`, { time: formatter.formatTime(time.timeMs) }),

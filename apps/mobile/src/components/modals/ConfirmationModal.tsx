@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles, type Theme } from '../../theme';
-import { Button, Text } from '../ui';
+import { Button, ErrorText, Text } from '../ui';
 
 interface ConfirmationModalProps {
   isOpen: boolean;
@@ -44,6 +44,7 @@ export function ConfirmationModal({
       onRequestClose={onCancel}
     >
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         style={styles.backdrop}
         contentContainerStyle={styles.container}
       >
@@ -60,11 +61,7 @@ export function ConfirmationModal({
           <Text color="textSecondary" style={styles.message}>
             {message}
           </Text>
-          {error ? (
-            <Text role="alert" aria-live="polite" size="label" color="danger">
-              {error}
-            </Text>
-          ) : null}
+          {error ? <ErrorText>{error}</ErrorText> : null}
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'danger' : 'primary'}

@@ -12,7 +12,13 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles, useTheme, type Theme } from '../../theme';
 import { useRequiredContext } from '../../utils/useRequiredContext';
@@ -63,8 +69,9 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps) {
           )
         : null;
     isPresentedRef.current = true;
-    // A toast would cover the sheet's buttons.
+    // A toast or the screen's keyboard would cover the sheet.
     hideToast();
+    Keyboard.dismiss();
     modal?.present();
     return () => {
       unregisterSheet();

@@ -1,8 +1,9 @@
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { useStyles, type Theme } from '../../theme';
+import { useStyles, useTheme, type Theme } from '../../theme';
 import { Text, Touchable, type LabeledAction } from '../ui';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
@@ -57,13 +58,17 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function ToastHost() {
+  const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
+  const keyboardOffset = useKeyboardHeight() + spacing.sm;
   return (
     <Toast
       type="message"
       config={TOAST_CONFIG}
       position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      // The library avoids the keyboard only on iOS.
+      avoidKeyboard={false}
+      bottomOffset={insets.bottom + Math.max(BOTTOM_OFFSET, keyboardOffset)}
     />
   );
 }

@@ -6,6 +6,7 @@ import { TONES, useStyles, useTheme, type Theme, type Tone } from '../../theme';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 interface BannerProps {
   title: string;
@@ -25,6 +26,7 @@ export function Banner({
 }: BannerProps) {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
+  useAnnouncement(tone === 'danger' ? title : null);
   const { foreground, background } = TONES[tone];
   const style = [
     styles.banner,

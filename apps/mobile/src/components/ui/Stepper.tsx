@@ -1,6 +1,7 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -16,6 +17,12 @@ interface StepperProps {
 
 export function Stepper({ label, value, min, max, onChange }: StepperProps) {
   const { t } = useTranslation();
+
+  function changeValue(nextValue: number) {
+    AccessibilityInfo.announceForAccessibility(String(nextValue));
+    onChange(nextValue);
+  }
+
   return (
     <Row role="group" aria-label={label} gap="md">
       <IconButton
@@ -23,7 +30,7 @@ export function Stepper({ label, value, min, max, onChange }: StepperProps) {
         variant="neutral"
         label={t('common.decrease', { label })}
         isDisabled={value <= min}
-        onPress={() => onChange(value - 1)}
+        onPress={() => changeValue(value - 1)}
       />
       <Text weight="bold" isTabular aria-live="polite">
         {value}
@@ -33,7 +40,7 @@ export function Stepper({ label, value, min, max, onChange }: StepperProps) {
         variant="neutral"
         label={t('common.increase', { label })}
         isDisabled={value >= max}
-        onPress={() => onChange(value + 1)}
+        onPress={() => changeValue(value + 1)}
       />
     </Row>
   );

@@ -7,6 +7,7 @@ import {
 } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useStyles, useTheme, type Theme } from '../../theme';
+import { ErrorText } from './ErrorText';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 
@@ -73,11 +74,7 @@ export function TextField({
         />
         {trailing}
       </View>
-      {error ? (
-        <Text role="alert" aria-live="polite" size="label" color="danger">
-          {error}
-        </Text>
-      ) : null}
+      {error ? <ErrorText>{error}</ErrorText> : null}
       {hint && !error ? (
         <Text size="caption" color="textSecondary">
           {hint}

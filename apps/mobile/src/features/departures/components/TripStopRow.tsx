@@ -50,6 +50,7 @@ function TripStopRowContent({
     >
       <TimelineRow
         {...railProps}
+        isInsideButton
         point={{ name: stopTime.name, event, time, stop: { mode, stopTime } }}
       >
         <Row canWrap style={styles.marks}>

@@ -3,14 +3,14 @@ import Search from 'lucide-react-native/icons/search';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import {
   Button,
   Card,
+  ErrorText,
   IconButton,
   Row,
   SegmentedControl,
-  Text,
 } from '../../../components/ui';
 import { useRegion } from '../../../hooks/useRegion';
 import { useStyles, type Theme } from '../../../theme';
@@ -24,6 +24,9 @@ import { EndpointFields, type EndpointFieldsProps } from './EndpointFields';
 import { ModeFilter } from './ModeFilter';
 import { RoutingOptionsSheet } from './RoutingOptionsSheet';
 import { TimeSheet } from './TimeSheet';
+
+/** Without a `flexBasis`, Yoga gives a control with growing children a line of its own. */
+const MIN_DIRECTION_WIDTH = 150;
 
 export interface SearchFormProps extends EndpointFieldsProps {
   timeInput: TimeInput;
@@ -46,6 +49,7 @@ export function SearchForm({
   const { t } = useTranslation();
   const { timeZone } = useRegion();
   const styles = useStyles(createStyles);
+  const { fontScale } = useWindowDimensions();
   const [openSheet, setOpenSheet] = useState<'time' | 'options' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const timeLabel = useTimeSelectionLabels(
@@ -61,22 +65,24 @@ export function SearchForm({
     <Card style={styles.card}>
       <EndpointFields {...endpointProps} />
       {hasEqualEndpoints && (
-        <Text role="alert" aria-live="polite" size="label" color="danger">
-          {t('planner.equalEndpoints')}
-        </Text>
+        <ErrorText>{t('planner.equalEndpoints')}</ErrorText>
       )}
-      <Row canWrap style={styles.timeRow}>
-        <SegmentedControl<'depart' | 'arrive'>
-          label={t('planner.time.direction')}
-          options={[
-            { value: 'depart', label: t('planner.time.depart') },
-            { value: 'arrive', label: t('planner.time.arrive') },
-          ]}
-          value={timeInput.type === 'arrive' ? 'arrive' : 'depart'}
-          onChange={type => onChangeTimeInput({ ...timeInput, type })}
-          style={styles.direction}
-        />
-        <Row style={styles.growing}>
+      <Row>
+        <Row canWrap style={styles.timeControls}>
+          <SegmentedControl<'depart' | 'arrive'>
+            label={t('planner.time.direction')}
+            options={[
+              { value: 'depart', label: t('planner.time.depart') },
+              { value: 'arrive', label: t('planner.time.arrive') },
+            ]}
+            value={timeInput.type === 'arrive' ? 'arrive' : 'depart'}
+            onChange={type => onChangeTimeInput({ ...timeInput, type })}
+            style={[
+              styles.direction,
+              { flexBasis: MIN_DIRECTION_WIDTH * fontScale },
+            ]}
+          />
+
           <Button
             variant="neutral"
             isCompact
@@ -84,17 +90,17 @@ export function SearchForm({
             label={timeLabel}
             accessibilityLabel={t('planner.time.button', { time: timeLabel })}
             onPress={() => setOpenSheet('time')}
-            style={styles.growing}
-          />
-          <IconButton
-            variant="neutral"
-            icon={SlidersHorizontal}
-            label={joinLabels([t('planner.options.title'), ...optionLabels])}
-            count={optionLabels.length}
-            countColor="primaryFill"
-            onPress={() => setOpenSheet('options')}
+            style={styles.timeButton}
           />
         </Row>
+        <IconButton
+          variant="neutral"
+          icon={SlidersHorizontal}
+          label={joinLabels([t('planner.options.title'), ...optionLabels])}
+          count={optionLabels.length}
+          countColor="primaryFill"
+          onPress={() => setOpenSheet('options')}
+        />
       </Row>
       <ModeFilter
         excludedModes={options.excludedModes}
@@ -126,8 +132,8 @@ export function SearchForm({
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     card: { gap: spacing.sm, paddingTop: spacing.sm },
-    timeRow: { rowGap: spacing.sm },
+    timeControls: { flex: 1, rowGap: spacing.sm },
     // Takes nearly all free space while it shares its line with the time button.
     direction: { flexGrow: 100 },
-    growing: { flexGrow: 1, flexShrink: 1 },
+    timeButton: { flexGrow: 1 },
   });

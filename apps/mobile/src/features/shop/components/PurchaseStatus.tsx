@@ -4,7 +4,7 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { EmptyState } from '../../../components/ui';
+import { EmptyState, useAnnouncement } from '../../../components/ui';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useTheme } from '../../../theme';
 import type { PurchasePhase } from '../utils/getPurchasePhase';
@@ -25,6 +25,7 @@ export function PurchaseStatus({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatPrice } = useFormatter();
+  useAnnouncement(t(`checkout.${phase}`, { count: ticketCount }));
   const appendCartNote = (message: string) =>
     isCartKept ? `${message} ${t('checkout.cartKept')}` : message;
   switch (phase) {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Modal,
   Pressable,
+  StatusBar,
   StyleSheet,
   useWindowDimensions,
 } from 'react-native';
@@ -47,6 +48,7 @@ export const TicketBarcode = memo(function TicketBarcodeButton({
         animationType="fade"
         onRequestClose={closeFullScreen}
       >
+        <StatusBar barStyle="dark-content" />
         <Pressable
           role="button"
           aria-label={t('tickets.closeBarcode')}

@@ -3,7 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { IconButton, Row, Text } from '../../../components/ui';
 
@@ -26,10 +26,19 @@ export function TicketPager({
   const { t } = useTranslation();
   const index = pages.findIndex(({ id }) => id === ticket.id);
   const hasPages = index >= 0 && pages.length > 1;
+  const describePage = ({ passenger }: Ticket, pageIndex: number) =>
+    t('tickets.page', {
+      number: pageIndex + 1,
+      total: pages.length,
+      passenger: t(`fares.passengers.${passenger}`),
+    });
 
   function turnPage(step: number) {
     const page = pages[index + step];
     if (page) {
+      AccessibilityInfo.announceForAccessibility(
+        describePage(page, index + step),
+      );
       onSelectTicket(page);
     }
   }
@@ -52,11 +61,7 @@ export function TicketPager({
             onPress={() => turnPage(-1)}
           />
           <Text weight="bold" align="center" aria-live="polite">
-            {t('tickets.page', {
-              number: index + 1,
-              total: pages.length,
-              passenger: t(`fares.passengers.${ticket.passenger}`),
-            })}
+            {describePage(ticket, index)}
           </Text>
           <IconButton
             icon={ChevronRight}
