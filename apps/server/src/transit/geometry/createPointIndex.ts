@@ -7,7 +7,7 @@ import { around } from 'geokdbush';
 import KDBush from 'kdbush';
 import type { PointArrays } from './PointArrays';
 
-export interface PointIndex {
+interface PointIndex {
   /** Visits the points within `radiusMeters` of `center`, in no particular order. */
   visitPointsWithin(
     center: Coordinates,

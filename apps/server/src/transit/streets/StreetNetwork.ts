@@ -28,7 +28,7 @@ export interface StreetGraph {
 }
 
 /** Indexed like the timetable's stops. */
-export interface WalkStops {
+interface WalkStops {
   /** NaN unless the stop is a platform of a served station and has coordinates. */
   lats: Float64Array;
   lons: Float64Array;

@@ -14,7 +14,7 @@ const MIN_POINT_SPACING_METERS = 0.1;
 /** Lengths are rounded to whole meters before they are compared with `maxMeters`. */
 const ROUNDING_METERS = 0.5;
 
-export interface WalkOptions {
+interface WalkOptions {
   maxMeters: number;
   avoidSteps: boolean;
 }
