@@ -8,6 +8,7 @@ import type {
 } from '../transit/journeys/routingMessages';
 
 const planner = new JourneyPlanner(workerData);
+const encoder = new TextEncoder();
 let realtimeVersion = 0;
 
 function answerRequest(request: RoutingRequest): object {
@@ -33,7 +34,7 @@ export function runRoutingTask(task: RoutingTask): RoutingResult {
   try {
     return {
       type: 'success',
-      json: JSON.stringify(answerRequest(task.request)),
+      body: encoder.encode(JSON.stringify(answerRequest(task.request))),
     };
   } catch (error) {
     // Cloning an Error to another thread drops its own properties.

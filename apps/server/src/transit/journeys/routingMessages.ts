@@ -16,6 +16,6 @@ export interface RoutingTask {
 }
 
 export type RoutingResult =
-  | { type: 'success'; json: string }
+  | { type: 'success'; body: Uint8Array }
   | { type: 'error'; error: ConstructorParameters<typeof ApiError> }
   | { type: 'realtimeMissing' };

@@ -48,6 +48,7 @@ export function createStopTimeRecord(
     event === 'arrival'
       ? (stopTime.predictedArrival ?? stopTime.plannedArrival)
       : (stopTime.predictedDeparture ?? stopTime.plannedDeparture);
+  const plannedArrival = formatEpochSeconds(stopTime.plannedArrival);
   return {
     stopId: getString(ids, stopIndex),
     name: getStopName(timetable, stopIndex),
@@ -56,8 +57,11 @@ export function createStopTimeRecord(
       plannedStopIndex === stopIndex
         ? null
         : getString(platformCodes, plannedStopIndex) || null,
-    plannedArrival: formatEpochSeconds(stopTime.plannedArrival),
-    plannedDeparture: formatEpochSeconds(stopTime.plannedDeparture),
+    plannedArrival,
+    plannedDeparture:
+      stopTime.plannedDeparture === stopTime.plannedArrival
+        ? plannedArrival
+        : formatEpochSeconds(stopTime.plannedDeparture),
     realtimeArrival: formatPrediction(stopTime.predictedArrival),
     realtimeDeparture: formatPrediction(stopTime.predictedDeparture),
     cancelled:

@@ -40,6 +40,8 @@ export class RoutingPool {
       minThreads: settings.ROUTING_WORKERS,
       maxThreads: settings.ROUTING_WORKERS,
       workerData: { timetable, streets } satisfies RoutingSnapshot,
+      // The bundle needs none of the parent's loaders, and a transpiling one would slow it down.
+      execArgv: [],
       recordTiming: false,
       resourceLimits: WORKER_LIMITS,
     });
@@ -52,7 +54,7 @@ export class RoutingPool {
   async runRequest(
     request: RoutingRequest,
     { overlay, alertIndex }: JourneyRealtime,
-  ): Promise<string> {
+  ): Promise<Uint8Array> {
     if (
       this.pendingCount >= this.maxPendingCount &&
       request.type !== 'prepare'
@@ -95,7 +97,7 @@ export class RoutingPool {
   private async runTask(
     request: RoutingRequest,
     attachesRealtime: boolean,
-  ): Promise<string> {
+  ): Promise<Uint8Array> {
     const result = await this.workers.run({
       request,
       realtimeVersion: this.realtimeVersion,
@@ -105,7 +107,7 @@ export class RoutingPool {
       throw new ApiError(...result.error);
     }
     return result.type === 'success'
-      ? result.json
+      ? result.body
       : this.runTask(request, true);
   }
 }

@@ -43,8 +43,8 @@ export function registerJourneyRoutes(
     reply: FastifyReply,
     request: RoutingRequest,
   ): Promise<void> {
-    const json = await getPool().runRequest(request, realtime.getState());
-    await reply.type('application/json; charset=utf-8').send(json);
+    const body = await getPool().runRequest(request, realtime.getState());
+    await reply.type('application/json; charset=utf-8').send(body);
   }
 
   app.get(

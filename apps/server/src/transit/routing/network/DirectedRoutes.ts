@@ -21,6 +21,7 @@ export class DirectedRoutes {
   readonly boarding: StopEvent;
   readonly alighting: StopEvent;
   readonly queue: RouteQueue;
+  private readonly lastMissedRuns: Int32Array;
 
   constructor(
     readonly table: RouteTable,
@@ -30,6 +31,7 @@ export class DirectedRoutes {
     const arrival = { flag: CAN_ALIGHT, times: table.arrivals };
     this.boarding = sign === FORWARD ? departure : arrival;
     this.alighting = sign === FORWARD ? arrival : departure;
+    this.lastMissedRuns = new Int32Array(table.lineIndexes.length);
     this.queue = new RouteQueue(table);
   }
 
@@ -88,14 +90,24 @@ export class DirectedRoutes {
     const position = routeStop - table.routeStopOffsets[route];
     let missedRun = this.getFirstIndex(table.runOffsets, route) - sign;
     let run = endRun;
-    while (missedRun + sign !== run) {
-      const middleRun = (missedRun + run) >> 1;
-      if (this.getTime(event, middleRun, position) < minTime) {
-        missedRun = middleRun;
+    // Consecutive lookups on a route are close in time, so the search gallops from the last result.
+    let pivot = this.lastMissedRuns[route];
+    for (let step = sign; missedRun + sign !== run; step <<= 1) {
+      if (
+        Math.imul(pivot - missedRun, sign) <= 0 ||
+        Math.imul(run - pivot, sign) <= 0
+      ) {
+        pivot = (missedRun + run) >> 1;
+      }
+      if (this.getTime(event, pivot, position) < minTime) {
+        missedRun = pivot;
+        pivot += step;
       } else {
-        run = middleRun;
+        run = pivot;
+        pivot -= step;
       }
     }
+    this.lastMissedRuns[route] = missedRun;
     return this.getNextRun(missedRun, endRun);
   }
 

@@ -72,7 +72,7 @@ export class SearchState {
     ) {
       if (
         opposite === null ||
-        time + opposite.getMinTime(stop, targetRound - round, !isArrival) <= 0
+        opposite.mayReachStop(stop, targetRound - round, 0 - time, !isArrival)
       ) {
         return space.isStopUsable(stop)
           ? targetLimits[targetRound]
@@ -82,9 +82,17 @@ export class SearchState {
     return -UNREACHABLE;
   }
 
-  private getMinTime(stop: number, round: number, isArrival: boolean): number {
+  private mayReachStop(
+    stop: number,
+    round: number,
+    maxTime: number,
+    isArrival: boolean,
+  ): boolean {
     const labels = isArrival ? this.arrivalLabels : this.boardingLabels;
-    return Math.min(labels.getTime(stop, round), this.targetTimes[round]);
+    return (
+      this.targetTimes[round] <= maxTime ||
+      labels.getTime(stop, round) <= maxTime
+    );
   }
 }
 
