@@ -47,7 +47,7 @@ export function createStopOverlay(
           'symbol-sort-key': ['get', 'rank'],
           'icon-image': ['get', 'mode'],
           'icon-size': interpolateByZoom({ 9: 0.75, 14: 1 }),
-          'icon-padding': interpolateByZoom({ 12: 12, 15: 2 }),
+          'icon-padding': interpolateByZoom({ 11: 12, 14: 2 }),
         },
         paint: createLabelPaint(theme),
       },
