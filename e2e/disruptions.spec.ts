@@ -14,7 +14,7 @@ test('acceptance check 11: an active alert is under Current and one starting tom
   phone,
 }) => {
   await phone.launchApp();
-  await getButton(page, 'Disruptions, 2 notices').click();
+  await getButton(page, 'Disruptions, 1 current notice').click();
   const listTexts = getVisibleText(page, /^(Current|Upcoming)$|works at/);
   await expect(listTexts).toHaveText([
     'Current',

@@ -195,3 +195,32 @@ test('a shared connection opens from its link on another phone', async ({
   await phone.openLink('taktline://journey/truncated');
   await expect(getVisibleText(page, /check that it is complete/)).toBeVisible();
 });
+
+test("a connection shared from the current location links to its first stop, not to the rider's position", async ({
+  backend,
+  page,
+  phone,
+}) => {
+  const { lat, lon } = await backend.findStop('North Park');
+  await phone.launchApp({
+    position: { lat: lat + 0.001, lon },
+    link: 'taktline://search?to=University+Hospital',
+  });
+  await getButton(page, /Tram T4.*Bus 31/)
+    .first()
+    .click();
+  let journeyId;
+  await expect(async () => {
+    await getButton(page, 'Share').click();
+    const { value } = (await phone.getState()).systemRequests.at(-1);
+    [, journeyId] = value.match(/taktline:\/\/journey\/([\w-]+)/);
+  }).toPass();
+  expect(await backend.callApi(`/journeys/${journeyId}`)).toMatchObject({
+    journey: { from: { id: 'north-park' }, to: { type: 'address' } },
+  });
+  expect(await backend.callApi(`/journeys/${journeyId}?trim=to`)).toMatchObject(
+    {
+      journey: { to: { id: 'hospital-gate' } },
+    },
+  );
+});

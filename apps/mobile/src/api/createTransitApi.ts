@@ -96,11 +96,12 @@ export function createTransitApi(client: ApiClient) {
         { ...parameters, modes: modes?.join() },
         signal,
       ),
-    getJourney: async (journeyId: string) =>
+    getJourney: async (journeyId: string, parameters?: { trim: string }) =>
       (
         await get(
           JourneyResponseSchema,
           `/journeys/${encodeURIComponent(journeyId)}`,
+          parameters,
         )
       ).journey,
     getDepartures: (parameters: DepartureParameters, signal?: AbortSignal) =>

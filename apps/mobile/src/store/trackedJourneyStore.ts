@@ -10,6 +10,8 @@ const TrackedJourneySchema = v.object({
   to: JourneyEndpointSchema,
   /** Server time at which `journey` was fetched. */
   updatedAtMs: v.number(),
+  /** Server time at which tracking began. */
+  startedAtMs: v.number(),
   /** Identifies the interruption that a notification has already announced. */
   notifiedInterruptionKey: v.nullable(v.string()),
 });

@@ -10,7 +10,8 @@ import { AccountButton } from './AccountButton';
 export function MainActions() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const alertCount = useAlerts().data?.length ?? 0;
+  const alertCount =
+    useAlerts().data?.filter(alert => alert.status === 'current').length ?? 0;
   return (
     <>
       <IconButton

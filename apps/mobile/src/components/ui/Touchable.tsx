@@ -1,3 +1,5 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useContext } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -17,13 +19,17 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
 export function Touchable({
   style,
   pressedStyle,
+  onPress,
   ...pressableProps
 }: TouchableProps) {
   const styles = useStyles(createStyles);
+  const navigation = useContext(NavigationContext);
   return (
     <Pressable
       role="button"
       {...pressableProps}
+      // A screen receives taps until its transition ends, so a double tap would navigate twice.
+      onPress={event => navigation?.isFocused() !== false && onPress?.(event)}
       style={({ pressed }) => [
         styles.base,
         style,

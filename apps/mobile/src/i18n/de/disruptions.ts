@@ -1,7 +1,7 @@
 export const disruptions = {
   title: 'Störungen',
-  titleWithCount_one: 'Störungen, {{count}} Meldung',
-  titleWithCount_other: 'Störungen, {{count}} Meldungen',
+  titleWithCount_one: 'Störungen, {{count}} aktuelle Meldung',
+  titleWithCount_other: 'Störungen, {{count}} aktuelle Meldungen',
   current: 'Aktuell',
   upcoming: 'Demnächst',
   ended: 'Beendet',

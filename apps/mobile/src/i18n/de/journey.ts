@@ -48,6 +48,10 @@ export const tracking = {
   startedWithoutReminders:
     'Sie folgen der Verbindung. Erlauben Sie Mitteilungen, um erinnert zu werden.',
   stopped: 'Sie folgen dieser Verbindung nicht mehr',
+  replaceTitle: 'Stattdessen dieser Verbindung folgen?',
+  replaceMessage:
+    'Sie folgen bereits einer Verbindung mit dem Ziel {{destination}}. Deren Erinnerungen enden.',
+  replace: 'Dieser folgen',
   channel: 'Erinnerungen unterwegs',
   destination: 'Ziel: {{destination}}',
   reminderBody: 'Ihr Ziel: {{destination}}',

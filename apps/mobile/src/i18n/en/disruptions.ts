@@ -1,7 +1,7 @@
 export const disruptions = {
   title: 'Disruptions',
-  titleWithCount_one: 'Disruptions, {{count}} notice',
-  titleWithCount_other: 'Disruptions, {{count}} notices',
+  titleWithCount_one: 'Disruptions, {{count}} current notice',
+  titleWithCount_other: 'Disruptions, {{count}} current notices',
   current: 'Current',
   upcoming: 'Upcoming',
   ended: 'Ended',

@@ -47,6 +47,10 @@ export const tracking = {
   started: 'You will get reminders along the way.',
   startedWithoutReminders: 'Following. Allow notifications to get reminders.',
   stopped: 'No longer following this connection',
+  replaceTitle: 'Follow this connection instead?',
+  replaceMessage:
+    'You are following a connection to {{destination}}. Its reminders will stop.',
+  replace: 'Follow this one',
   channel: 'Journey reminders',
   destination: 'To {{destination}}',
   reminderBody: 'On your way to {{destination}}',

@@ -15,6 +15,7 @@ function createArgs(journey: Journey, elapsedMinutes: number) {
       from,
       to,
       updatedAtMs: nowMs,
+      startedAtMs: SAMPLE_TIME_MS,
       notifiedInterruptionKey: null,
     },
   };

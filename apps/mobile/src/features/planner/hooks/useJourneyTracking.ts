@@ -8,22 +8,26 @@ import { syncJourneyNotifications } from '../tracking/syncJourneyNotifications';
 export function useJourneyTracking() {
   const { t } = useTranslation();
   const services = useAppServices();
-  const { platform, stores } = services;
+  const { clock, platform, stores } = services;
   const { tracked } = useStore(stores.trackedJourney);
 
   async function setTracked(nextTracked: TrackedJourney | null) {
     await stores.trackedJourney.updateState(() => ({ tracked: nextTracked }));
-    await syncJourneyNotifications(services);
+    await syncJourneyNotifications(services, { isNewJourney: true });
   }
 
   return {
     tracked,
     /** Replaces the tracked journey. */
     async trackJourney(
-      details: Omit<TrackedJourney, 'notifiedInterruptionKey'>,
+      details: Omit<TrackedJourney, 'notifiedInterruptionKey' | 'startedAtMs'>,
     ) {
       const permission = await platform.notifications.requestPermission();
-      await setTracked({ ...details, notifiedInterruptionKey: null });
+      await setTracked({
+        ...details,
+        startedAtMs: clock.getTimeMs(),
+        notifiedInterruptionKey: null,
+      });
       if (permission === 'granted') {
         showToast(t('tracking.started'));
       } else {

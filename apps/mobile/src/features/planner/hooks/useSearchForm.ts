@@ -12,7 +12,11 @@ import {
 import type { JourneyEndpoints } from '../../../utils/journeySearch';
 import type { EndpointField } from '../components/EndpointFields';
 import type { SearchFormProps } from '../components/SearchForm';
-import { DEPART_NOW, resolveTimeInput } from '../utils/timeInput';
+import {
+  DEPART_NOW,
+  expireTimeInput,
+  resolveTimeInput,
+} from '../utils/timeInput';
 
 /** A missing field takes its default; null is an empty field. */
 type EndpointInputs = Partial<Record<EndpointField, JourneyEndpoint | null>>;
@@ -27,7 +31,15 @@ export function useSearchForm(
   const nowMs = useServerTime();
   const permission = useLocationPermission();
   const [inputs, setInputs] = useState<EndpointInputs>({});
-  const [timeInput, setTimeInput] = useState(DEPART_NOW);
+  const [timeChange, setTimeChange] = useState({
+    input: DEPART_NOW,
+    changedAtMs: nowMs,
+  });
+  const timeInput = expireTimeInput(
+    timeChange.input,
+    timeChange.changedAtMs,
+    nowMs,
+  );
 
   useEffect(
     () => setInputs(current => ({ ...current, ...chosenEndpoints })),
@@ -77,7 +89,7 @@ export function useSearchForm(
     options: useStore(stores.routingOptions),
     onEditEndpoint: editEndpoint,
     onSwapEndpoints: () => setInputs({ from: to, to: from }),
-    onChangeTimeInput: setTimeInput,
+    onChangeTimeInput: input => setTimeChange({ input, changedAtMs: nowMs }),
     onChangeOptions: changedOptions =>
       stores.routingOptions.updateState(() => changedOptions),
     onSearch: submitSearch,

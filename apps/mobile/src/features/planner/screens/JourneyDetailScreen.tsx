@@ -20,6 +20,7 @@ import { TransferPlanLink } from '../components/TransferPlanLink';
 import { useJourneyDetail } from '../hooks/useJourneyDetail';
 import { useJourneyFares } from '../hooks/useJourneyFares';
 import { useJourneyTracking } from '../hooks/useJourneyTracking';
+import { useShareLink } from '../hooks/useShareLink';
 import { formatShareText } from '../utils/formatShareText';
 import { getAlternativeSearch } from '../utils/interruption';
 import { JourneyDetailView } from './JourneyDetailScreen.view';
@@ -31,12 +32,13 @@ export function JourneyDetailScreen({
   const { t } = useTranslation();
   const { clock, getFormatter, platform, stores } = useAppServices();
   const { query, detail, isTracked } = useJourneyDetail(route.params);
-  const { trackJourney, stopTracking } = useJourneyTracking();
+  const { tracked, trackJourney, stopTracking } = useJourneyTracking();
   const { isStepFree } = useStore(stores.routingOptions);
   const nowMs = useServerTime();
   const status = useDataStatus(query);
   const alertBanner = useAlertBanner(detail?.journey.alertIds);
   const getFare = useJourneyFares();
+  const shareLink = useShareLink(detail);
 
   if (!detail) {
     return (
@@ -81,6 +83,9 @@ export function JourneyDetailScreen({
       nowMs={nowMs}
       isStepFree={isStepFree}
       isTracked={isTracked}
+      otherTrackedDestination={
+        tracked && !isTracked ? getEndpointName(t, tracked.to) : undefined
+      }
       favoriteButton={<ConnectionStar {...endpoints} journeys={[journey]} />}
       notices={
         <>
@@ -94,7 +99,7 @@ export function JourneyDetailScreen({
       onToggleTracking={isTracked ? stopTracking : startTracking}
       onShare={() =>
         platform.links.shareText(
-          formatShareText(t, getFormatter(), journey, endpoints),
+          formatShareText(t, getFormatter(), journey, endpoints, shareLink),
         )
       }
       onShowAlternatives={interruption =>

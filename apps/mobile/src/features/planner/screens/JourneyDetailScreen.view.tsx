@@ -1,21 +1,21 @@
-import Bell from 'lucide-react-native/icons/bell';
-import BellRing from 'lucide-react-native/icons/bell-ring';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, IconButton, Screen } from '../../../components/ui';
+import { IconButton, Screen } from '../../../components/ui';
 import { InterruptionBanner } from '../components/InterruptionBanner';
 import { JourneyHeader } from '../components/JourneyHeader';
 import {
   JourneyTimeline,
   type JourneyTimelineProps,
 } from '../components/timeline/JourneyTimeline';
+import { TrackingChip } from '../components/TrackingChip';
 import { findInterruption, type Interruption } from '../utils/interruption';
 import { getJourneyTimes } from '../utils/journeyTimes';
 
 interface JourneyDetailViewProps extends JourneyTimelineProps {
   nowMs: number;
   isTracked: boolean;
+  otherTrackedDestination?: string;
   /** Follows the share button in the top bar. */
   favoriteButton?: ReactNode;
   /** Precedes the follow button in the header. */
@@ -36,6 +36,7 @@ export function JourneyDetailView({
   journey,
   nowMs,
   isTracked,
+  otherTrackedDestination,
   favoriteButton,
   mapButton,
   notices,
@@ -68,14 +69,10 @@ export function JourneyDetailView({
         <JourneyHeader journey={journey} nowMs={nowMs}>
           {mapButton}
           {canTrack && (
-            <Chip
-              icon={isTracked ? BellRing : Bell}
-              label={t(isTracked ? 'tracking.active' : 'tracking.start')}
-              accessibilityLabel={t(
-                isTracked ? 'tracking.stop' : 'tracking.start',
-              )}
-              isSelected={isTracked}
-              onPress={onToggleTracking}
+            <TrackingChip
+              isTracked={isTracked}
+              otherDestination={otherTrackedDestination}
+              onToggle={onToggleTracking}
             />
           )}
         </JourneyHeader>

@@ -1,14 +1,20 @@
 import type { Journey } from '@taktline/core';
 import { useCallback, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { getQueryErrorCode } from '../../../api/getQueryErrorCode';
 import { getJourneyQuery } from '../../../api/journeyQueries';
 import { CachedDataBanner } from '../../../components/common/CachedDataBanner';
 import { ConnectionStar } from '../../../components/common/favorites/ConnectionStar';
+import { showToast } from '../../../components/modals';
+import { NO_CONNECTION } from '../../../constants/errorCodes';
 import { useAppServices } from '../../../hooks/useAppServices';
 import { useDataStatus } from '../../../hooks/useDataStatus';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useJourneySearch } from '../../../hooks/useJourneySearch';
 import { useRegion } from '../../../hooks/useRegion';
 import { useServerTime } from '../../../hooks/useServerTime';
+import { getErrorMessage } from '../../../i18n/getErrorMessage';
 import type { ScreenProps } from '../../../navigation/types';
 import { DEFAULT_ROUTING_OPTIONS } from '../../../utils/routingOptions';
 import { useJourneyFares } from '../hooks/useJourneyFares';
@@ -22,6 +28,8 @@ export function JourneyResultsScreen({
 }: ScreenProps<'JourneyResults'>) {
   const { from, to, time } = route.params;
   const { api, queryClient, stores } = useAppServices();
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const { timeZone } = useRegion();
   const query = useJourneySearch(route.params);
   const status = useDataStatus(query);
@@ -51,6 +59,16 @@ export function JourneyResultsScreen({
     [api, from, navigation, queryClient, to],
   );
 
+  // The banner that reports a failure may be scrolled out of view.
+  async function loadPage(fetchPage: typeof query.fetchNextPage) {
+    const pageErrorCode = isOnline
+      ? getQueryErrorCode(await fetchPage())
+      : NO_CONNECTION;
+    if (pageErrorCode) {
+      showToast(getErrorMessage(t, pageErrorCode));
+    }
+  }
+
   return (
     <JourneyResultsView
       search={route.params}
@@ -65,7 +83,7 @@ export function JourneyResultsScreen({
         query.hasPreviousPage
           ? {
               isLoading: query.isFetchingPreviousPage,
-              onPress: query.fetchPreviousPage,
+              onPress: () => loadPage(query.fetchPreviousPage),
             }
           : null
       }
@@ -73,7 +91,7 @@ export function JourneyResultsScreen({
         query.hasNextPage
           ? {
               isLoading: query.isFetchingNextPage,
-              onPress: query.fetchNextPage,
+              onPress: () => loadPage(query.fetchNextPage),
             }
           : null
       }

@@ -1,7 +1,7 @@
 import type { Place } from '@taktline/core';
 import Clock from 'lucide-react-native/icons/clock';
 import Star from 'lucide-react-native/icons/star';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { showToast } from '../../../components/modals';
@@ -25,11 +25,6 @@ export function PlaceSearchScreen({
   const { t } = useTranslation();
   const { platform, stores } = useAppServices();
   const { requestPermission } = useLocationPermission();
-  const [text, setText] = useState('');
-  const { search, bestMatch, refetch } = usePlaceSearch(
-    text,
-    target === 'stop' ? 'stop' : undefined,
-  );
   const recentPlaces = useStore(stores.recentPlaces, state => state.places);
   const favoriteStations = useStore(stores.favorites, state => state.stations);
 
@@ -45,6 +40,10 @@ export function PlaceSearchScreen({
       }
     },
     [navigation, stores, target],
+  );
+  const { text, search, changeText, submitText, refetch } = usePlaceSearch(
+    target === 'stop' ? 'stop' : undefined,
+    selectPlace,
   );
 
   async function selectCurrentLocation() {
@@ -94,8 +93,8 @@ export function PlaceSearchScreen({
           },
         },
       ]}
-      onChangeText={setText}
-      onSubmit={() => bestMatch && selectPlace(bestMatch)}
+      onChangeText={changeText}
+      onSubmit={submitText}
       onSelectPlace={selectPlace}
       onSelectCurrentLocation={selectCurrentLocation}
       onRetry={refetch}

@@ -3,6 +3,8 @@ import type { JourneyStep } from './journeySteps';
 
 const START_LEAD_TIME_MS = 5 * MINUTE_MS;
 const ALIGHTING_LEAD_TIME_MS = 2 * MINUTE_MS;
+/** Applies when tracking begins after the regular trigger time. */
+const SHORT_LEAD_TIME_MS = MINUTE_MS;
 /** A reminder that has fired is repeated only after a delay that moves it this far ahead. */
 const MIN_REPEAT_DISTANCE_MS = MINUTE_MS;
 
@@ -15,22 +17,31 @@ interface Reminder {
   triggerTimeMs: number | null;
 }
 
-/** The reminders to schedule, given the ids of those that have not fired yet. */
+interface ReminderContext {
+  nowMs: number;
+  /** When tracking began. */
+  startedAtMs: number;
+  /** False once the reminder has fired. */
+  isPending(id: string): boolean;
+}
+
 export function getJourneyReminders(
   steps: JourneyStep[],
-  nowMs: number,
-  scheduledIds: string[],
+  { nowMs, startedAtMs, isPending }: ReminderContext,
 ): Reminder[] {
   return steps.flatMap((step, stepIndex) => {
     const id = `${REMINDER_ID_PREFIX}${stepIndex}`;
     const hasReminder =
       stepIndex === 0 || step.type === 'transfer' || step.type === 'alight';
-    const triggerTimeMs =
+    const regularTimeMs =
       step.endTimeMs -
       (stepIndex === 0 ? START_LEAD_TIME_MS : ALIGHTING_LEAD_TIME_MS);
+    const triggerTimeMs =
+      regularTimeMs > startedAtMs
+        ? regularTimeMs
+        : step.endTimeMs - SHORT_LEAD_TIME_MS;
     const isRequired =
-      scheduledIds.includes(id) ||
-      triggerTimeMs - nowMs >= MIN_REPEAT_DISTANCE_MS;
+      isPending(id) || triggerTimeMs - nowMs >= MIN_REPEAT_DISTANCE_MS;
     return hasReminder && isRequired && step.endTimeMs > nowMs
       ? [
           {

@@ -28,17 +28,17 @@ function scheduleNotification(
 
 function createReminderContents(
   { clock, getFormatter, i18n: { t }, platform }: AppServices,
-  { journey, to }: TrackedJourney,
-  scheduledIds: string[],
+  { journey, to, startedAtMs }: TrackedJourney,
+  isPending: (id: string) => boolean,
 ): NotificationContent[] {
   const formatter = getFormatter();
   const nowMs = clock.getTimeMs();
   const destination = getEndpointName(t, to);
-  return getJourneyReminders(
-    getJourneySteps(journey, destination),
+  return getJourneyReminders(getJourneySteps(journey, destination), {
     nowMs,
-    scheduledIds,
-  ).map(({ id, step, triggerTimeMs }) => ({
+    startedAtMs,
+    isPending,
+  }).map(({ id, step, triggerTimeMs }) => ({
     id,
     title: describeStep(t, formatter, step),
     body: step.nextLeg
@@ -77,7 +77,10 @@ async function announceInterruption(
 }
 
 /** Makes the notifications match the tracked journey, or cancels them when there is none. */
-export async function syncJourneyNotifications(services: AppServices) {
+export async function syncJourneyNotifications(
+  services: AppServices,
+  { isNewJourney = false } = {},
+) {
   const { notifications } = services.platform;
   const [permission, scheduledIds] = await Promise.all([
     notifications.getPermission(),
@@ -89,7 +92,11 @@ export async function syncJourneyNotifications(services: AppServices) {
       ? services.stores.trackedJourney.getState().tracked
       : null;
   const reminders = tracked
-    ? createReminderContents(services, tracked, scheduledIds)
+    ? createReminderContents(
+        services,
+        tracked,
+        id => isNewJourney || scheduledIds.includes(id),
+      )
     : [];
   const obsoleteIds = scheduledIds.filter(
     id =>

@@ -11,7 +11,6 @@ import {
   describePlatform,
   joinLabels,
 } from '../../../utils/transitLabels';
-import { createJourneyLink } from './createJourneyLink';
 import { describeInterruption, findInterruption } from './interruption';
 import { formatTimeRange } from './journeyLabels';
 import { getJourneyTimes } from './journeyTimes';
@@ -42,12 +41,13 @@ function describeSegment(
   );
 }
 
-/** Plain text that is complete without the app, followed by the deep link. */
+/** Plain text that is complete without the app, followed by `link`. */
 export function formatShareText(
   t: TFunction,
   formatter: Formatter,
   journey: Journey,
   endpoints: JourneyEndpoints,
+  link: string | null,
 ) {
   const getName = (endpoint: JourneyEndpoint) =>
     endpoint.type === 'currentLocation'
@@ -70,7 +70,6 @@ export function formatShareText(
     ...(interruption ? [describeInterruption(t, interruption)] : []),
     '',
     ...timelineLines,
-    '',
-    createJourneyLink(journey.id, endpoints),
+    ...(link ? ['', link] : []),
   ].join('\n');
 }

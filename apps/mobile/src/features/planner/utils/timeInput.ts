@@ -7,6 +7,7 @@ import {
 import type { TimeSelection } from '../../../utils/journeySearch';
 
 const ARRIVAL_ROUNDING_MS = 15 * MINUTE_MS;
+const PAST_TIME_RETENTION_MS = 15 * MINUTE_MS;
 
 /** The state of the planner's time controls. */
 export interface TimeInput {
@@ -16,6 +17,19 @@ export interface TimeInput {
 }
 
 export const DEPART_NOW: TimeInput = { type: 'depart', timeMs: null };
+
+/** A time that has passed reverts to now, unless the rider has only just picked it. */
+export function expireTimeInput(
+  input: TimeInput,
+  changedAtMs: number,
+  nowMs: number,
+): TimeInput {
+  return input.timeMs !== null &&
+    input.timeMs < nowMs &&
+    nowMs - changedAtMs > PAST_TIME_RETENTION_MS
+    ? DEPART_NOW
+    : input;
+}
 
 export function resolveTimeInput(
   { type, timeMs }: TimeInput,

@@ -8,6 +8,7 @@ import type { Snapshot } from '../../snapshot/Snapshot';
 import type { TransitServices } from '../../TransitServices';
 import { JourneyIdSchema } from '../journeyIds';
 import type { RoutingRequest } from '../routingMessages';
+import { TRIM_VALUES, trimJourneyReference } from '../trimJourneyReference';
 import {
   createJourneyQuery,
   JourneyParametersSchema,
@@ -68,10 +69,14 @@ export function registerJourneyRoutes(
       schema: {
         summary: 'One journey with current predictions',
         params: v.object({ id: JourneyIdSchema }),
+        querystring: v.object({ trim: v.optional(v.picklist(TRIM_VALUES)) }),
         response: { 200: JourneyResponseSchema },
       },
     },
-    ({ params }, reply) =>
-      sendResult(reply, { type: 'refresh', reference: params.id }),
+    ({ params, query }, reply) =>
+      sendResult(reply, {
+        type: 'refresh',
+        reference: trimJourneyReference(params.id, query.trim),
+      }),
   );
 }

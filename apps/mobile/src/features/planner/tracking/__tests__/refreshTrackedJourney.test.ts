@@ -39,6 +39,7 @@ beforeEach(async () => {
       from: journey.from,
       to: journey.to,
       updatedAtMs: SAMPLE_TIME_MS,
+      startedAtMs: SAMPLE_TIME_MS - HOUR_MS,
       notifiedInterruptionKey: null,
     },
   }));

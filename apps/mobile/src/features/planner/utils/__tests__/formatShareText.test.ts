@@ -14,10 +14,16 @@ import { formatShareText } from '../formatShareText';
 
 const { t } = createI18n('en');
 const formatLines = (journey, from, to) =>
-  formatShareText(t, createFormatter(t, 'en', SAMPLE_REGION), journey, {
-    from,
-    to,
-  }).split('\n');
+  formatShareText(
+    t,
+    createFormatter(t, 'en', SAMPLE_REGION),
+    journey,
+    {
+      from,
+      to,
+    },
+    'taktline://journey/1',
+  ).split('\n');
 
 test('the text lists every point with its predicted time and ends with the link', () => {
   expect(
@@ -38,7 +44,7 @@ test('the text lists every point with its predicted time and ends with the link'
     '  Walk 140 m',
     '08:33 University Hospital',
     '',
-    `taktline://journey/${SAMPLE_JOURNEYS.disrupted.id}?toName=University%20Hospital`,
+    'taktline://journey/1',
   ]);
 });
 

@@ -1,4 +1,4 @@
-import { resolveTimeInput } from '../timeInput';
+import { DEPART_NOW, expireTimeInput, resolveTimeInput } from '../timeInput';
 
 const parseLocalTime = time => Date.parse(`2027-01-${time}+01:00`);
 const resolveDefaultTime = (type, now) =>
@@ -31,3 +31,14 @@ test.each([
     });
   },
 );
+
+test.each([
+  ['a future time stays', '08T09:00', '08T07:00', false],
+  ['a past time that was just picked stays', '07T06:00', '07T08:10', false],
+  ["yesterday's time reverts to now", '07T08:30', '08T07:00', true],
+])('%s', (_rule, time, now, isExpired) => {
+  const input = { type: 'arrive', timeMs: parseLocalTime(time) };
+  expect(
+    expireTimeInput(input, parseLocalTime('07T08:00'), parseLocalTime(now)),
+  ).toBe(isExpired ? DEPART_NOW : input);
+});

@@ -1,0 +1,40 @@
+import Bell from 'lucide-react-native/icons/bell';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import { useTranslation } from 'react-i18next';
+import { ConfirmedAction } from '../../../components/common/ConfirmedAction';
+import { Chip } from '../../../components/ui';
+
+interface TrackingChipProps {
+  isTracked: boolean;
+  /** The destination of another tracked journey, which this one would replace. */
+  otherDestination?: string;
+  onToggle(): void;
+}
+
+export function TrackingChip({
+  isTracked,
+  otherDestination,
+  onToggle,
+}: TrackingChipProps) {
+  const { t } = useTranslation();
+  return (
+    <ConfirmedAction
+      title={t('tracking.replaceTitle')}
+      message={t('tracking.replaceMessage', {
+        destination: otherDestination ?? '',
+      })}
+      confirmLabel={t('tracking.replace')}
+      onConfirm={onToggle}
+    >
+      {requestConfirmation => (
+        <Chip
+          icon={isTracked ? BellRing : Bell}
+          label={t(isTracked ? 'tracking.active' : 'tracking.start')}
+          accessibilityLabel={t(isTracked ? 'tracking.stop' : 'tracking.start')}
+          isSelected={isTracked}
+          onPress={otherDestination ? requestConfirmation : onToggle}
+        />
+      )}
+    </ConfirmedAction>
+  );
+}
