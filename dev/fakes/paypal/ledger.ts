@@ -39,7 +39,11 @@ export interface LedgerOrder {
   baseUrl: string;
   request: CreateOrderRequest;
   approval?: ApprovalOutcome;
+  /** The issue of a `refused` approval. Defaults to `INSTRUMENT_DECLINED`. */
+  refusalIssue?: string;
   capture?: LedgerCapture;
+  /** Reading the order answers 404, while its capture and refunds stay available. */
+  isArchived?: boolean;
 }
 
 /** Every order by PayPal order id, with the money that moved. */

@@ -74,7 +74,10 @@ export function addCapture(
   const { approval } = order;
   assertRule(!order.capture, 'ORDER_ALREADY_CAPTURED');
   assertRule(approval, 'ORDER_NOT_APPROVED');
-  assertRule(approval !== 'refused', 'INSTRUMENT_DECLINED');
+  assertRule(
+    approval !== 'refused',
+    order.refusalIssue ?? 'INSTRUMENT_DECLINED',
+  );
   if (approval === 'action_required') {
     order.approval = undefined;
     throw new FakePayPalError(422, 'PAYER_ACTION_REQUIRED', [

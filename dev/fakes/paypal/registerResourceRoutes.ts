@@ -50,9 +50,12 @@ export function registerResourceRoutes(
   );
 
   app.get('/v2/checkout/orders/:id', { schema: { params } }, (request, reply) =>
-    faults.runOperation('read', reply, () =>
-      representOrder(requireResource(ledger.get(request.params.id))),
-    ),
+    faults.runOperation('read', reply, () => {
+      const order = ledger.get(request.params.id);
+      return representOrder(
+        requireResource(order?.isArchived ? undefined : order),
+      );
+    }),
   );
 
   app.post(

@@ -20,6 +20,9 @@ export const WebhookSignatureSchema = v.pipe(
 );
 export type WebhookSignature = v.InferOutput<typeof WebhookSignatureSchema>;
 
+const REVERSAL_EVENT_TYPE = 'PAYMENT.CAPTURE.REVERSED';
+const REFUND_EVENT_TYPES = ['PAYMENT.CAPTURE.REFUNDED', REVERSAL_EVENT_TYPE];
+
 const IdSchema = v.optional(v.string());
 
 /** An order, a capture or a refund, depending on the event. */
@@ -38,7 +41,7 @@ export const WebhookEventSchema = v.pipe(
   v.object({ event_type: v.string(), resource: ResourceSchema }),
   v.transform(({ event_type: eventType, resource }) => {
     const parentLink = resource.links.find(link => link.rel === 'up');
-    const isReversal = eventType === 'PAYMENT.CAPTURE.REVERSED';
+    const isRefund = REFUND_EVENT_TYPES.includes(eventType);
     const refund = v.safeParse(PayPalRefundSchema, resource);
     return {
       /** Candidates for the PayPal order id or the capture id that the event is about. */
@@ -48,8 +51,9 @@ export const WebhookEventSchema = v.pipe(
         resource.supplementary_data?.related_ids?.order_id,
         parentLink?.href.split('/').at(-1),
       ].filter(id => id !== undefined),
-      isRefund: isReversal || eventType === 'PAYMENT.CAPTURE.REFUNDED',
-      reversal: isReversal && refund.success ? refund.output : undefined,
+      isRefund,
+      isReversal: eventType === REVERSAL_EVENT_TYPE,
+      refund: isRefund && refund.success ? refund.output : undefined,
     };
   }),
 );

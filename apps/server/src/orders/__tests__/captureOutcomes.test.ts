@@ -25,6 +25,18 @@ test.each([
 });
 
 test.each([
+  ['PAYER_ACCOUNT_LOCKED_OR_CLOSED', 'failed'],
+  ['DUPLICATE_INVOICE_ID', 'pending'],
+])('the capture issue %s leaves the order %s', async (issue, status) => {
+  const rider = await fixture.signInRider();
+  const checkout = await rider.createOrder(SINGLE_CART);
+  const { id, paymentId } = checkout.order;
+  fixture.server.paypal.ledger.get(paymentId).refusalIssue = issue;
+  await submitApproval(checkout, 'refused');
+  expect((await rider.getOrder(id)).order.status).toBe(status);
+});
+
+test.each([
   ['COMPLETED', 'paid', 2],
   ['DECLINED', 'failed', 0],
 ])(

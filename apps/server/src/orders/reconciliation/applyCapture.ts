@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Transaction } from 'sequelize';
 import type { OrderRow } from '../../database/models/orderModel';
 import type { RefundRow } from '../../database/models/refundModel';
@@ -47,6 +48,23 @@ async function settleCharge(
   return createRefund(context, order, { reason }, transaction);
 }
 
+/**
+ * Keeps the order under reconciliation while PayPal decides. The rejection of a
+ * concurrent request may have cleared the marker or closed the order.
+ */
+function getUndecidedCaptureFields(order: OrderRow, now: Date) {
+  const lacksMarker =
+    order.status === 'pending' && order.captureRequestId === null;
+  return {
+    captureAttemptedAt: now,
+    nextAttemptAt: order.nextAttemptAt ?? now,
+    ...(lacksMarker && {
+      captureRequestId: randomUUID(),
+      captureStartedAt: order.captureAttemptedAt ?? now,
+    }),
+  };
+}
+
 /** Applies a capture as PayPal reported it. Repeated and stale reports change nothing. */
 export async function applyCapture(
   context: OrderContext,
@@ -65,6 +83,10 @@ export async function applyCapture(
     if (isDeclinedCapture(capture)) {
       await order.update({ captureRequestId: null }, { transaction });
       await closeOrder(context, orderId, 'payment_refused', transaction);
+    } else {
+      await order.update(getUndecidedCaptureFields(order, context.getNow()), {
+        transaction,
+      });
     }
     return null;
   });

@@ -1,31 +1,26 @@
 import type { OrderRow } from '../../database/models/orderModel';
-import type { PayPalRefund } from '../../payments/payPalSchemas';
 import { lockOrder } from '../lockOrder';
 import type { PaymentContext } from '../OrderContext';
 import { createRefund } from './createRefund';
+import { fetchPayPalRefunds, type RefundReport } from './fetchPayPalRefunds';
 import { revokeOrderTickets } from './revokeOrderTickets';
 
 /**
  * Records what PayPal has paid back. Whatever exceeds the stored refunds was
  * started at PayPal; comparing sums keeps the webhook of a refund of our own,
  * however early it arrives, from counting as such.
- *
- * `reversal` comes from a verified webhook, since PayPal's order may not list it.
  */
 export async function syncRefunds(
   context: PaymentContext,
   { id: orderId, paymentId }: OrderRow,
-  reversal?: PayPalRefund,
+  report?: RefundReport,
 ): Promise<void> {
-  const { getNow, models, paypal, sequelize } = context;
-  const payment = paymentId === null ? null : await paypal.getOrder(paymentId);
-  const paypalRefunds = [
-    ...(payment?.refunds ?? []).filter(({ id }) => id !== reversal?.id),
-    ...(reversal ? [{ ...reversal, status: 'COMPLETED' }] : []),
-  ];
-  const returnedCents = paypalRefunds
-    .filter(({ status }) => status === 'COMPLETED')
-    .reduce((sumCents, { amount }) => sumCents + amount.cents, 0);
+  const { getNow, models, sequelize } = context;
+  const { paypalRefunds, returnedCents } = await fetchPayPalRefunds(
+    context,
+    { orderId, paymentId },
+    report,
+  );
 
   await sequelize.transaction(async transaction => {
     const order = await lockOrder(context, orderId, transaction);

@@ -41,7 +41,7 @@ async function verifyEvent(
 /** Events may repeat or arrive out of order: each only triggers idempotent reads of PayPal's state. */
 async function processEvent(
   context: OrderContext,
-  { isRefund, relatedIds, reversal }: v.InferOutput<typeof WebhookEventSchema>,
+  { isRefund, relatedIds, ...report }: v.InferOutput<typeof WebhookEventSchema>,
 ): Promise<void> {
   const order = await context.models.Order.findOne({
     where: { [Op.or]: { paymentId: relatedIds, captureId: relatedIds } },
@@ -50,7 +50,7 @@ async function processEvent(
     await reconcileOrder(context, order);
   }
   if (order && isRefund) {
-    await syncRefunds(context, order, reversal);
+    await syncRefunds(context, order, report);
   }
 }
 
