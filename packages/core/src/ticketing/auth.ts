@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { ProfileSchema } from './profile';
+import { removeCodeSeparators } from './removeCodeSeparators';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_VALIDITY_MINUTES = 10;
@@ -8,6 +9,8 @@ const EMAIL_MESSAGE = 'Expected an email address';
 
 export const EmailSchema = v.pipe(
   v.string(),
+  // An address copied from a contact card carries direction marks.
+  v.transform(email => email.replace(/\p{Cf}/gu, '')),
   v.trim(),
   v.toLowerCase(),
   v.maxLength(MAX_EMAIL_LENGTH, EMAIL_MESSAGE),
@@ -18,7 +21,7 @@ export const EmailSchema = v.pipe(
 
 export const SignInCodeSchema = v.pipe(
   v.string(),
-  v.transform(code => code.normalize('NFKC').replace(/[\s-]/g, '')),
+  v.transform(removeCodeSeparators),
   v.regex(
     new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`),
     `Expected ${SIGN_IN_CODE_LENGTH} digits`,

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { InstantSchema, IntegerSchema } from '../common';
+import { removeCodeSeparators } from './removeCodeSeparators';
 
 export const MAX_CART_LINES = 20;
 export const MAX_ITEM_QUANTITY = 9;
@@ -16,10 +17,7 @@ export type CartItem = v.InferOutput<typeof CartItemSchema>;
 
 /** Codes ignore case, spaces and hyphens, including typographic ones. */
 export function normalizeVoucherCode(code: string): string {
-  return code
-    .normalize('NFKC')
-    .replace(/[\s\u00ad\u200b\u2010-\u2015\u2212-]/g, '')
-    .toUpperCase();
+  return removeCodeSeparators(code).toUpperCase();
 }
 
 export const CartRequestSchema = v.object({

@@ -4,6 +4,7 @@ import {
   EmailSchema,
   HolderNameSchema,
   matchPaymentRedirect,
+  normalizeVoucherCode,
   SignInCodeSchema,
 } from '..';
 
@@ -34,6 +35,14 @@ test.each([
   'a@example.org\r\nBcc: b@example.org',
 ])('the address %j is refused', email => {
   expect(v.is(EmailSchema, email)).toBe(false);
+});
+
+test('pasted addresses and codes may hold invisible characters and typographic dashes', () => {
+  expect(v.parse(EmailSchema, '\u202arider@example.org\u202c ')).toBe(
+    'rider@example.org',
+  );
+  expect(v.parse(SignInCodeSchema, '\u202d012\u2013345\u202c')).toBe('012345');
+  expect(normalizeVoucherCode('\u200eab\u2060c\u2013d')).toBe('ABCD');
 });
 
 test('a sign-in code may have separators and full-width digits', () => {
