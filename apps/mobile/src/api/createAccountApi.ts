@@ -4,7 +4,7 @@ import {
   type ProfileUpdate,
 } from '@taktline/core';
 import * as v from 'valibot';
-import type { ApiClient } from './createApiClient';
+import { createAuthorizationHeader, type ApiClient } from './createApiClient';
 
 export function createAccountApi({ request }: ApiClient) {
   return {
@@ -20,8 +20,13 @@ export function createAccountApi({ request }: ApiClient) {
         url: '/auth/verify',
         data: { email, code },
       }),
-    revokeSession: () =>
-      request(v.unknown(), { method: 'POST', url: '/auth/sign-out', data: {} }),
+    revokeSession: (token: string) =>
+      request(v.unknown(), {
+        method: 'POST',
+        url: '/auth/sign-out',
+        headers: createAuthorizationHeader(token),
+        data: {},
+      }),
     getProfile: async () =>
       (await request(ProfileResponseSchema, { url: '/profile' })).profile,
     updateProfile: async (data: ProfileUpdate) =>

@@ -86,16 +86,20 @@ export function createApiClient({
   };
 }
 
-/** Adds the bearer token. Transit requests use the plain client, so searches are never linked to an account. */
+export function createAuthorizationHeader(token: string) {
+  return { Authorization: `Bearer ${token}` };
+}
+
+/** Adds the bearer token unless the request has its own. Transit requests use the plain client, so searches are never linked to an account. */
 export function authorizeApiClient(
   client: ApiClient,
   { getToken, onTokenRejected }: Authorization,
 ): ApiClient {
   return {
     async request(responseSchema, config) {
-      const token = getToken();
+      const token = config.headers?.Authorization ? null : getToken();
       const headers = token
-        ? { ...config.headers, Authorization: `Bearer ${token}` }
+        ? { ...config.headers, ...createAuthorizationHeader(token) }
         : config.headers;
       try {
         return await client.request(responseSchema, { ...config, headers });

@@ -1,3 +1,4 @@
+import { useTokenRevocation } from '../features/account/hooks/useTokenRevocation';
 import { useAlertNotifications } from '../features/favorites/hooks/useAlertNotifications';
 import { useMapFileUpdates } from '../features/map/hooks/useMapFileUpdates';
 import { useTrackedJourneyRefresh } from '../features/planner/hooks/useTrackedJourneyRefresh';
@@ -13,6 +14,7 @@ export function AppEffects() {
   useMapFileUpdates();
   useTicketDataEffect(updateWidget);
   useTicketSync();
+  useTokenRevocation();
   useTrackedJourneyRefresh();
   return null;
 }

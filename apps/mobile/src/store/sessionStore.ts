@@ -12,7 +12,9 @@ export function createSessionStore(secureStorage: KeyValueStorage) {
     schema: v.object({
       token: v.nullable(v.string()),
       profile: v.nullable(ProfileSchema),
+      /** Tokens that were signed out on the device and are still valid on the server. */
+      unrevokedTokens: v.optional(v.array(v.string()), []),
     }),
-    initialState: { token: null, profile: null },
+    initialState: { token: null, profile: null, unrevokedTokens: [] },
   });
 }

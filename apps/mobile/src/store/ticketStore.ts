@@ -12,6 +12,8 @@ import { createPersistedStore } from './createPersistedStore';
 const MAX_ENDED_TICKETS = 50;
 
 const StoredTicketsSchema = v.object({
+  /** The account that owns the tickets. */
+  userId: v.fallback(v.nullable(v.string()), null),
   // One invalid entry must not cost the other tickets.
   tickets: v.pipe(
     v.array(v.unknown()),
@@ -28,7 +30,7 @@ export function createTicketStore(secureStorage: KeyValueStorage) {
     key: 'tickets',
     version: 1,
     schema: StoredTicketsSchema,
-    initialState: { tickets: [], directions: {} },
+    initialState: { userId: null, tickets: [], directions: {} },
   });
 }
 
@@ -57,6 +59,7 @@ export function mergeTickets(
     ...stored.directions,
   });
   return {
+    ...stored,
     tickets: [...ticketsById.values()],
     directions: Object.fromEntries(
       directionEntries.filter(([ticketId]) => ticketsById.has(ticketId)),

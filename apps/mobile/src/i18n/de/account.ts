@@ -17,6 +17,9 @@ export const account = {
   resendCode: 'Neuen Code senden',
   codeResent: 'Ein neuer Code ist unterwegs',
   changeEmail: 'Andere Adresse verwenden',
+  switchWarning:
+    'Die Tickets eines anderen Kontos werden von diesem Telefon entfernt',
+  switchWarningHint: 'Nach einer Anmeldung als {{email}} sind sie wieder da.',
   profileTitle: 'Profil',
   profile: 'Name und Geburtstag',
   nameMissing: 'Noch kein Name',

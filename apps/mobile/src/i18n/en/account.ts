@@ -17,6 +17,8 @@ export const account = {
   resendCode: 'Send a new code',
   codeResent: 'A new code is on its way',
   changeEmail: 'Use another address',
+  switchWarning: 'This removes another account’s tickets from this phone',
+  switchWarningHint: 'They come back when you sign in as {{email}}.',
   profileTitle: 'Profile',
   profile: 'Name and date of birth',
   nameMissing: 'No name yet',

@@ -1,4 +1,6 @@
 import type { ProfileUpdate } from '@taktline/core';
+import { getErrorCode } from '../../api/ApiError';
+import { removeOrderedUnits } from '../../store/cartLines';
 import type { OrderTracker } from './createOrderTracker';
 import type { TicketingContext } from './TicketingContext';
 
@@ -6,21 +8,52 @@ export function createAccountService(
   { api, stores }: TicketingContext,
   tracker: OrderTracker,
 ) {
-  async function clearAccountData() {
+  async function clearAccountData(unrevokedToken: string | null) {
+    // Their success would go unseen, and the next Pay would order the same units again.
+    const capturingOrders = stores.checkout
+      .getState()
+      .trackedOrders.filter(
+        order => order.status === 'pending' && order.paymentInProgress,
+      );
     await Promise.all([
-      stores.session.updateState(stores.session.getInitialState),
+      stores.session.updateState(({ unrevokedTokens }) => ({
+        token: null,
+        profile: null,
+        unrevokedTokens: unrevokedTokens.concat(unrevokedToken ?? []),
+      })),
       stores.tickets.updateState(stores.tickets.getInitialState),
+      stores.cart.updateState(cart => ({
+        ...capturingOrders.reduce(removeOrderedUnits, cart),
+        voucher: null,
+      })),
       tracker.clearOrders(),
     ]);
   }
 
+  async function revokeToken(token: string) {
+    await api.account.revokeSession(token).catch(error => {
+      if (getErrorCode(error) !== 'unauthorized') {
+        throw error;
+      }
+    });
+    await stores.session.updateState(({ unrevokedTokens }) => ({
+      unrevokedTokens: unrevokedTokens.filter(other => other !== token),
+    }));
+  }
+
   return {
-    /** Keeps the stored tickets, also those of another account whose session has expired. */
+    /** Removes the tickets and orders of any other account. */
     async signIn(email: string, code: string) {
       const session = await api.account.verifySignInCode(email, code);
-      if (stores.session.getState().profile?.uid !== session.profile.uid) {
+      const userId = session.profile.uid;
+      if (stores.session.getState().profile?.uid !== userId) {
         await tracker.clearOrders();
       }
+      await stores.tickets.updateState(stored =>
+        stored.userId === userId
+          ? {}
+          : { ...stores.tickets.getInitialState(), userId },
+      );
       await stores.session.updateState(() => session);
     },
     async updateProfile(update: ProfileUpdate) {
@@ -35,14 +68,16 @@ export function createAccountService(
         state.profile === previousProfile ? { profile } : {},
       );
     },
-    /** Works offline: the token is then deleted without being revoked. */
-    async signOut() {
-      api.account.revokeSession().catch(() => null);
-      await clearAccountData();
+    /** Works offline; `revokeTokens` ends the session on the server. */
+    signOut: () => clearAccountData(stores.session.getState().token),
+    async revokeTokens() {
+      await Promise.all(
+        stores.session.getState().unrevokedTokens.map(revokeToken),
+      );
     },
     async deleteAccount() {
       await api.account.deleteProfile();
-      await clearAccountData();
+      await clearAccountData(null);
     },
   };
 }

@@ -80,7 +80,10 @@ export function createCheckout(
       );
   }
 
-  async function submitOrder(request: OrderRequest) {
+  async function submitOrder(
+    request: OrderRequest,
+    earlierAttempt: CheckoutAttempt | null = null,
+  ) {
     // An unread store may hold the key of an open order.
     if (!(await stores.checkout.hydrate())) {
       throw new ApiError(
@@ -88,7 +91,7 @@ export function createCheckout(
         'The checkout state could not be read',
       );
     }
-    const { attempt } = stores.checkout.getState();
+    const attempt = stores.checkout.getState().attempt ?? earlierAttempt;
     const response = attempt && (await sendAttempt(request, attempt));
     return response && !needsNewOrder(response)
       ? response
@@ -127,8 +130,11 @@ export function createCheckout(
   }
 
   return {
-    submitOrder: (request: OrderRequest) =>
-      runExclusively(() => submitOrder(request)),
+    submitOrder(request: OrderRequest) {
+      // A queued operation may find this attempt paid, and `request` would then order its cart again.
+      const { attempt } = stores.checkout.getState();
+      return runExclusively(() => submitOrder(request, attempt));
+    },
     abortPayment: (orderId: string) =>
       runExclusively(() => cancelUnapprovedOrder(orderId)),
     /** Orders again only if `orderId` has ended without tickets. `request` defaults to that order's content. */

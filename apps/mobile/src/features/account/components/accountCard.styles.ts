@@ -1,14 +1,8 @@
 import { StyleSheet } from 'react-native';
 import type { Theme } from '../../../theme';
 
-export const createStyles = ({ colors, radius, spacing }: Theme) =>
+export const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     card: { gap: spacing.lg },
     group: { gap: spacing.xs },
-    texts: { flex: 1 },
-    avatar: {
-      padding: spacing.md,
-      borderRadius: radius.pill,
-      backgroundColor: colors.primaryTint,
-    },
   });

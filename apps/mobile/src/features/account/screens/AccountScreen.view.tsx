@@ -17,9 +17,9 @@ import {
 } from '../../../components/ui';
 import type { SessionStatus } from '../../../hooks/useSession';
 import { useStyles } from '../../../theme';
-import { createStyles } from '../components/accountCard.styles';
 import { IntroCard } from '../components/IntroCard';
 import { SessionActions } from '../components/SessionActions';
+import { createStyles } from './AccountScreen.styles';
 
 interface AccountViewProps {
   status: SessionStatus;

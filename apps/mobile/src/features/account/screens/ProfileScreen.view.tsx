@@ -4,7 +4,7 @@ import { HolderNameField } from '../../../components/common/HolderNameField';
 import { ConfirmationModal } from '../../../components/modals';
 import { Button, Card, Screen, TextField } from '../../../components/ui';
 import { useStyles } from '../../../theme';
-import { createStyles } from '../components/accountCard.styles';
+import { createStyles } from './ProfileScreen.styles';
 
 interface FormField {
   value: string;
@@ -50,7 +50,7 @@ export function ProfileView({
       onBack={handlers.onBack}
       footer={footer}
     >
-      <Card style={styles.card}>
+      <Card style={styles.form}>
         <HolderNameField {...nameField} onSubmitEditing={handlers.onSave} />
         <TextField
           label={t('account.birthDate')}

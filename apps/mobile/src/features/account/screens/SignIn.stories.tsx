@@ -47,3 +47,7 @@ export const WrongCode: Story = {
     errorCode: 'code_invalid',
   },
 };
+
+export const OtherAccount: Story = {
+  args: { recipient: 'other@example.org', replacedEmail: SAMPLE_PROFILE.email },
+};

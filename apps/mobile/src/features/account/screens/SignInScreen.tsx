@@ -7,13 +7,16 @@ import { getErrorCode } from '../../../api/ApiError';
 import { showToast } from '../../../components/modals';
 import { useAppServices } from '../../../hooks/useAppServices';
 import { useSession } from '../../../hooks/useSession';
+import { useTicketGroups } from '../../../hooks/useTicketGroups';
 import type { ScreenProps } from '../../../navigation/types';
 import { SignInView } from './SignInScreen.view';
 
 export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation();
   const { api, ticketing } = useAppServices();
-  const [email, setEmail] = useState(useSession().profile?.email ?? '');
+  const storedEmail = useSession().profile?.email;
+  const { groups } = useTicketGroups();
+  const [email, setEmail] = useState(storedEmail ?? '');
   const [code, setCode] = useState('');
   const [recipient, setRecipient] = useState<string | null>(null);
   const [errorCode, setErrorCode] = useState<string | null>(null);
@@ -35,7 +38,8 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
   });
   const verification = useMutation({
     ...errorHandlers,
-    mutationFn: (digits: string) => ticketing.account.signIn(email, digits),
+    mutationFn: (digits: string) =>
+      ticketing.account.signIn(recipient ?? email, digits),
   });
 
   function sendCode() {
@@ -61,11 +65,16 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
     return result.success;
   }
 
+  const removesTickets =
+    recipient !== storedEmail &&
+    groups.valid.length + groups.upcoming.length > 0;
+
   return (
     <SignInView
       email={email}
       code={code}
       recipient={recipient}
+      replacedEmail={removesTickets ? storedEmail : undefined}
       errorCode={errorCode}
       isSending={codeRequest.isPending}
       isVerifying={verification.isPending}

@@ -2,7 +2,7 @@ import { SIGN_IN_CODE_VALIDITY_MINUTES } from '@taktline/core';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
-import { Button, Screen, TextField } from '../../../components/ui';
+import { Banner, Button, Screen, TextField } from '../../../components/ui';
 import { getErrorMessage } from '../../../i18n/getErrorMessage';
 import { IntroCard } from '../components/IntroCard';
 
@@ -11,6 +11,8 @@ interface SignInViewProps {
   code: string;
   /** The address to which a code was sent; null on the first step. */
   recipient: string | null;
+  /** The address of another account whose unexpired tickets this sign-in removes from the device. */
+  replacedEmail?: string;
   errorCode: string | null;
   isSending: boolean;
   isVerifying: boolean;
@@ -61,6 +63,7 @@ function EmailStep({
 function CodeStep({
   code,
   recipient,
+  replacedEmail,
   errorCode,
   isSending,
   isVerifying,
@@ -69,6 +72,12 @@ function CodeStep({
   const { t } = useTranslation();
   return (
     <>
+      {replacedEmail ? (
+        <Banner
+          title={t('account.switchWarning')}
+          message={t('account.switchWarningHint', { email: replacedEmail })}
+        />
+      ) : null}
       <IntroCard
         title={t('account.codeTitle')}
         message={t('account.codeIntro', {

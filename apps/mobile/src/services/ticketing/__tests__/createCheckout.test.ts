@@ -67,6 +67,14 @@ test.each([
   },
 );
 
+test('Pay tapped while the closed payment page is being checked does not order a paid cart again', async () => {
+  await app.submitCart();
+  app.server.updateOrder('order-1', { status: 'paid' });
+  await Promise.all([app.checkout.abortPayment('order-1'), app.submitCart()]);
+  expect(app.getOrderStatuses()).toEqual(['paid']);
+  expect(app.stores.checkout.getState().attempt).toBeNull();
+});
+
 test('an unseen success whose ticket has expired does not block a new purchase', async () => {
   await app.submitCart();
   app.server.updateOrder('order-1', { status: 'paid' });
