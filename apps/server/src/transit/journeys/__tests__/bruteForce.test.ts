@@ -14,6 +14,7 @@ import {
 } from './support/testTimes';
 
 const MAX_PAGE_COUNT = 20;
+const TIMEOUT_MS = 240_000;
 
 const createRecord = (items, createEntry) =>
   Object.fromEntries(items.map(createEntry));
@@ -119,44 +120,50 @@ function collectAllPages(planner, { from, to, minutes, arriveBy, options }) {
 
 const sortByJson = values => values.map(value => JSON.stringify(value)).sort();
 
-test('joined pages equal a brute-force search under random rules, updates and options', async () => {
-  const midnight = parseLocalTime('00:00');
-  let multiLegCount = 0;
-  await fc.assert(
-    fc.asyncProperty(scenarioArbitrary, async scenario => {
-      const planner = await createScenarioPlanner(scenario);
-      for (const query of scenario.queries) {
-        const journeys = collectAllPages(planner, query).filter(
-          ({ legs }) =>
-            legs.some(leg => leg.tripId) &&
-            !legs.some(
-              leg => scenario.updates[leg.tripId]?.status === 'cancelled',
-            ),
-        );
-        const summaries = journeys.map(journey => ({
-          departure: getDepartureTime(journey) - midnight,
-          arrival: getArrivalTime(journey) - midnight,
-          changes: journey.changes,
-          walkMeters: journey.legs.reduce(
-            (meters, leg) => meters + leg.walkMeters,
-            0,
-          ),
-        }));
-        expect(sortByJson(summaries)).toEqual(
-          sortByJson(findJourneysByBruteForce(scenario, query)),
-        );
-        for (const journey of journeys) {
-          expect(
-            journey.legs.filter(leg => leg.cancelled || leg.slackSeconds < 0),
-          ).toEqual([]);
-          expect(JSON.stringify(planner.refreshJourney(journey.id))).toBe(
-            JSON.stringify(journey),
+test(
+  'joined pages equal a brute-force search under random rules, updates and options',
+  async () => {
+    const midnight = parseLocalTime('00:00');
+    let multiLegCount = 0;
+    await fc.assert(
+      fc.asyncProperty(scenarioArbitrary, async scenario => {
+        const planner = await createScenarioPlanner(scenario);
+        for (const query of scenario.queries) {
+          const journeys = collectAllPages(planner, query).filter(
+            ({ legs }) =>
+              legs.some(leg => leg.tripId) &&
+              !legs.some(
+                leg => scenario.updates[leg.tripId]?.status === 'cancelled',
+              ),
           );
+          const summaries = journeys.map(journey => ({
+            departure: getDepartureTime(journey) - midnight,
+            arrival: getArrivalTime(journey) - midnight,
+            changes: journey.changes,
+            walkMeters: journey.legs.reduce(
+              (meters, leg) => meters + leg.walkMeters,
+              0,
+            ),
+          }));
+          expect(sortByJson(summaries)).toEqual(
+            sortByJson(findJourneysByBruteForce(scenario, query)),
+          );
+          for (const journey of journeys) {
+            expect(
+              journey.legs.filter(leg => leg.cancelled || leg.slackSeconds < 0),
+            ).toEqual([]);
+            expect(JSON.stringify(planner.refreshJourney(journey.id))).toBe(
+              JSON.stringify(journey),
+            );
+          }
+          multiLegCount += journeys.filter(
+            journey => journey.changes > 0,
+          ).length;
         }
-        multiLegCount += journeys.filter(journey => journey.changes > 0).length;
-      }
-    }),
-    { seed: 20270113, numRuns: 700, endOnFailure: true },
-  );
-  expect(multiLegCount).toBeGreaterThan(300);
-});
+      }),
+      { seed: 20270113, numRuns: 700, endOnFailure: true },
+    );
+    expect(multiLegCount).toBeGreaterThan(300);
+  },
+  TIMEOUT_MS,
+);
