@@ -1,5 +1,6 @@
 import { TRANSIT_MODES, type Line, type StopTime } from '@taktline/core';
 import { formatEpochSeconds, formatPrediction } from './formatEpochSeconds';
+import { getStopTexts } from './getStopTexts';
 import { isStopClosed } from './isStopClosed';
 import type { RealtimeOverlay } from './RealtimeOverlay';
 import { NO_INDEX } from './sharedArrays';
@@ -41,22 +42,22 @@ export function createStopTimeRecord(
   position: number,
   event: 'arrival' | 'departure' = 'departure',
 ): StopTime {
-  const { ids, platformCodes } = timetable.stops;
   const stopTime = trip.stopTimes[position];
   const { stopIndex, plannedStopIndex } = stopTime;
+  const { stopId, name, platform } = getStopTexts(timetable, stopIndex);
   const eventTime =
     event === 'arrival'
       ? (stopTime.predictedArrival ?? stopTime.plannedArrival)
       : (stopTime.predictedDeparture ?? stopTime.plannedDeparture);
   const plannedArrival = formatEpochSeconds(stopTime.plannedArrival);
   return {
-    stopId: getString(ids, stopIndex),
-    name: getStopName(timetable, stopIndex),
-    platform: getString(platformCodes, stopIndex) || null,
+    stopId,
+    name,
+    platform,
     plannedPlatform:
       plannedStopIndex === stopIndex
         ? null
-        : getString(platformCodes, plannedStopIndex) || null,
+        : getStopTexts(timetable, plannedStopIndex).platform,
     plannedArrival,
     plannedDeparture:
       stopTime.plannedDeparture === stopTime.plannedArrival

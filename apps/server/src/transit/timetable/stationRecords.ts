@@ -1,4 +1,5 @@
 import type { Coordinates, Place } from '@taktline/core';
+import { getStopTexts } from './getStopTexts';
 import { listModes } from './modeMasks';
 import { NO_INDEX } from './sharedArrays';
 import { findIdIndex, getString } from './stringTable';
@@ -10,11 +11,8 @@ export function findStationIndex({ stops }: Timetable, stopId: string): number {
   return stopIndex === NO_INDEX ? NO_INDEX : stops.stationIndexes[stopIndex];
 }
 
-export function getStopName(
-  { stops, stations }: Timetable,
-  stopIndex: number,
-): string {
-  return getString(stations.names, stops.stationIndexes[stopIndex]);
+export function getStopName(timetable: Timetable, stopIndex: number): string {
+  return getStopTexts(timetable, stopIndex).name;
 }
 
 /** Falls back to the station's position, then to 0, 0: JSON has no NaN. */

@@ -20,8 +20,8 @@ export class StopLabels {
       { length: ROUND_COUNT },
       () => new Int32Array(stopCount),
     );
-    this.markedStops = new Int32Array(stopCount);
-    this.previousTimes = new Int32Array(stopCount);
+    this.markedStops = new Int32Array(stopCount + 1);
+    this.previousTimes = new Int32Array(stopCount + 1);
     this.isMarked = new Uint8Array(stopCount);
   }
 
@@ -71,11 +71,11 @@ export class StopLabels {
     return time;
   }
 
+  /** Always writes the next entry and keeps it only for a new stop, which avoids an unpredictable branch. */
   markStop(stop: number, previousTime: number): void {
-    if (this.isMarked[stop] === 0) {
-      this.isMarked[stop] = 1;
-      this.previousTimes[this.markedCount] = previousTime;
-      this.markedStops[this.markedCount++] = stop;
-    }
+    this.markedStops[this.markedCount] = stop;
+    this.previousTimes[this.markedCount] = previousTime;
+    this.markedCount += 1 - this.isMarked[stop];
+    this.isMarked[stop] = 1;
   }
 }

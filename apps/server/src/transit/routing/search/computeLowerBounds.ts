@@ -3,8 +3,7 @@ import { UNREACHABLE } from '../getTransferSeconds';
 import type { DirectedNetwork } from '../network/Network';
 import type { RangeQuery } from './RangeQuery';
 
-/** Stations farther than the targets by this factor prune no better with an exact value. */
-const RADIUS_FACTOR = 1.25;
+/** For stations this much farther than the target, an exact bound prunes no better. */
 const RADIUS_MARGIN_SECONDS = 300;
 
 const queue = new FlatQueue<number>();
@@ -42,8 +41,7 @@ export function computeLowerBounds(
       continue;
     }
     if (station === targetStation) {
-      radiusSeconds =
-        (stationSeconds * RADIUS_FACTOR + RADIUS_MARGIN_SECONDS) | 0;
+      radiusSeconds = stationSeconds + RADIUS_MARGIN_SECONDS;
     }
     for (let layer = 0; layer < stationGraphs.length; layer++) {
       const { offsets, targets: neighbors, seconds } = stationGraphs[layer];
