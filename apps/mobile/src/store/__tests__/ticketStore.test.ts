@@ -39,5 +39,9 @@ test('one invalid stored ticket leaves the others readable', async () => {
     createMemoryStorage({ tickets: JSON.stringify({ state, version: 1 }) }),
   );
   await store.hydrate();
-  expect(store.getState()).toEqual({ tickets: [TICKET], directions: {} });
+  expect(store.getState()).toEqual({
+    tickets: [TICKET],
+    directions: {},
+    userId: null,
+  });
 });
