@@ -18,6 +18,7 @@ test('acceptance check 3: with location denied, Departures shows a stop search p
   await phone.launchApp({ locationPermission: 'denied' });
   await openTab(page, 'Departures');
   await expect(getHeading(page, 'Choose a stop')).toBeVisible();
+  await expectAccessible(page);
   await getButton(page, /^Location is off/).click();
   expect((await phone.getState()).systemRequests).toMatchObject([
     { type: 'openSettings' },

@@ -45,6 +45,7 @@ test('acceptance check 1: without an account, Favorites starts empty with hints 
   await expect(
     page.getByText('Search for a connection and tap the star'),
   ).toBeVisible();
+  await expectAccessible(page);
   await getRadio(page, 'Stations').click();
   await expect(page.getByText('Tap the star next to a stop')).toBeVisible();
 
@@ -90,12 +91,15 @@ test('stations are reordered, renamed, swiped away, restored and offered in Plac
   await expectOrder(page, ['Harbor', 'Airport', 'Central']);
   await page.mouse.up();
   await getButton(page, 'Options for Airport').click();
+  await expect(getButton(page, 'Move up')).toBeInViewport();
+  await expectAccessible(page);
   await getButton(page, 'Move up').click();
   await expectOrder(page, ['Airport', 'Harbor', 'Central']);
 
   await getButton(page, 'Options for Harbor').click();
   await getButton(page, 'Rename').click();
   await page.getByRole('textbox', { name: 'Name' }).fill(' Work ');
+  await expectAccessible(page);
   await getButton(page, 'Save').click();
 
   const dragRow = await pressElement(getButton(page, 'Work, Harbor'));
@@ -119,7 +123,9 @@ test('a starred connection refuses a duplicate, shows its next departure and run
   await phone.launchApp();
   await getButton(page, /^To\b/).click();
   await page.getByRole('textbox').fill('North Park');
-  await getButton(page, /^North Park, Stop/).click();
+  await expect(getButton(page, /^North Park, Stop/)).toBeVisible();
+  await expectAccessible(page);
+  await page.keyboard.press('Enter');
   await getButton(page, 'Search').click();
   await getButton(page, 'Add to favorites').click();
   await getButton(page, 'Saved in favorites').click();
@@ -133,6 +139,7 @@ test('a starred connection refuses a duplicate, shows its next departure and run
   const { lat, lon } = await backend.findStop('Marlow');
   await phone.launchApp({ position: { lat, lon } });
   await expect(card).toHaveAccessibleName(/next: Bus 102, /);
+  await expectAccessible(page);
   await card.click();
   await expect(getButton(page, /Bus 102/).first()).toBeVisible();
   await expect(getHeading(page, 'Connections')).toBeVisible();

@@ -38,6 +38,8 @@ test('a tap on a stop opens its departures and station plan, and a long press pl
   await getButton(page, 'Back').click();
   await getButton(page, 'Back').click();
   await map.pressPosition({ lat: 50.503, lon: 9.996 }, LONG_PRESS_MS);
+  await expect(getButton(page, 'Go here')).toBeInViewport();
+  await expectAccessible(page);
   await getButton(page, 'Go here').click();
   await expect(getButton(page, /^To\b.*Point on the map/)).toBeVisible();
 });
@@ -85,6 +87,7 @@ test("a connection shows its route, the platforms of its transfer and a trip's v
   await getButton(page, 'Show on map').click();
   await expect(page.getByText(/^Vehicle position at 0[78]:/)).toBeVisible();
   await map.expectRendered('marker-icon', 'name').toHaveLength(1);
+  await expectAccessible(page);
 });
 
 test('in airplane mode a new installation lists the stops, and the layer switch opens the network map', async ({

@@ -1,3 +1,4 @@
+import { expectAccessible } from './support/expectAccessible';
 import { expect, test } from './support/fixtures';
 import {
   getButton,
@@ -44,6 +45,7 @@ test('cached results show with their age offline and after a restart, and recove
   await expect(offlineBanner).toContainText(/Updated (19|2\d) min ago/);
   await expect(getDepartureRows(page)).toHaveCount(20);
   await expect(getButton(page, /, (now|in \d+ minutes?), /)).toHaveCount(0);
+  await expectAccessible(page);
 
   await phone.setState({ isAirplaneMode: false });
   await expect(offlineBanner).toBeHidden();
@@ -99,6 +101,7 @@ test('the app starts and keeps its favorites when every other stored value is co
   await phone.launchApp({ isAirplaneMode: true });
   await getButton(page, /^Central, Departures/).click();
   await expect(getHeading(page, 'No connection')).toBeVisible();
+  await expectAccessible(page);
   await phone.setState({ isAirplaneMode: false });
   await expect(getDepartureRows(page)).toHaveCount(20);
 });

@@ -194,6 +194,7 @@ test('a shared connection opens from its link on another phone', async ({
   ).toBeVisible();
   await phone.openLink('taktline://journey/truncated');
   await expect(getVisibleText(page, /check that it is complete/)).toBeVisible();
+  await expect(getButton(page, 'Try again')).toBeHidden();
 });
 
 test("a connection shared from the current location links to its first stop, not to the rider's position", async ({

@@ -37,6 +37,8 @@ test('a wide window frames the app beside controls that change it', async ({
   await page.getByRole('button', { name: '+1 day' }).click();
   await expect(page.getByRole('time')).toContainText('8 Jan 2027, 08:0');
 
+  await expectAccessible(page);
+
   await page.setViewportSize({ width: 390, height: 844 });
   await expect(
     page.getByRole('heading', { name: 'Taktline', exact: true }),

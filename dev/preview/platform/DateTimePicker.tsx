@@ -1,8 +1,24 @@
 import { getLocalTime, resolveLocalTime } from '@taktline/core';
 import { useState, type ChangeEvent } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import { useRegion } from '../../../apps/mobile/src/hooks/useRegion';
+import { createFormatter } from '../../../apps/mobile/src/i18n/createFormatter';
 import type { DateTimePickerProps } from '../../../apps/mobile/src/platform/platformComponents';
 import { useTheme, type Theme } from '../../../apps/mobile/src/theme';
+
+const CONTAINER_STYLE = {
+  position: 'relative',
+  display: 'grid',
+  maxWidth: '100%',
+} as const;
+const COVER_STYLE = {
+  position: 'absolute',
+  inset: 0,
+  display: 'grid',
+  placeContent: 'center',
+  pointerEvents: 'none',
+} as const;
 
 function createInputStyle(theme: Theme, fontScale: number) {
   return {
@@ -33,10 +49,15 @@ export function DateTimePicker({
   const style = createInputStyle(useTheme(), useWindowDimensions().fontScale);
   // Typing passes through values that are incomplete or out of range.
   const [draftText, setDraftText] = useState<string>();
+  const [isFocused, setIsFocused] = useState(false);
   const localTime = getLocalTime(valueMs, timeZone);
   const timeText = [localTime.hours, localTime.minutes]
     .map(part => String(part).padStart(2, '0'))
     .join(':');
+  const dateText = createFormatter(useTranslation().t, language, {
+    ...useRegion(),
+    timeZone,
+  }).formatDateWithYear(valueMs);
   const formatLimit = (limitMs?: number) =>
     mode === 'date' && limitMs !== undefined
       ? getLocalTime(limitMs, timeZone).date
@@ -58,18 +79,30 @@ export function DateTimePicker({
     }
   }
 
+  // An input uses the browser's format, so the app's format covers it until it is edited.
   return (
-    <input
-      aria-label={label}
-      lang={language}
-      max={formatLimit(maximumMs)}
-      min={formatLimit(minimumMs)}
-      onBlur={() => setDraftText(undefined)}
-      onChange={changeValue}
-      required
-      style={style}
-      type={mode}
-      value={draftText ?? (mode === 'date' ? localTime.date : timeText)}
-    />
+    <div style={CONTAINER_STYLE}>
+      <input
+        aria-label={label}
+        lang={language}
+        max={formatLimit(maximumMs)}
+        min={formatLimit(minimumMs)}
+        onBlur={() => {
+          setDraftText(undefined);
+          setIsFocused(false);
+        }}
+        onFocus={() => setIsFocused(true)}
+        onChange={changeValue}
+        required
+        style={style}
+        type={mode}
+        value={draftText ?? (mode === 'date' ? localTime.date : timeText)}
+      />
+      {!isFocused && (
+        <span aria-hidden style={{ ...style, ...COVER_STYLE }}>
+          {mode === 'date' ? dateText : timeText}
+        </span>
+      )}
+    </div>
   );
 }

@@ -1,5 +1,23 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
+import { startTransition, useEffect, useState } from 'react';
 import { REFRESH_INTERVAL_MS } from '../constants/refresh';
+
+/** Unlike `useIsFocused`, it renders the screen after the navigation's first frame instead of before it. */
+function useDeferredFocus() {
+  const navigation = useNavigation();
+  const [isFocused, setIsFocused] = useState(() => navigation.isFocused());
+  useEffect(() => {
+    const updateFocus = () =>
+      startTransition(() => setIsFocused(navigation.isFocused()));
+    const subscriptions = [
+      navigation.addListener('focus', updateFocus),
+      navigation.addListener('blur', updateFocus),
+    ];
+    updateFocus();
+    return () => subscriptions.forEach(unsubscribe => unsubscribe());
+  }, [navigation]);
+  return isFocused;
+}
 
 /**
  * Query options for realtime data: refetch every 30 s while the screen is visible,
@@ -7,7 +25,7 @@ import { REFRESH_INTERVAL_MS } from '../constants/refresh';
  */
 export function useRefreshWhileFocused() {
   return {
-    enabled: useIsFocused(),
+    enabled: useDeferredFocus(),
     refetchInterval: REFRESH_INTERVAL_MS,
     refetchOnWindowFocus: 'always',
     refetchOnReconnect: 'always',

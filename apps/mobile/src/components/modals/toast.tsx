@@ -1,6 +1,7 @@
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useStyles, useTheme, type Theme } from '../../theme';
 import { Text, Touchable, type LabeledAction } from '../ui';
 import { useKeyboardHeight } from './useKeyboardHeight';
@@ -9,6 +10,8 @@ const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
 /** Clears the tab bar and a screen's footer. */
 const BOTTOM_OFFSET = 88;
+/** The footer's button then has two lines. */
+const LARGE_TEXT_BOTTOM_OFFSET = 136;
 
 interface ToastContent {
   message: string;
@@ -60,6 +63,9 @@ const TOAST_CONFIG: ToastConfig = {
 export function ToastHost() {
   const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
+  const footerOffset = useIsLargeText()
+    ? LARGE_TEXT_BOTTOM_OFFSET
+    : BOTTOM_OFFSET;
   const keyboardOffset = useKeyboardHeight() + spacing.sm;
   return (
     <Toast
@@ -68,7 +74,7 @@ export function ToastHost() {
       position="bottom"
       // The library avoids the keyboard only on iOS.
       avoidKeyboard={false}
-      bottomOffset={insets.bottom + Math.max(BOTTOM_OFFSET, keyboardOffset)}
+      bottomOffset={insets.bottom + Math.max(footerOffset, keyboardOffset)}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStyles, type Theme } from '../../theme';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
@@ -12,7 +12,8 @@ interface ChipProps {
   isSelected?: boolean;
   icon?: IconComponent;
   accessibilityLabel?: string;
-  style?: StyleProp<ViewStyle>;
+  /** Takes a share of the row's free space in place of most of its padding. */
+  isStretched?: boolean;
 }
 
 export function Chip({
@@ -22,7 +23,7 @@ export function Chip({
   isSelected = false,
   icon,
   accessibilityLabel = label,
-  style,
+  isStretched,
 }: ChipProps) {
   const styles = useStyles(createStyles);
   const isSolid = role === 'radio';
@@ -34,11 +35,12 @@ export function Chip({
       aria-label={accessibilityLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
-      style={[styles.target, style]}
+      style={[styles.target, isStretched && styles.stretchedTarget]}
     >
       <View
         style={[
           styles.pill,
+          isStretched && styles.stretchedPill,
           isSelected && (isSolid ? styles.solid : styles.tinted),
         ]}
       >
@@ -71,6 +73,8 @@ const createStyles = ({ colors, radius, spacing }: Theme) =>
       borderRadius: radius.pill,
       backgroundColor: colors.card,
     },
+    stretchedTarget: { flexGrow: 1 },
+    stretchedPill: { paddingHorizontal: spacing.xs },
     solid: {
       borderColor: colors.primaryFill,
       backgroundColor: colors.primaryFill,

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useTheme, type ColorName } from '../../theme';
 
@@ -13,7 +14,7 @@ interface IconProps {
 }
 
 /** Decorative: the enclosing control carries the accessibility label. */
-export function Icon({
+export const Icon = memo(function IconContent({
   icon: Glyph,
   size = 20,
   color = 'text',
@@ -31,4 +32,4 @@ export function Icon({
       />
     </View>
   );
-}
+});

@@ -43,7 +43,7 @@ export function Text({
 
 const styles = StyleSheet.create({
   // Text in a row wraps instead of overflowing it.
-  base: { flexShrink: 1 },
+  base: { flexShrink: 1, minWidth: 0 },
   tabular: { fontVariant: ['tabular-nums'] },
   struck: { textDecorationLine: 'line-through' },
 });

@@ -9,6 +9,7 @@ export const common = {
   loading: 'Wird geladen',
   increase: '{{label}}: eins mehr',
   decrease: '{{label}}: eins weniger',
+  notFoundTitle: 'Nichts gefunden',
   errorTitle: 'Das hat nicht geklappt',
   offlineHint: 'Sobald Sie wieder online sind, wird automatisch geladen.',
   saveFailed:

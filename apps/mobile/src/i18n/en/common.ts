@@ -9,6 +9,7 @@ export const common = {
   loading: 'Loading',
   increase: '{{label}}: one more',
   decrease: '{{label}}: one fewer',
+  notFoundTitle: 'Nothing found',
   errorTitle: 'That did not work',
   offlineHint: 'This loads by itself as soon as you are back online.',
   saveFailed: 'Could not save on this phone. Check your free storage.',

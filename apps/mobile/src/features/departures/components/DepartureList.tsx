@@ -4,9 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EmptyState, Text } from '../../../components/ui';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useStyles, type Theme } from '../../../theme';
 import { getCountdown } from '../../../utils/countdown';
 import { DepartureRow } from './DepartureRow';
+
+/** On a narrow screen, a longer line name leaves the destination too little width. */
+const MAX_INLINE_LINE_LENGTH = 4;
 
 interface DepartureListProps {
   response: DeparturesResponse;
@@ -25,6 +30,11 @@ export function DepartureList({
   const { t } = useTranslation();
   const { formatDay } = useFormatter();
   const styles = useStyles(createStyles);
+  const isNarrow = useIsNarrow();
+  const isStacked =
+    useIsLargeText() ||
+    (isNarrow &&
+      departures.some(({ line }) => line.length > MAX_INLINE_LINE_LENGTH));
   const renderRow = (departure: Departure) => (
     <DepartureRow
       key={`${departure.tripId} ${departure.stopId} ${departure.planned}`}
@@ -34,6 +44,7 @@ export function DepartureList({
         departure.realtime,
         hasCountdowns ? nowMs : null,
       )}
+      isStacked={isStacked}
       onPress={onOpenTrip}
     />
   );

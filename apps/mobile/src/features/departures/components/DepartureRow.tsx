@@ -7,7 +7,6 @@ import { StyleSheet, View } from 'react-native';
 import { CountdownLabel } from '../../../components/common/CountdownLabel';
 import { Icon, LineBadge, Row, Text, Touchable } from '../../../components/ui';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useStyles, type Theme } from '../../../theme';
 import type { Countdown } from '../../../utils/countdown';
 import { describeDeparture } from '../utils/describeDeparture';
@@ -16,21 +15,23 @@ import { DepartureCaption } from './DepartureCaption';
 interface DepartureRowProps {
   departure: Departure;
   countdown: Countdown;
+  /** Puts the destination below the line and the countdown. */
+  isStacked: boolean;
   onPress(departure: Departure): void;
 }
 
 function DepartureRowContent({
   departure,
   countdown,
+  isStacked,
   onPress,
 }: DepartureRowProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const styles = useStyles(createStyles);
-  const isLargeText = useIsLargeText();
 
   const details = (
-    <View style={!isLargeText && styles.details}>
+    <View style={!isStacked && styles.details}>
       <Row gap="xs">
         <Text
           weight="semibold"
@@ -56,7 +57,7 @@ function DepartureRowContent({
         <View style={styles.line}>
           <LineBadge line={departure} />
         </View>
-        {!isLargeText && details}
+        {!isStacked && details}
         {departure.cancelled ? (
           <Text size="label" weight="semibold" color="danger">
             {t('transit.cancelled')}
@@ -65,7 +66,7 @@ function DepartureRowContent({
           <CountdownLabel countdown={countdown} />
         )}
       </Row>
-      {isLargeText && details}
+      {isStacked && details}
     </Touchable>
   );
 }

@@ -5,7 +5,14 @@ import {
   useRef,
   useState,
 } from 'react';
-import { Image, PixelRatio, StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import {
+  ActivityIndicator,
+  Image,
+  PixelRatio,
+  StyleSheet,
+  View,
+} from 'react-native';
 import {
   fitContainer,
   ResumableZoom,
@@ -17,6 +24,7 @@ import {
   MAX_DOCUMENT_SCALE,
   type DocumentViewProps,
 } from '../../../platform/mapServices';
+import { useTheme } from '../../../theme';
 
 /** Android cannot draw a bitmap above 100 MB, which is 5,120 pixels square. */
 const MAX_BITMAP_PIXELS = 4096;
@@ -33,6 +41,8 @@ function getImageStyle(resolution: Size<number>, fittedSize: Size<number>) {
 }
 
 export function ZoomableImage({ ref, uri, onError }: DocumentViewProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
   const zoomRef = useRef<ResumableZoomRefType>(null);
   const [containerSize, setContainerSize] = useState<Size<number>>();
   const { resolution, error } = useImageResolution({ uri });
@@ -56,6 +66,13 @@ export function ZoomableImage({ ref, uri, onError }: DocumentViewProps) {
       style={styles.container}
       onLayout={({ nativeEvent }) => setContainerSize(nativeEvent.layout)}
     >
+      {!fittedSize && (
+        <ActivityIndicator
+          aria-label={t('common.loading')}
+          color={colors.primary}
+          style={styles.container}
+        />
+      )}
       {fittedSize && (
         <ResumableZoom
           ref={zoomRef}

@@ -46,11 +46,11 @@ export function ModeFilter({ excludedModes, onChange }: ModeFilterProps) {
           label={t(`transit.modes.${mode}`)}
           isSelected={!excludedModes.includes(mode)}
           onPress={() => toggleMode(mode)}
-          style={modes.length <= MAX_CHIPS_PER_ROW && styles.chip}
+          isStretched={modes.length <= MAX_CHIPS_PER_ROW}
         />
       ))}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ row: { rowGap: 0 }, chip: { flexGrow: 1 } });
+const styles = StyleSheet.create({ row: { rowGap: 0 } });

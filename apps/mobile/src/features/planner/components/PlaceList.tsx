@@ -14,6 +14,8 @@ import {
   Row,
   type IconComponent,
 } from '../../../components/ui';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { joinLabels } from '../../../utils/transitLabels';
 
 const PLACE_ICONS = { stop: Signpost, address: MapPin, poi: Landmark };
@@ -34,6 +36,8 @@ export const PlaceList = memo(function PlaceListContent({
   onSelect,
 }: PlaceListProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
   return (
     <Card isList>
       {places.map((place, index) => {
@@ -53,16 +57,22 @@ export const PlaceList = memo(function PlaceListContent({
               icon={icon ?? PLACE_ICONS[place.type]}
               onPress={() => onSelect(place)}
               trailing={
-                <Row gap="xs" canWrap style={styles.modes}>
-                  {place.modes.map(mode => (
-                    <Icon
-                      key={mode}
-                      icon={MODE_ICONS[mode]}
-                      size={16}
-                      color="textSecondary"
-                    />
-                  ))}
-                </Row>
+                !isLargeText && (
+                  <Row
+                    gap="xs"
+                    canWrap
+                    style={[styles.modes, isNarrow && styles.twoColumns]}
+                  >
+                    {place.modes.map(mode => (
+                      <Icon
+                        key={mode}
+                        icon={MODE_ICONS[mode]}
+                        size={16}
+                        color="textSecondary"
+                      />
+                    ))}
+                  </Row>
+                )
               }
             />
           </Fragment>
@@ -74,4 +84,5 @@ export const PlaceList = memo(function PlaceListContent({
 
 const styles = StyleSheet.create({
   modes: { justifyContent: 'flex-end', maxWidth: '25%' },
+  twoColumns: { maxWidth: 40 },
 });

@@ -3,7 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   Button,
   Card,
@@ -12,6 +12,7 @@ import {
   Row,
   SegmentedControl,
 } from '../../../components/ui';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useRegion } from '../../../hooks/useRegion';
 import { useStyles, type Theme } from '../../../theme';
 import { isSameEndpoint } from '../../../utils/journeyEndpoint';
@@ -24,9 +25,6 @@ import { EndpointFields, type EndpointFieldsProps } from './EndpointFields';
 import { ModeFilter } from './ModeFilter';
 import { RoutingOptionsSheet } from './RoutingOptionsSheet';
 import { TimeSheet } from './TimeSheet';
-
-/** Without a `flexBasis`, Yoga gives a control with growing children a line of its own. */
-const MIN_DIRECTION_WIDTH = 150;
 
 export interface SearchFormProps extends EndpointFieldsProps {
   timeInput: TimeInput;
@@ -49,13 +47,12 @@ export function SearchForm({
   const { t } = useTranslation();
   const { timeZone } = useRegion();
   const styles = useStyles(createStyles);
-  const { fontScale } = useWindowDimensions();
   const [openSheet, setOpenSheet] = useState<'time' | 'options' | null>(null);
   const closeSheet = () => setOpenSheet(null);
-  const timeLabel = useTimeSelectionLabels(
-    resolveTimeInput(timeInput, nowMs, timeZone),
-    nowMs,
-  ).short;
+  const time = resolveTimeInput(timeInput, nowMs, timeZone);
+  // Any label other than "Now" needs a row of its own.
+  const isSingleRow = !useIsNarrow() && time.type === 'now';
+  const timeLabel = useTimeSelectionLabels(time, nowMs).short;
   const optionLabels = describeRoutingOptions(t, options);
   const { from, to } = endpointProps;
   const hasEqualEndpoints =
@@ -67,22 +64,18 @@ export function SearchForm({
       {hasEqualEndpoints && (
         <ErrorText>{t('planner.equalEndpoints')}</ErrorText>
       )}
-      <Row>
-        <Row canWrap style={styles.timeControls}>
-          <SegmentedControl<'depart' | 'arrive'>
-            label={t('planner.time.direction')}
-            options={[
-              { value: 'depart', label: t('planner.time.depart') },
-              { value: 'arrive', label: t('planner.time.arrive') },
-            ]}
-            value={timeInput.type === 'arrive' ? 'arrive' : 'depart'}
-            onChange={type => onChangeTimeInput({ ...timeInput, type })}
-            style={[
-              styles.direction,
-              { flexBasis: MIN_DIRECTION_WIDTH * fontScale },
-            ]}
-          />
-
+      <View style={[styles.timeControls, isSingleRow && styles.singleRow]}>
+        <SegmentedControl<'depart' | 'arrive'>
+          label={t('planner.time.direction')}
+          options={[
+            { value: 'depart', label: t('planner.time.depart') },
+            { value: 'arrive', label: t('planner.time.arrive') },
+          ]}
+          value={timeInput.type === 'arrive' ? 'arrive' : 'depart'}
+          onChange={type => onChangeTimeInput({ ...timeInput, type })}
+          style={isSingleRow && styles.filling}
+        />
+        <Row>
           <Button
             variant="neutral"
             isCompact
@@ -90,18 +83,18 @@ export function SearchForm({
             label={timeLabel}
             accessibilityLabel={t('planner.time.button', { time: timeLabel })}
             onPress={() => setOpenSheet('time')}
-            style={styles.timeButton}
+            style={!isSingleRow && styles.filling}
+          />
+          <IconButton
+            variant="neutral"
+            icon={SlidersHorizontal}
+            label={joinLabels([t('planner.options.title'), ...optionLabels])}
+            count={optionLabels.length}
+            countColor="primaryFill"
+            onPress={() => setOpenSheet('options')}
           />
         </Row>
-        <IconButton
-          variant="neutral"
-          icon={SlidersHorizontal}
-          label={joinLabels([t('planner.options.title'), ...optionLabels])}
-          count={optionLabels.length}
-          countColor="primaryFill"
-          onPress={() => setOpenSheet('options')}
-        />
-      </Row>
+      </View>
       <ModeFilter
         excludedModes={options.excludedModes}
         onChange={excludedModes => onChangeOptions({ excludedModes })}
@@ -132,8 +125,7 @@ export function SearchForm({
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     card: { gap: spacing.sm, paddingTop: spacing.sm },
-    timeControls: { flex: 1, rowGap: spacing.sm },
-    // Takes nearly all free space while it shares its line with the time button.
-    direction: { flexGrow: 100 },
-    timeButton: { flexGrow: 1 },
+    timeControls: { gap: spacing.sm },
+    singleRow: { flexDirection: 'row' },
+    filling: { flex: 1 },
   });

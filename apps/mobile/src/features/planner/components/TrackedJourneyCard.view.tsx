@@ -120,15 +120,10 @@ export function TrackedJourneyCardView({
         {nextLeg && (
           <Row canWrap>
             <LineBadge line={nextLeg} />
-            {boardingLabels.filter(Boolean).map((label, index) => (
-              <Text
-                key={index}
-                size="label"
-                weight={index === 0 ? 'regular' : 'semibold'}
-              >
-                {label}
-              </Text>
-            ))}
+            <Text size="label">{boardingLabels[0]}</Text>
+            <Text size="label" weight="semibold">
+              {joinLabels(boardingLabels.slice(1), ' · ')}
+            </Text>
           </Row>
         )}
         <Row canWrap>

@@ -6,14 +6,14 @@ import { Chip } from '../../../components/ui';
 
 interface TrackingChipProps {
   isTracked: boolean;
-  /** The destination of another tracked journey, which this one would replace. */
-  otherDestination?: string;
+  /** The destination of the tracked journey, whichever that is. */
+  trackedDestination?: string;
   onToggle(): void;
 }
 
 export function TrackingChip({
   isTracked,
-  otherDestination,
+  trackedDestination,
   onToggle,
 }: TrackingChipProps) {
   const { t } = useTranslation();
@@ -21,7 +21,7 @@ export function TrackingChip({
     <ConfirmedAction
       title={t('tracking.replaceTitle')}
       message={t('tracking.replaceMessage', {
-        destination: otherDestination ?? '',
+        destination: trackedDestination ?? '',
       })}
       confirmLabel={t('tracking.replace')}
       onConfirm={onToggle}
@@ -32,7 +32,9 @@ export function TrackingChip({
           label={t(isTracked ? 'tracking.active' : 'tracking.start')}
           accessibilityLabel={t(isTracked ? 'tracking.stop' : 'tracking.start')}
           isSelected={isTracked}
-          onPress={otherDestination ? requestConfirmation : onToggle}
+          onPress={
+            trackedDestination && !isTracked ? requestConfirmation : onToggle
+          }
         />
       )}
     </ConfirmedAction>

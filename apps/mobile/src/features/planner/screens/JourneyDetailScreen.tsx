@@ -83,9 +83,7 @@ export function JourneyDetailScreen({
       nowMs={nowMs}
       isStepFree={isStepFree}
       isTracked={isTracked}
-      otherTrackedDestination={
-        tracked && !isTracked ? getEndpointName(t, tracked.to) : undefined
-      }
+      trackedDestination={tracked ? getEndpointName(t, tracked.to) : undefined}
       favoriteButton={<ConnectionStar {...endpoints} journeys={[journey]} />}
       notices={
         <>

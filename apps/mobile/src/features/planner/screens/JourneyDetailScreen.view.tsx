@@ -15,7 +15,7 @@ import { getJourneyTimes } from '../utils/journeyTimes';
 interface JourneyDetailViewProps extends JourneyTimelineProps {
   nowMs: number;
   isTracked: boolean;
-  otherTrackedDestination?: string;
+  trackedDestination?: string;
   /** Follows the share button in the top bar. */
   favoriteButton?: ReactNode;
   /** Precedes the follow button in the header. */
@@ -36,7 +36,7 @@ export function JourneyDetailView({
   journey,
   nowMs,
   isTracked,
-  otherTrackedDestination,
+  trackedDestination,
   favoriteButton,
   mapButton,
   notices,
@@ -71,7 +71,7 @@ export function JourneyDetailView({
           {canTrack && (
             <TrackingChip
               isTracked={isTracked}
-              otherDestination={otherTrackedDestination}
+              trackedDestination={trackedDestination}
               onToggle={onToggleTracking}
             />
           )}
