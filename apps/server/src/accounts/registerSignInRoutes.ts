@@ -16,9 +16,23 @@ import { serializeProfile } from './serializeProfile';
 import { createSignInCode, deleteSignInCode } from './signInCodes';
 import { signInUser } from './signInUser';
 
+const SHORT_WINDOW_MS = 15 * MINUTE_MS;
+/** Checked first and lower than `ADDRESS_LIMITS`, so that one client cannot block an address for all others. */
+const CLIENT_LIMITS = [
+  {
+    subject: 'codes per address and client',
+    maxCount: 5,
+    windowMs: SHORT_WINDOW_MS,
+  },
+  {
+    subject: 'daily codes per address and client',
+    maxCount: 10,
+    windowMs: DAY_MS,
+  },
+];
 const ADDRESS_LIMITS = [
-  { subject: 'codes per address', maxCount: 5, windowMs: 15 * MINUTE_MS },
-  { subject: 'daily codes per address', maxCount: 20, windowMs: DAY_MS },
+  { subject: 'codes per address', maxCount: 15, windowMs: SHORT_WINDOW_MS },
+  { subject: 'daily codes per address', maxCount: 30, windowMs: DAY_MS },
 ];
 
 export function registerSignInRoutes(
@@ -30,8 +44,8 @@ export function registerSignInRoutes(
     maxCount: context.settings.SIGN_IN_REQUESTS_PER_IP_PER_HOUR,
     windowMs: HOUR_MS,
   });
-  const addressLimiters = ADDRESS_LIMITS.map(limit =>
-    createSharedRateLimiter(context, limit),
+  const [clientLimiters, addressLimiters] = [CLIENT_LIMITS, ADDRESS_LIMITS].map(
+    limits => limits.map(limit => createSharedRateLimiter(context, limit)),
   );
 
   app.post(
@@ -39,9 +53,16 @@ export function registerSignInRoutes(
     { schema: { summary: 'Email a sign-in code', body: SignInRequestSchema } },
     async (request, reply) => {
       const { email } = request.body;
+      const counters = [
+        ...clientLimiters.map(limiter => ({
+          limiter,
+          key: `${request.ip} ${email}`,
+        })),
+        ...addressLimiters.map(limiter => ({ limiter, key: email })),
+      ];
       await ipLimiter.countAttempt(request.ip);
-      for (const limiter of addressLimiters) {
-        await limiter.countAttempt(email);
+      for (const { limiter, key } of counters) {
+        await limiter.countAttempt(key);
       }
       const code = await createSignInCode(context, email);
       const mail = formatSignInMail(code, getRequestLanguage(request));
@@ -49,8 +70,8 @@ export function registerSignInRoutes(
         request.log.error({ err }, 'sign-in code not sent');
         // Retries during an outage must not lock the rider out, nor allow more guesses.
         await deleteSignInCode(context, email);
-        for (const limiter of addressLimiters) {
-          await limiter.discountAttempt(email);
+        for (const { limiter, key } of counters) {
+          await limiter.discountAttempt(key);
         }
         throw createTicketingError('mail_unavailable', 'SMTP delivery failed');
       });

@@ -9,7 +9,7 @@ import {
   submitApproval,
 } from '../../../../../dev/ticketing/createRiderClient';
 
-const fixture = setUpTicketing();
+const fixture = setUpTicketing({ TRUSTED_PROXIES: '127.0.0.1' });
 const CODE_INVALID = describeError(400, 'code_invalid');
 const UNAUTHORIZED = describeError(401, 'unauthorized');
 const verifyCode = (rider, code, email = rider.email) =>
@@ -98,6 +98,20 @@ test('an address gets 5 codes in 15 minutes, and an SMTP outage uses up none', a
   const refusal = await requestCode(rider);
   expect(refusal).toMatchObject(describeError(429, 'rate_limited'));
   expect(Number(refusal.headers.get('retry-after'))).toBeGreaterThan(0);
+});
+
+test('one client cannot use up the codes of an address, and all clients share a limit', async () => {
+  const rider = createRiderClient(fixture.server);
+  const mailCounts = [];
+  for (const ip of ['192.0.2.1', '192.0.2.2', '192.0.2.3', '192.0.2.4']) {
+    await Promise.all(
+      Array.from({ length: 16 }, () =>
+        requestCode(rider, { 'x-forwarded-for': ip }),
+      ),
+    );
+    mailCounts.push(fixture.server.mail.listMails(rider.email).length);
+  }
+  expect(mailCounts).toEqual([5, 10, 15, 15]);
 });
 
 test('a session expires after 180 days without use', async () => {
