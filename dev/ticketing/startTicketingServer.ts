@@ -100,6 +100,7 @@ export function startTicketingServer(
       fakesUrl,
       logLines,
       runJobs,
+      seedDemoVouchers,
       startInstance,
     };
   });
