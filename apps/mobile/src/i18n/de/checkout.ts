@@ -8,13 +8,18 @@ export const checkout = {
   paid_one: 'Ihr Ticket ist da',
   paid_other: 'Ihre {{count}} Tickets sind da',
   paidHint: 'Sie haben {{price}} bezahlt. Der Beleg kommt per E-Mail.',
+  voucherPaidHint: 'Mit Ihrem Gutschein bezahlt. Der Beleg kommt per E-Mail.',
   confirming: 'Ihre Zahlung wird geprüft',
   confirmingHint:
     'Das dauert meist wenige Sekunden. Sie haben noch kein Ticket.',
   unconfirmed: 'Zahlung noch nicht bestätigt',
   unconfirmedHint:
     'Sie haben noch kein Ticket. Geht die Zahlung durch, erscheint es unter „Meine Tickets“.',
-  failed: 'Zahlung fehlgeschlagen',
+  unapproved: 'Zahlung noch offen',
+  unapprovedHint:
+    'PayPal hat Ihre Freigabe nicht gemeldet. Sie haben noch kein Ticket.',
+  continuePayment: 'Zahlung fortsetzen',
+  failed: 'Zahlung nicht erfolgt',
   cancelled: 'Zahlung abgebrochen',
   reasons: {
     payment_refused:

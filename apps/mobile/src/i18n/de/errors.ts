@@ -1,5 +1,5 @@
 export const errors = {
-  no_connection: 'Keine Internetverbindung',
+  no_connection: 'Kein Internet',
   unexpected_error:
     'Unser Server hat ein Problem. Bitte versuchen Sie es gleich noch einmal.',
   location_denied:

@@ -1,6 +1,6 @@
 export const fares = {
-  zones_one: '{{count}} Zone',
-  zones_other: '{{count}} Zonen',
+  zones_one: '{{count}}\u00a0Zone',
+  zones_other: '{{count}}\u00a0Zonen',
   network: 'Gesamtnetz',
   zonesLabel: 'Zonen',
   passengerLabel: 'Fahrgast',

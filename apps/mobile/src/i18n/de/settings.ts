@@ -2,13 +2,13 @@ export const settings = {
   title: 'Einstellungen',
   language: 'Sprache',
   languages: {
-    system: 'Automatisch',
+    system: 'System',
     en: 'English',
     de: 'Deutsch',
   },
   theme: 'Darstellung',
   themes: {
-    system: 'Automatisch',
+    system: 'System',
     light: 'Hell',
     dark: 'Dunkel',
   },

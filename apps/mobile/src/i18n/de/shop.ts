@@ -22,6 +22,8 @@ export const shop = {
     'Dieser Verbund verkauft keine Tickets in der App. Bitte kaufen Sie an der Haltestelle oder im Fahrzeug.',
   noMatch: 'Keine Tickets für diese Auswahl',
   noMatchHint: 'Wählen Sie mehr Zonen oder einen anderen Fahrgast.',
+  zonesHint:
+    'Unsicher, welches Ticket passt? Suchen Sie Ihre Verbindung unter „Planen“ und kaufen Sie es dort.',
   forJourney: 'Für Ihre Verbindung',
   unknownZones:
     'Die Zonen dieser Verbindung sind nicht bekannt. Ein Ticket für das Gesamtnetz gilt immer.',
@@ -40,7 +42,7 @@ export const shop = {
   addToCart: 'In den Warenkorb',
   buyNow: 'Jetzt kaufen',
   added: 'Im Warenkorb',
-  viewCart: 'Zum Warenkorb',
+  viewCart: 'Ansehen',
   cartLimit:
     'In den Warenkorb passen höchstens {{quantity}} Stück je Ticket und {{lines}} verschiedene Tickets.',
   deferred: {

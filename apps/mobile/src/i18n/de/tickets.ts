@@ -24,7 +24,7 @@ export const tickets = {
       'Tagestickets und Zeitkarten können Sie bis zu 30 Tage im Voraus kaufen.',
     expired: 'Tickets erscheinen hier, sobald sie enden.',
   },
-  restore: 'Anmelden und Tickets wiederherstellen',
+  restore: 'Anmelden und Ihre Tickets laden',
   sessionExpired: 'Erneut anmelden, um Tickets zu aktualisieren',
   syncFailed: 'Ihre Tickets konnten nicht aktualisiert werden',
   storedHint: 'Die Tickets auf diesem Telefon gelten weiter.',
@@ -45,7 +45,7 @@ export const tickets = {
     child: '1 Kind',
   },
   price: 'Preis',
-  stored: 'Auf diesem Telefon gespeichert. Funktioniert offline.',
+  stored: 'Gespeichert. Funktioniert auch offline.',
   clockWarning: 'Die Uhr dieses Telefons scheint falsch zu gehen',
   clockWarningHint:
     'Stellen Sie sie auf automatisch oder gehen Sie online. Der Barcode gilt weiter.',
@@ -54,7 +54,9 @@ export const tickets = {
   refund: 'Ticket erstatten',
   refundQuestion: 'Dieses Ticket erstatten?',
   refundHint:
-    'Sie erhalten {{price}} über PayPal zurück, und das Ticket wird ungültig. Ein Gutschein wird nicht wiederhergestellt.',
+    'Sie erhalten {{price}} über PayPal zurück, und das Ticket wird ungültig. Ein mit Gutschein bezahlter Anteil verfällt.',
+  voucherRefundHint:
+    'Dieses Ticket wurde ganz mit einem Gutschein bezahlt. Sie erhalten weder Geld noch den Gutschein zurück, und das Ticket wird ungültig.',
   keepTicket: 'Ticket behalten',
   reminder: 'Ihr Ticket endet {{time}}',
   crashTitle: 'Etwas ist schiefgelaufen',

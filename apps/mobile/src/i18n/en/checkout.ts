@@ -8,12 +8,17 @@ export const checkout = {
   paid_one: 'Your ticket is ready',
   paid_other: 'Your {{count}} tickets are ready',
   paidHint: 'You paid {{price}}. The receipt comes by email.',
+  voucherPaidHint: 'Paid with your voucher. The receipt comes by email.',
   confirming: 'Confirming your payment',
   confirmingHint:
     'This usually takes a few seconds. You do not have a ticket yet.',
   unconfirmed: 'Payment not confirmed yet',
   unconfirmedHint:
     'You do not have a ticket yet. If the payment goes through, it appears in My tickets.',
+  unapproved: 'Payment not finished',
+  unapprovedHint:
+    'PayPal has not reported your approval. You do not have a ticket yet.',
+  continuePayment: 'Continue payment',
   failed: 'Payment failed',
   cancelled: 'Payment cancelled',
   reasons: {

@@ -22,6 +22,8 @@ export const shop = {
     'This network does not sell tickets in the app. Please buy yours at the stop or on board.',
   noMatch: 'No tickets for this choice',
   noMatchHint: 'Choose more zones or another passenger.',
+  zonesHint:
+    'Not sure which ticket? Find your connection under Plan and buy it there.',
   forJourney: 'For your connection',
   unknownZones:
     'The zones of this connection are not known. A ticket for the whole network always covers it.',

@@ -52,7 +52,9 @@ export const tickets = {
   refund: 'Refund ticket',
   refundQuestion: 'Refund this ticket?',
   refundHint:
-    'You get {{price}} back through PayPal, and the ticket can no longer be used. A voucher is not restored.',
+    'You get {{price}} back through PayPal, and the ticket can no longer be used. Any part paid with a voucher is lost.',
+  voucherRefundHint:
+    'A voucher paid for all of this ticket. You get neither money nor the voucher back, and the ticket can no longer be used.',
   keepTicket: 'Keep ticket',
   reminder: 'Your ticket ends {{time}}',
   crashTitle: 'Something went wrong',

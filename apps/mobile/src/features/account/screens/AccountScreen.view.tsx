@@ -15,6 +15,7 @@ import {
   Screen,
   Text,
 } from '../../../components/ui';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import type { SessionStatus } from '../../../hooks/useSession';
 import { useStyles } from '../../../theme';
 import { IntroCard } from '../components/IntroCard';
@@ -42,15 +43,18 @@ export function AccountView({
 }: AccountViewProps) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const isActive = status === 'active';
   return (
     <Screen title={t('account.title')} onBack={handlers.onBack}>
       {isActive && profile ? (
         <Card>
           <Row accessible gap="md">
-            <View style={styles.avatar}>
-              <Icon icon={User} size={24} color="primary" />
-            </View>
+            {!isLargeText && (
+              <View style={styles.avatar}>
+                <Icon icon={User} size={24} color="primary" />
+              </View>
+            )}
             <View style={styles.texts}>
               <Text size="headline" weight="bold">
                 {profile.name || t('account.nameMissing')}

@@ -2,6 +2,7 @@ import { SIGN_IN_CODE_VALIDITY_MINUTES } from '@taktline/core';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
+import { OperatorLink } from '../../../components/common/OperatorLink';
 import { Banner, Button, Screen, TextField } from '../../../components/ui';
 import { getErrorMessage } from '../../../i18n/getErrorMessage';
 import { IntroCard } from '../components/IntroCard';
@@ -124,6 +125,7 @@ export function SignInView(props: SignInViewProps) {
   return (
     <Screen title={t('account.signIn')} onBack={props.onBack}>
       {props.recipient ? <CodeStep {...props} /> : <EmailStep {...props} />}
+      {!props.recipient && <OperatorLink document="privacyNotice" />}
     </Screen>
   );
 }

@@ -12,9 +12,9 @@ import {
 } from '../../../../__tests__/renderOnPhone';
 import { App } from '../../../../App';
 
-test('after 60 s the result says that the payment is not confirmed, and Try again finds the same order paid', async () => {
-  const order = createSampleOrder({ paymentInProgress: true });
-  const response = { order, approvalUrl: null, tickets: [] };
+async function openPendingOrder(approvalUrl) {
+  const order = createSampleOrder({ paymentInProgress: !approvalUrl });
+  const response = { order, approvalUrl, tickets: [] };
   const { services, requests } = createFakeApp({
     responses: { '/orders/order-1': response },
   });
@@ -28,7 +28,11 @@ test('after 60 s the result says that the payment is not confirmed, and Try agai
   await renderOnPhone(<App services={services} />);
   await pressElement('tab', 'Tickets');
   await pressElement('button', /^Payment not confirmed yet/);
+  return { requests, response };
+}
 
+test('after 60 s the result says that the payment is not confirmed, and Try again finds the same order paid', async () => {
+  const { requests, response } = await openPendingOrder(null);
   await advanceTimers(58_000);
   expect(
     screen.getByRole('heading', { name: 'Confirming your payment' }),
@@ -46,5 +50,15 @@ test('after 60 s the result says that the payment is not confirmed, and Try agai
   expect(
     screen.getByRole('heading', { name: 'Your ticket is ready' }),
   ).toBeVisible();
+  expect(requests.filter(({ method }) => method === 'post')).toEqual([]);
+});
+
+test('an order that still needs approval is continued within seconds, without a new order', async () => {
+  const { requests } = await openPendingOrder('https://paypal.example/approve');
+  await advanceTimers(1000);
+  expect(screen.queryByRole('button', { name: 'Continue payment' })).toBeNull();
+  await advanceTimers(4000);
+  await pressElement('button', 'Continue payment');
+  expect(screen.getByRole('heading', { name: 'Payment' })).toBeVisible();
   expect(requests.filter(({ method }) => method === 'post')).toEqual([]);
 });

@@ -43,13 +43,14 @@ export function PurchaseStatus({
           />
         </>
       );
+    case 'unapproved':
     case 'unconfirmed':
       return (
         <EmptyState
           icon={Hourglass}
           tone="warning"
-          title={t('checkout.unconfirmed')}
-          message={appendCartNote(t('checkout.unconfirmedHint'))}
+          title={t(`checkout.${phase}`)}
+          message={appendCartNote(t(`checkout.${phase}Hint`))}
         />
       );
     case 'paid':
@@ -60,9 +61,14 @@ export function PurchaseStatus({
           title={t('checkout.paid', { count: ticketCount })}
           message={
             order &&
-            t('checkout.paidHint', {
-              price: formatPrice(order.totalCents, order.currency),
-            })
+            t(
+              order.totalCents > 0
+                ? 'checkout.paidHint'
+                : 'checkout.voucherPaidHint',
+              {
+                price: formatPrice(order.totalCents, order.currency),
+              },
+            )
           }
         />
       );

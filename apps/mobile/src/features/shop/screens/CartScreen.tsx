@@ -49,8 +49,10 @@ export function CartScreen({ navigation, route }: ScreenProps<'Cart'>) {
       lines: setLineQuantity(lines, line, quantity),
     }));
 
-  // Paying with a typed but unapplied code would charge the full price.
-  const hasUnappliedVoucher = normalizeVoucherCode(voucherForm.input) !== '';
+  // Paying with a typed but unchecked code would charge the full price.
+  const hasUncheckedVoucher =
+    normalizeVoucherCode(voucherForm.input) !== '' &&
+    voucherForm.errorCode !== 'voucher_invalid';
 
   return (
     <CartView
@@ -68,7 +70,7 @@ export function CartScreen({ navigation, route }: ScreenProps<'Cart'>) {
         stores.cart.updateState(() => ({ lines: [], voucher: null }))
       }
       onOpenShop={() => openTab(navigation, 'Shop')}
-      onPay={hasUnappliedVoucher ? voucherForm.onApply : checkout.startCheckout}
+      onPay={hasUncheckedVoucher ? voucherForm.onApply : checkout.startCheckout}
       onRetry={() => productsQuery.refetch()}
       onStartNow={line =>
         addToCart([{ ...line, validFrom: null }]) && changeQuantity(line, 0)

@@ -2,6 +2,7 @@ import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import { useTranslation } from 'react-i18next';
 import { ConfirmedAction } from '../../../components/common/ConfirmedAction';
 import { ErrorBanner } from '../../../components/common/ErrorBanner';
+import { OperatorLink } from '../../../components/common/OperatorLink';
 import { TimeZoneNote } from '../../../components/common/TimeZoneNote';
 import { PendingState } from '../../../components/common/PendingState';
 import { Button, EmptyState, Screen } from '../../../components/ui';
@@ -94,6 +95,7 @@ function CartContent({
           />
         )}
       </ConfirmedAction>
+      <OperatorLink document="terms" />
     </>
   );
 }

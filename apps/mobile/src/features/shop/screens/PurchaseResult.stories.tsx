@@ -59,6 +59,8 @@ export const Cancelled: Story = {
   },
 };
 
+export const Unapproved: Story = { args: { phase: 'unapproved' } };
+
 export const Unconfirmed: Story = {
   args: {
     phase: 'unconfirmed',

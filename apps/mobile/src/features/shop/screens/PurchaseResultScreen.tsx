@@ -1,15 +1,16 @@
 import type { OrderResponse } from '@taktline/core';
 import { useMutation } from '@tanstack/react-query';
-import { useLayoutEffect } from 'react';
 import { useStore } from 'zustand';
 import { getQueryErrorCode } from '../../../api/getQueryErrorCode';
+import { NO_CONNECTION } from '../../../constants/errorCodes';
 import { useAppServices } from '../../../hooks/useAppServices';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useTicketGroups } from '../../../hooks/useTicketGroups';
 import { useTicketNotifications } from '../../../hooks/useTicketNotifications';
 import { openTab } from '../../../navigation/openTab';
 import type { ScreenProps } from '../../../navigation/types';
 import { countUnits } from '../../../store/cartLines';
-import { getPurchasePhase } from '../utils/getPurchasePhase';
+import { usePurchaseOutcome } from '../hooks/usePurchaseOutcome';
 import { PurchaseResultView } from './PurchaseResultScreen.view';
 
 export function PurchaseResultScreen({
@@ -18,48 +19,41 @@ export function PurchaseResultScreen({
 }: ScreenProps<'PurchaseResult'>) {
   const { orderId, request } = route.params;
   const { stores, ticketing } = useAppServices();
-  const { checkout, orderTracker } = ticketing;
-  const { responses, polledOrderId } = useStore(orderTracker.progress);
+  const { checkout } = ticketing;
+  const isOnline = useIsOnline();
   const cartUnitCount = useStore(stores.cart, cart => countUnits(cart.lines));
   const notifications = useTicketNotifications();
   const { groups, nowMs } = useTicketGroups();
-  const response = responses[orderId];
-  const phase = getPurchasePhase(response?.order, polledOrderId === orderId);
+  const { order, phase } = usePurchaseOutcome(orderId);
   // A capture that has only just started is normal, so it blocks nobody until Pay is tapped again.
   const isBlocking =
     phase === 'unconfirmed' ||
     (phase === 'confirming' && request !== undefined);
-
-  useLayoutEffect(() => {
-    orderTracker.startPolling(orderId);
-    // The account sync then takes over, and it announces the outcome.
-    return orderTracker.stopPolling;
-  }, [orderTracker, orderId]);
 
   const retry = useMutation({
     mutationFn: (operation: typeof checkout.retryOrder) =>
       operation(orderId, request),
   });
 
-  function openNextStep({ order, approvalUrl }: OrderResponse) {
+  function openNextStep({ order: { id }, approvalUrl }: OrderResponse) {
     if (approvalUrl) {
-      navigation.replace('Payment', { orderId: order.id, approvalUrl });
+      navigation.replace('Payment', { orderId: id, approvalUrl });
     } else {
-      navigation.replace('PurchaseResult', { orderId: order.id, request });
+      navigation.replace('PurchaseResult', { orderId: id, request });
     }
   }
 
   return (
     <PurchaseResultView
       phase={phase}
-      order={response?.order}
+      order={order}
       tickets={Object.values(groups)
         .flat()
         .filter(ticket => ticket.orderId === orderId)}
       cartUnitCount={cartUnitCount}
-      errorCode={getQueryErrorCode(retry)}
+      errorCode={isOnline ? getQueryErrorCode(retry) : NO_CONNECTION}
       isRetrying={retry.isPending}
-      canBuyAnyway={isBlocking && response?.order.paymentInProgress === true}
+      canBuyAnyway={isBlocking && order?.paymentInProgress === true}
       canEnableNotifications={notifications.permission === 'undetermined'}
       nowMs={nowMs}
       onBuyAnyway={() =>

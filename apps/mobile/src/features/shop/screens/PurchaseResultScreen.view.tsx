@@ -7,6 +7,7 @@ import { ErrorBanner } from '../../../components/common/ErrorBanner';
 import { TicketSummaryCard } from '../../../components/common/TicketSummaryCard';
 import { Banner, Button, Screen } from '../../../components/ui';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { OrderSummaryCard } from '../components/OrderSummaryCard';
 import { PurchaseStatus } from '../components/PurchaseStatus';
 import type { PurchasePhase } from '../utils/getPurchasePhase';
 
@@ -42,7 +43,11 @@ function RecoveryActions({
       <ErrorBanner errorCode={errorCode} />
       {phase !== 'confirming' && (
         <Button
-          label={t('common.retry')}
+          label={t(
+            phase === 'unapproved'
+              ? 'checkout.continuePayment'
+              : 'common.retry',
+          )}
           isLoading={isRetrying}
           onPress={handlers.onRetry}
         />
@@ -97,7 +102,7 @@ export function PurchaseResultView(props: PurchaseResultViewProps) {
   const [firstTicket] = tickets;
   const isPaid = phase === 'paid';
   // With large text, three fixed buttons would cover the status.
-  const isLargeText = useIsLargeText();
+  const hasFixedActions = !useIsLargeText() || isPaid;
   const actions =
     isPaid && firstTicket ? (
       <Button
@@ -111,7 +116,7 @@ export function PurchaseResultView(props: PurchaseResultViewProps) {
     <Screen
       title={t('checkout.resultTitle')}
       onBack={props.onClose}
-      footer={!isLargeText && actions}
+      footer={hasFixedActions && actions}
     >
       <PurchaseStatus
         phase={phase}
@@ -145,7 +150,8 @@ export function PurchaseResultView(props: PurchaseResultViewProps) {
           onPress={props.onEnableNotifications}
         />
       )}
-      {isLargeText && actions}
+      {!hasFixedActions && actions}
+      {order && !isPaid && <OrderSummaryCard order={order} />}
     </Screen>
   );
 }

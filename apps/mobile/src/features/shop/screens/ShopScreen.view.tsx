@@ -4,7 +4,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PendingState } from '../../../components/common/PendingState';
-import { EmptyState, Screen } from '../../../components/ui';
+import { EmptyState, Screen, Text } from '../../../components/ui';
 import { AddToCartSheet, type DraftEditor } from '../components/AddToCartSheet';
 import { ProductCatalog } from '../components/ProductCatalog';
 import {
@@ -35,6 +35,7 @@ function ShopContent({
   isOnline,
   filter,
   purchaseTime,
+  trip,
   children,
   onRetry,
   onSelectProduct,
@@ -71,6 +72,11 @@ function ShopContent({
         purchaseTime={purchaseTime}
         onSelectProduct={onSelectProduct}
       />
+      {!trip && (
+        <Text size="caption" color="textSecondary" align="center">
+          {t('shop.zonesHint')}
+        </Text>
+      )}
     </>
   );
 }

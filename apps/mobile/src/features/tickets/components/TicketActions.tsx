@@ -42,9 +42,14 @@ export function TicketActions({
       />
       <ConfirmedAction
         title={t('tickets.refundQuestion')}
-        message={t('tickets.refundHint', {
-          price: formatPrice(ticket.priceCents, ticket.currency),
-        })}
+        message={t(
+          ticket.priceCents > 0
+            ? 'tickets.refundHint'
+            : 'tickets.voucherRefundHint',
+          {
+            price: formatPrice(ticket.priceCents, ticket.currency),
+          },
+        )}
         confirmLabel={t('tickets.refund')}
         cancelLabel={t('tickets.keepTicket')}
         isDestructive
