@@ -8,7 +8,7 @@ export interface TransitItinerary {
   transitLegs: TransitLeg[];
 }
 
-export interface WalkItinerary {
+interface WalkItinerary {
   from: Endpoint;
   to: Endpoint;
   walk: WalkPath;

@@ -31,6 +31,29 @@ function createEndpointWalk(
   };
 }
 
+/** The street network lacks platforms without planned trips, but a platform change can move a trip there. */
+function addUnlocatedPlatforms(
+  { timetable, streets }: JourneyContext,
+  walks: EndpointWalk[],
+): EndpointWalk[] {
+  const { stops, stations } = timetable;
+  const addedWalks = new Map<number, EndpointWalk>();
+  for (const walk of walks) {
+    for (const stopIndex of getIndexList(
+      stations.platforms,
+      stops.stationIndexes[walk.stopIndex],
+    )) {
+      if (
+        Number.isNaN(streets.stops.lats[stopIndex]) &&
+        walk.meters >= (addedWalks.get(stopIndex)?.meters ?? 0)
+      ) {
+        addedWalks.set(stopIndex, { ...walk, stopIndex });
+      }
+    }
+  }
+  return [...walks, ...addedWalks.values()];
+}
+
 function findWalksWithin(
   context: JourneyContext,
   position: Coordinates,
@@ -43,7 +66,7 @@ function findWalksWithin(
     (stopIndex, meters) =>
       walks.push(createEndpointWalk(context, position, stopIndex, meters)),
   );
-  return walks;
+  return addUnlocatedPlatforms(context, walks);
 }
 
 /** Lists the stops within 15 minutes or, if there is none, the nearest ones within 5 km. */

@@ -18,15 +18,6 @@ export function groupBy<Key, Item>(
   return groups;
 }
 
-/** Returns the start of each list in their concatenation, followed by the total length. */
-export function createOffsets(lengths: ArrayLike<number>): Int32Array {
-  const offsets = new Int32Array(lengths.length + 1);
-  for (let index = 0; index < lengths.length; index++) {
-    offsets[index + 1] = offsets[index] + lengths[index];
-  }
-  return offsets;
-}
-
 export function getOrCreate<Key, Value>(
   map: Map<Key, Value>,
   key: Key,

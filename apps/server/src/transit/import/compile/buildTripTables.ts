@@ -1,8 +1,7 @@
-import { groupIndexesByKey } from '../../timetable/indexLists';
+import { createOffsets, groupIndexesByKey } from '../../timetable/indexLists';
 import { NO_INDEX } from '../../timetable/sharedArrays';
 import { createIdTable, createStringTable } from '../../timetable/stringTable';
 import type { Timetable } from '../../timetable/Timetable';
-import { createOffsets } from '../collections/grouping';
 import type { GtfsTables } from '../gtfs/readGtfsTables';
 import type { CompiledServices } from './buildCalendar';
 import type { TripPattern, TripRun } from './groupTripsIntoPatterns';

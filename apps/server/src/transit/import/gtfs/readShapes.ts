@@ -1,8 +1,11 @@
 import { METERS_PER_DEGREE } from '@taktline/core';
 import simplify from 'simplify-js';
-import { getIndexList, groupIndexesByKey } from '../../timetable/indexLists';
+import {
+  createOffsets,
+  getIndexList,
+  groupIndexesByKey,
+} from '../../timetable/indexLists';
 import type { Shapes } from '../../timetable/Timetable';
-import { createOffsets } from '../collections/grouping';
 import { GrowableArray } from '../collections/GrowableArray';
 import { StringPool } from '../collections/StringPool';
 import type { GtfsFeed } from '../feed/GtfsFeed';

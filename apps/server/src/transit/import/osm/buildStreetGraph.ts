@@ -3,8 +3,8 @@ import Flatbush from 'flatbush';
 import { OperatorError } from '../../../OperatorError';
 import { createPointArrays } from '../../geometry/PointArrays';
 import type { StreetGraph } from '../../streets/StreetNetwork';
-import { groupIndexesByKey } from '../../timetable/indexLists';
-import { createOffsets, getOrCreate } from '../collections/grouping';
+import { createOffsets, groupIndexesByKey } from '../../timetable/indexLists';
+import { getOrCreate } from '../collections/grouping';
 import type { OsmExtract, WalkableWay } from './readOsmExtract';
 
 function splitWaysAtJunctions({ ways, nodes }: OsmExtract): WalkableWay[] {

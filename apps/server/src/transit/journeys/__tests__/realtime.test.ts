@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import {
+  createGeoEndpoint,
   createStopPosition,
   createTestPlanner,
 } from './support/createTestPlanner';
@@ -145,6 +146,17 @@ test('a platform change lengthens the transfer', async () => {
     platform: '9',
     plannedPlatform: '1',
   });
+});
+
+test('a trip stays within walking range after a move to an otherwise unused platform', async () => {
+  const planner = await createTestPlanner(
+    { S1: 'A 08:00, B 08:10' },
+    { stops: { A9: { ...createStopPosition(10), stop_name: 'A' } } },
+  );
+  planner.applyUpdates({ S1: { platformChanges: { A: 'A9' } } });
+  expect(planner.describeJourneys(createGeoEndpoint(-100), 'B')).toEqual([
+    'walk 2m > A9 08:00 S1 08:10 B',
+  ]);
 });
 
 test('a stop without a prediction has null realtime fields', async () => {

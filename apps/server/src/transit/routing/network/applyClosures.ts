@@ -8,7 +8,7 @@ import {
 import type { RouteTable } from './RouteTable';
 import type { Run } from './RunGroup';
 
-export interface ClosureContext {
+interface ClosureContext {
   timetable: Timetable;
   baseTime: number;
   /** The columns that `Run.timeOffset` refers to. */

@@ -1,4 +1,7 @@
-import { groupIndexesUnshared } from '../../timetable/indexLists';
+import {
+  createOffsets,
+  groupIndexesUnshared,
+} from '../../timetable/indexLists';
 import {
   CAN_ALIGHT,
   CAN_BOARD,
@@ -43,14 +46,6 @@ function splitIntoRoutes(
     }
   }
   return routes;
-}
-
-function createOffsets(lengths: number[]): Int32Array {
-  const offsets = new Int32Array(lengths.length + 1);
-  lengths.forEach((length, index) => {
-    offsets[index + 1] = offsets[index] + length;
-  });
-  return offsets;
 }
 
 function buildRouteStopColumns(routes: RunGroup[]) {

@@ -24,7 +24,7 @@ export function createKey(signedTime: number, rank: number): number {
   return signedTime * RANK_COUNT + rank;
 }
 
-export function getKeyTime(key: number): number {
+function getKeyTime(key: number): number {
   return Math.floor(key / RANK_COUNT);
 }
 

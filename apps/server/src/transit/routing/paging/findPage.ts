@@ -19,7 +19,7 @@ import { readTransitLegs } from './readTransitLegs';
 const MAX_JOURNEY_SECONDS = DAY_SECONDS;
 const CANCELLED_RANK = 0;
 
-export interface PageQuery {
+interface PageQuery {
   range: PageRange;
   accessWalks: StopWalk[];
   egressWalks: StopWalk[];

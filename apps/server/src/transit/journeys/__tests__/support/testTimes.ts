@@ -1,6 +1,6 @@
 import { addDays, getLocalTime, resolveLocalTime } from '@taktline/core';
 
-export const TIME_ZONE = 'Europe/Berlin';
+const TIME_ZONE = 'Europe/Berlin';
 export const TEST_DATE = '2027-01-13';
 
 /** Converts `HH:MM`, or `HH:MM+1` and `HH:MM-1` for adjacent dates, to epoch seconds. */
