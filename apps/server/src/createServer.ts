@@ -17,7 +17,8 @@ export interface Server {
 export async function createServer(
   dependencies: ServerDependencies,
 ): Promise<Server> {
-  const sequelize = await connectDatabase(dependencies.settings.DATABASE_URL);
+  const { DATABASE_URL, QUERY_TIMEOUT_MS } = dependencies.settings;
+  const sequelize = await connectDatabase(DATABASE_URL, QUERY_TIMEOUT_MS);
   const context = { ...dependencies, sequelize, metrics: new Registry() };
   const app = await createHttpServer(context);
   // Fastify runs onClose hooks in reverse order, so the pool closes last.

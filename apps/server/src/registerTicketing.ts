@@ -48,7 +48,7 @@ export async function registerTicketing(
   registerTicketingRoutes(app, context);
   registerOrderMetrics(serverContext.metrics, context);
   const stopJobRunner = await startJobRunner(
-    context.settings.DATABASE_URL,
+    context.settings,
     createTicketingJobs(context),
     context.logger,
   );

@@ -7,6 +7,7 @@ import * as v from 'valibot';
 import type { ServerContext } from '../ServerContext';
 import { ApiError } from './ApiError';
 import type { HttpServer, ValibotTypeProvider } from './HttpServer';
+import { registerConnectionDraining } from './registerConnectionDraining';
 import {
   registerErrorHandlers,
   sendErrorResponse,
@@ -32,6 +33,7 @@ export async function createHttpServer({
     frameworkErrors: sendErrorResponse,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    return503OnClosing: false,
     routerOptions: { maxParamLength: MAX_PATH_PARAMETER_LENGTH },
     trustProxy: settings.TRUSTED_PROXIES ?? false,
   }).withTypeProvider<ValibotTypeProvider>();
@@ -46,6 +48,7 @@ export async function createHttpServer({
     reply.header(SERVER_TIME_HEADER, clock.getTimeMs());
     done();
   });
+  registerConnectionDraining(app);
   registerErrorHandlers(app);
   registerRequestTelemetry(app, metrics);
   await app.register(helmet);

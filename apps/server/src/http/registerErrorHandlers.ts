@@ -1,5 +1,5 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { ConnectionError } from 'sequelize';
+import { isConnectionFailure } from '../database/defineClientClass';
 import { ApiError } from './ApiError';
 import type { HttpServer } from './HttpServer';
 
@@ -7,7 +7,7 @@ function convertToApiError(error: FastifyError): ApiError {
   if (error instanceof ApiError) {
     return error;
   }
-  if (error instanceof ConnectionError) {
+  if (isConnectionFailure(error)) {
     return new ApiError(
       503,
       'service_unavailable',

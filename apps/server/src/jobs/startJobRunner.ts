@@ -8,10 +8,17 @@ import {
 } from 'graphile-worker';
 import { Pool } from 'pg';
 import type { Logger } from 'pino';
+import { CONNECTION_TIMEOUT_MS } from '../database/connectDatabase';
+import { defineClientClass } from '../database/defineClientClass';
+import type { ServerSettings } from '../settings/serverSettings';
 
 const RESTART_DELAY_MS = 1000;
-const CONNECTION_TIMEOUT_MS = 5000;
 const CONCURRENCY = 4;
+
+type DatabaseSettings = Pick<
+  ServerSettings,
+  'DATABASE_URL' | 'QUERY_TIMEOUT_MS'
+>;
 
 export interface Job {
   name: string;
@@ -21,11 +28,12 @@ export interface Job {
 }
 
 /** graphile-worker's own pool loses its error listeners while its connections are still open. */
-function createPool(connectionString: string, logger: Logger): Pool {
+function createPool(settings: DatabaseSettings, logger: Logger): Pool {
   const logError = (err: Error) =>
     logger.warn({ err }, 'job queue connection lost');
   return new Pool({
-    connectionString,
+    Client: defineClientClass(settings.QUERY_TIMEOUT_MS),
+    connectionString: settings.DATABASE_URL,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     max: CONCURRENCY,
   })
@@ -72,11 +80,11 @@ function createRunnerOptions(
  * down when a connection breaks while it releases a job, so it is restarted.
  */
 export async function startJobRunner(
-  databaseUrl: string,
+  settings: DatabaseSettings,
   jobs: Job[],
   logger: Logger,
 ): Promise<() => Promise<void>> {
-  const pool = createPool(databaseUrl, logger);
+  const pool = createPool(settings, logger);
   const startRunner = () => run(createRunnerOptions(pool, jobs, logger));
   const logError = (err: unknown) => logger.error({ err }, 'job runner failed');
   const controller = new AbortController();

@@ -1,6 +1,10 @@
+import { setTimeout } from 'node:timers/promises';
 import { Gauge, type Registry } from 'prom-client';
 import type { DatabaseContext } from '../database/createDatabaseContext';
 import { UNRESOLVED_PAYMENT_CONDITION } from './unresolvedPayment';
+
+/** Well below Prometheus's default scrape timeout of 10 seconds. */
+const COUNT_TIMEOUT_MS = 3000;
 
 /** The counts cover all instances. They are NaN while the database is unreachable. */
 export function registerOrderMetrics(
@@ -17,7 +21,12 @@ export function registerOrderMetrics(
       help,
       registers: [metrics],
       async collect() {
-        this.set(await countRows().catch(() => NaN));
+        this.set(
+          await Promise.race([
+            countRows().catch(() => NaN),
+            setTimeout(COUNT_TIMEOUT_MS, NaN, { ref: false }),
+          ]),
+        );
       },
     });
   registerGauge(

@@ -1,7 +1,11 @@
 import * as v from 'valibot';
 import type { Settings } from './parseSettings';
 import { REALTIME_SETTINGS } from './realtimeSettings';
-import { defineIntegerSetting, defineUrlSetting } from './settingSchemas';
+import {
+  AddressRangesSchema,
+  defineIntegerSetting,
+  defineUrlSetting,
+} from './settingSchemas';
 import { TICKETING_SETTINGS } from './ticketingSettings';
 
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
@@ -9,12 +13,13 @@ const MAX_PORT = 65_535;
 
 export const SERVER_SETTINGS = {
   DATABASE_URL: defineUrlSetting('postgres', 'postgresql'),
+  QUERY_TIMEOUT_MS: defineIntegerSetting(10_000, 1000, 600_000),
   REGION_FILE: v.string(),
   HOST: v.optional(v.string(), '127.0.0.1'),
   PORT: defineIntegerSetting(3000, 1, MAX_PORT),
   METRICS_HOST: v.optional(v.string(), '127.0.0.1'),
   METRICS_PORT: defineIntegerSetting(9464, 1, MAX_PORT),
-  TRUSTED_PROXIES: v.optional(v.string()),
+  TRUSTED_PROXIES: v.optional(AddressRangesSchema),
   LOG_LEVEL: v.optional(
     v.picklist(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`),
     'info',

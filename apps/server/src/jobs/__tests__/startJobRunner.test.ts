@@ -18,7 +18,11 @@ test('jobs still run after the connection broke while a job was being released',
     .mockReturnValueOnce(new Promise(resolve => (finishJob = resolve)));
   const jobs = [{ name: 'probe', schedule: '0 0 31 2 *', run }];
   onTestFinished(
-    await startJobRunner(databaseUrl, jobs, createLogger('silent')),
+    await startJobRunner(
+      { DATABASE_URL: databaseUrl, QUERY_TIMEOUT_MS: 60_000 },
+      jobs,
+      createLogger('silent'),
+    ),
   );
   const addJob = () =>
     sequelize.query("SELECT graphile_worker.add_job('probe')");
