@@ -25,7 +25,7 @@ type EntityLister = (
   time: number,
 ) => FeedEntity[];
 
-const FEEDS: Record<string, EntityLister> = {
+export const FEEDS: Record<string, EntityLister> = {
   tripUpdates: (timetable, scenario, time) =>
     listReportedTrips(timetable, scenario, time).map(trip =>
       createTripUpdateEntity(timetable, trip),
