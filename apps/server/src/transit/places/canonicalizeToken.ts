@@ -20,6 +20,13 @@ const ABBREVIATIONS = mapSpellings([
   ['lane', 'ln'],
   ['road', 'rd'],
   ['centre', 'center', 'ctr'],
+  // Norwegian definite forms that differ by more than one typo.
+  ['bibliotek', 'biblioteket'],
+  ['lufthavn', 'lufthavnen'],
+  ['radhus', 'radhuset'],
+  ['slott', 'slottet'],
+  ['stasjon', 'stasjonen'],
+  ['sykehus', 'sykehuset'],
 ]);
 
 /** Words that are written both joined to the preceding word and apart from it. */

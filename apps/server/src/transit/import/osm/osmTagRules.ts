@@ -31,7 +31,9 @@ const POINT_OF_INTEREST_VALUES = Object.entries({
 
 const ALIAS_KEYS = [
   'alt_name',
+  'int_name',
   'loc_name',
+  'official_name',
   'short_name',
   ...LANGUAGES.map(language => `name:${language}`),
 ];
@@ -51,6 +53,14 @@ function isWalkable(tags: OsmTags): boolean {
         tags.public_transport === 'platform';
 }
 
+function isEnclosed(tags: OsmTags): boolean {
+  return (
+    tags.tunnel === 'yes' ||
+    tags.indoor === 'yes' ||
+    tags.highway === 'corridor'
+  );
+}
+
 /** Returns the edge flags of a way, or undefined if pedestrians cannot use it. */
 export function getWayFlags(tags: OsmTags): number | undefined {
   if (!isWalkable(tags)) {
@@ -58,11 +68,9 @@ export function getWayFlags(tags: OsmTags): number | undefined {
   }
   const hasSteps =
     tags.highway === 'steps' && tags['ramp:wheelchair'] !== 'yes';
-  const isEnclosed =
-    tags.tunnel === 'yes' ||
-    tags.indoor === 'yes' ||
-    tags.highway === 'corridor';
-  return (hasSteps ? EDGE_HAS_STEPS : 0) | (isEnclosed ? 0 : EDGE_IS_SNAPPABLE);
+  return (
+    (hasSteps ? EDGE_HAS_STEPS : 0) | (isEnclosed(tags) ? 0 : EDGE_IS_SNAPPABLE)
+  );
 }
 
 export function isStreet(tags: OsmTags): boolean {
@@ -71,7 +79,8 @@ export function isStreet(tags: OsmTags): boolean {
     (MAIN_ROAD.test(highway) || OTHER_WALKABLE_HIGHWAY.test(highway)) &&
     highway !== 'platform' &&
     !tags.public_transport &&
-    tags.tunnel !== 'yes'
+    tags.motorroad !== 'yes' &&
+    !isEnclosed(tags)
   );
 }
 

@@ -62,6 +62,13 @@ const osmPbf = createTestOsmPbf({
     name: 'Altes Schloss',
     'name:en': 'Old Castle',
   },
+  '700,700': { tourism: 'attraction', name: 'Det kongelige slott' },
+  '700,800': { building: 'yes', name: 'Operaen', int_name: 'City Opera House' },
+  '300,700 320,700': {
+    highway: 'footway',
+    indoor: 'yes',
+    name: 'Exit Opera House',
+  },
   '800,500': { shop: 'bakery', name: 'Schulers Backstube' },
 });
 const index = createPlaceIndex(await compileTestSnapshot(tables, { osmPbf }));
@@ -144,6 +151,8 @@ test.each([
   ['a typo that forms a digraph', 'Aloes', 'Altes Schloss'],
   ['joined words', 'altesschloss', 'Altes Schloss'],
   ['a split word', 'König Stuhl', 'Königstuhl'],
+  ['a definite form', 'slottet', 'Det kongelige slott'],
+  ['a name that an indoor way repeats', 'opera house', 'Operaen'],
   ['a translated name', 'old castle', 'Altes Schloss'],
   [
     'a postal address',
