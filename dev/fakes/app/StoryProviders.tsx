@@ -1,6 +1,7 @@
 import type { Language } from '@taktline/core';
 import { useMemo, type ReactNode } from 'react';
 import { UiProviders } from '../../../apps/mobile/src/components/common/UiProviders';
+import { SheetHost } from '../../../apps/mobile/src/components/modals/SheetHost';
 import { createI18n } from '../../../apps/mobile/src/i18n/createI18n';
 import type { PlatformServices } from '../../../apps/mobile/src/platform/PlatformServices';
 import type { ThemeName } from '../../../apps/mobile/src/theme';
@@ -13,7 +14,15 @@ interface StoryProvidersProps {
   children: ReactNode;
 }
 
-export function StoryProviders({ language, ...props }: StoryProvidersProps) {
+export function StoryProviders({
+  language,
+  children,
+  ...props
+}: StoryProvidersProps) {
   const i18n = useMemo(() => createI18n(language), [language]);
-  return <UiProviders {...props} region={SAMPLE_REGION} i18n={i18n} />;
+  return (
+    <UiProviders {...props} region={SAMPLE_REGION} i18n={i18n}>
+      <SheetHost>{children}</SheetHost>
+    </UiProviders>
+  );
 }

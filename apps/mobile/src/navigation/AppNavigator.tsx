@@ -11,7 +11,11 @@ import { TabNavigator } from './TabNavigator';
 import type { StackParamList } from './types';
 import { useDeepLinks } from './useDeepLinks';
 
-export function AppNavigator() {
+export function AppNavigator({
+  opensInitialUrl,
+}: {
+  opensInitialUrl: boolean;
+}) {
   const { name, colors } = useTheme();
   const navigationRef = useNavigationContainerRef<StackParamList>();
   const [isReady, setIsReady] = useState(false);
@@ -23,7 +27,7 @@ export function AppNavigator() {
     }),
     [name, colors],
   );
-  useDeepLinks(isReady ? navigationRef : null);
+  useDeepLinks(isReady ? navigationRef : null, opensInitialUrl);
 
   return (
     <NavigationContainer

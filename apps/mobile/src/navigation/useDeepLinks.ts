@@ -16,6 +16,7 @@ import type { StackParamList, TabRootName } from './types';
 /** `navigation` is null until the navigator is ready. */
 export function useDeepLinks(
   navigation: NavigationContainerRef<StackParamList> | null,
+  opensInitialUrl: boolean,
 ) {
   const { i18n, platform } = useAppServices();
   const { dismissAll: dismissSheets } = useBottomSheetModal();
@@ -43,7 +44,9 @@ export function useDeepLinks(
         navigation.dispatch(StackActions.push(route.name, route.params));
       }
     };
-    void platform.links.getInitialUrl().then(openUrl);
+    if (opensInitialUrl) {
+      void platform.links.getInitialUrl().then(openUrl);
+    }
     return platform.links.subscribe(openUrl);
-  }, [dismissSheets, i18n, navigation, platform]);
+  }, [dismissSheets, i18n, navigation, opensInitialUrl, platform]);
 }

@@ -10,7 +10,6 @@ import type { PlatformServices } from '../../platform/PlatformServices';
 import { PlatformContext } from '../../platform/usePlatform';
 import { ThemeContext, THEMES, type ThemeName } from '../../theme';
 import { ToastHost } from '../modals';
-import { SheetHost } from '../modals/SheetHost';
 
 interface UiProvidersProps {
   platform: PlatformServices;
@@ -40,7 +39,7 @@ export function UiProviders({
                     themeName === 'dark' ? 'light-content' : 'dark-content'
                   }
                 />
-                <SheetHost>{children}</SheetHost>
+                {children}
                 <ToastHost />
               </SafeAreaProvider>
             </GestureHandlerRootView>

@@ -36,10 +36,11 @@ test('a sync that finishes after sign-out stores nothing', async () => {
   });
 });
 
-test('after a rendering error the barcode is still reachable and the app restarts', async () => {
-  const { services, phone } = await createSignedInApp();
+test('after a rendering error the barcode is still reachable and the app restarts without its launch link', async () => {
+  const { services, phone } = await createSignedInApp({
+    initialUrl: 'taktline://product/',
+  });
   await renderOnPhone(<App services={services} />);
-  await pressElement('tab', 'Shop');
 
   // React reports the caught error through `console.error`.
   const consoleError = jest
