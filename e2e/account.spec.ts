@@ -9,10 +9,14 @@ import {
 import {
   createItem,
   createSignedInRider,
+  readSessionToken,
+  REDUCED_MOTION,
   submitDialog,
 } from './support/ticketing';
 
-test('signing out warns and clears tickets and widget, signing in restores them, and deletion ends the account', async ({
+test.use(REDUCED_MOTION);
+
+test('the profile form validates and keeps typed text, signing out warns and clears tickets and widget, signing in restores them, and deletion ends the account', async ({
   backend,
   page,
   phone,
@@ -23,21 +27,50 @@ test('signing out warns and clears tickets and widget, signing in restores them,
   await expect(getRadio(page, 'Valid (1)')).toBeVisible();
   await getButton(page, 'Account').click();
   await expectAccessible(page);
+  await getButton(page, 'Name and date of birth').click();
+  const birthDate = page.getByRole('textbox', { name: 'Date of birth' });
+  await page.getByLabel('Full name').fill('  Δείγμα  Επιβάτη ');
+  await birthDate.fill('31.02.1990');
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('Enter a past date');
+  await expectAccessible(page);
+  await getButton(page, 'Back').click();
+  await submitDialog(page, 'Keep editing');
+  await birthDate.fill('1.2.1990');
+  await getButton(page, 'Save').click();
+  await expect(getHeading(page, 'Account')).toBeVisible();
+  expect(
+    (await rider.sendRequest('GET', '/profile')).body.profile,
+  ).toMatchObject({ name: 'Δείγμα Επιβάτη', birthDate: '1990-02-01' });
+
+  const token = await readSessionToken(phone);
+  await phone.setState({ isAirplaneMode: true });
   await getButton(page, 'Sign out').click();
   await expect(page.getByRole('dialog')).toContainText(
     'You have 1 ticket that has not expired.',
   );
+  await expectAccessible(page);
   await submitDialog(page, 'Sign out');
   await expect
     .poll(() => phone.getWidgetEntry())
     .toMatchObject({ kind: 'products' });
-  expect(
-    JSON.stringify(await phone.readStorage('secureStorage')),
-  ).not.toContain('Sample Rider');
+  expect(JSON.stringify(await phone.readStorage('secureStorage'))).not.toMatch(
+    /Sample Rider|Δείγμα/,
+  );
+  await expectAccessible(page);
+  await phone.setState({ isAirplaneMode: false });
+  await expect
+    .poll(() =>
+      rider.sendRequest('GET', '/profile', undefined, {
+        authorization: `Bearer ${token}`,
+      }),
+    )
+    .toMatchObject({ status: 401 });
 
   await getButton(page, 'Back').click();
   await getButton(page, 'Sign in to restore your tickets').click();
   await page.getByLabel('Email address').fill(rider.email);
+  await expectAccessible(page);
   await getButton(page, 'Send code').click();
   await getButton(page, 'Send a new code').click();
   await expect(getVisibleText(page, 'A new code is on its way')).toBeVisible();
@@ -55,31 +88,6 @@ test('signing out warns and clears tickets and widget, signing in restores them,
   await submitDialog(page, 'Delete account');
   await expect(getButton(page, 'Sign in or register')).toBeVisible();
   expect((await rider.sendRequest('GET', '/profile')).status).toBe(401);
-});
-
-test('the profile form names an invalid date and asks before discarding typed text', async ({
-  backend,
-  page,
-  phone,
-}) => {
-  const rider = await createSignedInRider(phone, backend);
-  await phone.launchApp();
-  await getButton(page, 'Account').click();
-  await getButton(page, 'Name and date of birth').click();
-  const birthDate = page.getByRole('textbox', { name: 'Date of birth' });
-  await page.getByLabel('Full name').fill('  Δείγμα  Επιβάτη ');
-  await birthDate.fill('31.02.1990');
-  await getButton(page, 'Save').click();
-  await expect(page.getByRole('alert')).toContainText('Enter a past date');
-  await expectAccessible(page);
-  await getButton(page, 'Back').click();
-  await submitDialog(page, 'Keep editing');
-  await birthDate.fill('1.2.1990');
-  await getButton(page, 'Save').click();
-  await expect(getHeading(page, 'Account')).toBeVisible();
-  expect(
-    (await rider.sendRequest('GET', '/profile')).body.profile,
-  ).toMatchObject({ name: 'Δείγμα Επιβάτη', birthDate: '1990-02-01' });
 });
 
 test('a guest clears the history and changes settings, which survive a restart', async ({

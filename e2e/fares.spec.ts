@@ -11,8 +11,11 @@ import {
   createSignedInRider,
   getGroup,
   getPaymentButton,
+  REDUCED_MOTION,
   submitDialog,
 } from './support/ticketing';
+
+test.use(REDUCED_MOTION);
 
 const createSearchLink = (fromId, toId) =>
   `taktline://search?from=stop:${fromId}&to=stop:${toId}`;
@@ -97,7 +100,9 @@ test('a connection says how long before its arrival the ticket ends', async ({
   await expect(page.getByRole('dialog')).toContainText(
     'This ticket would end before your connection does',
   );
+  await expectAccessible(page);
   await submitDialog(page, 'Close');
+  await expectAccessible(page);
   await getButton(page, /^4 hours, /).click();
   await expect(page.getByRole('dialog')).toContainText(
     /Valid from today, 1[34]:\d\d until/,
@@ -136,6 +141,7 @@ test('the cheapest tickets for a group go into the cart in one tap, and a return
   await expect(
     getVisibleText(page, 'For your trip today, 18:00'),
   ).toBeVisible();
+  await expectAccessible(page);
   await getButton(page, 'Add to cart').click();
   await expect(getButton(page, 'Pay · €9.40')).toBeVisible();
 });

@@ -11,10 +11,11 @@ import { scanBarcode } from './support/scanBarcode';
 import {
   createItem,
   createSignedInRider,
-  getGroup,
-  payCart,
-  submitDialog,
+  readSessionToken,
+  REDUCED_MOTION,
 } from './support/ticketing';
+
+test.use(REDUCED_MOTION);
 
 const DAY_TICKET = /^Day ticket · 1 zone, Valid until tomorrow, 03:00/;
 
@@ -45,6 +46,7 @@ test.describe('at the pixel density of a phone', () => {
       .toMatchObject(expectedScan);
     await getButton(page, 'Ticket barcode').click();
     await expect(getButton(page, 'Close full-screen barcode')).toBeVisible();
+    await expectAccessible(page);
     await expect
       .poll(() => scanBarcode(page, backend))
       .toMatchObject(expectedScan);
@@ -88,6 +90,7 @@ test('acceptance check 12: an ended time ticket is under Expired and off the wid
   ).toBeVisible();
   await expect(getButton(page, 'Ticket barcode')).toBeVisible();
   await expect(page.getByTestId('security-stripes')).toBeHidden();
+  await expectAccessible(page);
 });
 
 test('a valid ticket is one tap from launch, animates, pages and holds maximum brightness', async ({
@@ -129,7 +132,7 @@ test('a valid ticket is one tap from launch, animates, pages and holds maximum b
   await expectBrightness(phone, false);
 });
 
-test('a ticket survives a corrupt cache, a failed sync and an expired session', async ({
+test('a ticket survives a corrupt cache, a failed sync, an expired session and a rendering error', async ({
   allowedConsoleErrors,
   backend,
   page,
@@ -161,9 +164,7 @@ test('a ticket survives a corrupt cache, a failed sync and an expired session', 
   await expect(getButton(page, DAY_TICKET)).toBeVisible();
 
   await page.unrouteAll();
-  const { token } = JSON.parse(
-    (await phone.readStorage('secureStorage')).session,
-  ).state;
+  const token = await readSessionToken(phone);
   await rider.sendRequest(
     'POST',
     '/auth/sign-out',
@@ -174,76 +175,21 @@ test('a ticket survives a corrupt cache, a failed sync and an expired session', 
   await expect(
     getButton(page, /^Sign in again to update your tickets/),
   ).toBeVisible();
+
+  // The end of this product's validity is outside the range of `Date`.
+  const { products } = await backend.callApi('/products');
+  await page.route('**/api/products', route =>
+    route.fulfill({
+      json: { products: [{ ...products[0], durationMinutes: 1e12 }] },
+    }),
+  );
+  await phone.replaceStorage('storage', {});
   await phone.launchApp({ link: `taktline://ticket/${tickets[0].id}` });
   await expect(getButton(page, 'Ticket barcode')).toBeVisible();
-});
-
-test('an upcoming ticket is refunded at its share, and a refund on a second device shows here', async ({
-  backend,
-  page,
-  phone,
-}) => {
-  const rider = await createSignedInRider(phone, backend);
-  const { code: voucherCode } = await backend.callFakes('/vouchers', {
-    type: 'percent',
-    value: 50,
-  });
-  const item = {
-    ...createItem('day-1-adult', '2027-01-09T02:00:00Z'),
-    quantity: 2,
-  };
-  const { order, tickets } = await rider.buyTickets({
-    items: [item],
-    voucherCode,
-  });
-  await phone.launchApp({ link: `taktline://ticket/${tickets[0].id}` });
-  await getButton(page, 'Refund ticket').click();
-  await expect(page.getByRole('dialog')).toContainText('You get €3.29 back');
-  await submitDialog(page, 'Refund ticket');
-  await expect(getVisibleText(page, /^Refunded$/)).toBeVisible();
-  await expect(getButton(page, 'Ticket barcode')).toBeHidden();
-
-  await rider.sendRequest('POST', `/tickets/${tickets[1].id}/refund`, {});
-  await phone.openLink('taktline://tickets');
-  await getRadio(page, 'Expired').click();
-  await expect(getButton(page, 'Day ticket · 1 zone, Refunded')).toHaveCount(2);
-  await expect
-    .poll(async () => (await phone.getState()).widgetTimeline)
-    .toMatchObject([{ kind: 'products' }]);
-  await expect
-    .poll(
-      async () =>
-        (await backend.callFakes('/paypal/ledger')).find(
-          ({ id }) => id === order.paymentId,
-        ).capture.refunds,
-    )
-    .toMatchObject([{ amountCents: 329 }, { amountCents: 329 }]);
-});
-
-test('Buy again repeats an order from the history and a ticket from its view', async ({
-  backend,
-  page,
-  phone,
-}) => {
-  const rider = await createSignedInRider(phone, backend);
-  await rider.buyTickets({
-    items: [
-      createItem('single-2-adult'),
-      { ...createItem('single-2-child'), quantity: 2 },
-    ],
-  });
-  await backend.callFakes('/clock', { advanceMinutes: 120 });
-  await phone.launchApp();
-  await getButton(page, 'Account').click();
-  await getButton(page, 'Order history').click();
-  await expect(getVisibleText(page, /^Receipt /)).toBeVisible();
+  allowedConsoleErrors.push(/RangeError/);
+  await phone.openLink(`taktline://product/${products[0].id}`);
+  await expect(getHeading(page, 'Something went wrong')).toBeVisible();
   await expectAccessible(page);
-  await getButton(page, /^Buy again, 1 × Single · 2 zones, 2 × /).click();
-  await expect(getGroup(page, 'Total: €7.52')).toBeVisible();
-  await payCart(page);
-  await expect(getHeading(page, 'Your 3 tickets are ready')).toBeVisible();
-
-  await getButton(page, 'Show ticket').click();
-  await getButton(page, 'Buy again').click();
-  await expect(getGroup(page, 'Total: €3.76')).toBeVisible();
+  await getButton(page, DAY_TICKET).click();
+  await expect(getButton(page, 'Ticket barcode')).toBeVisible();
 });

@@ -4,6 +4,11 @@ import type { Backend } from './Backend';
 import { getButton, getHeading } from './locators';
 import type { Phone } from './Phone';
 
+/** For `test.use`. Rendering the sheets' transitions and the ticket's stripes takes much of a test's time. */
+export const REDUCED_MOTION = {
+  contextOptions: { reducedMotion: 'reduce' },
+} as const;
+
 /** Stores a new account's session in the phone's keychain. The returned client is that rider's second device. */
 export async function createSignedInRider(
   phone: Phone,
@@ -20,6 +25,11 @@ export async function createSignedInRider(
     session: JSON.stringify({ state, version: 1 }),
   });
   return rider;
+}
+
+export async function readSessionToken(phone: Phone): Promise<string> {
+  const { session } = await phone.readStorage('secureStorage');
+  return JSON.parse(session).state.token;
 }
 
 export const createItem = (
