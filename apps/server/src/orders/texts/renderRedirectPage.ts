@@ -39,12 +39,23 @@ export function renderRedirectPage(
 <title>${heading}</title>
 <style>
   :root { color-scheme: light dark; font: 1rem/1.5 system-ui, sans-serif }
-  main { max-width: 22rem; margin: 25vh auto 0; padding: 0 1rem; text-align: center }
-  h1 { margin: 0; font-size: 1.375rem }
-  a { display: block; margin-top: 2rem; padding: .875rem; border-radius: 1rem;
+  body { margin: 20vh 1rem 1rem; background: #f1f3f5; color: #1a1a1a }
+  main { max-width: 22rem; margin: auto; padding: 1.5rem; border-radius: 1.5rem;
+         background: #fff; text-align: center; overflow-wrap: break-word }
+  header { color: #1344ff; font-weight: 700 }
+  h1 { margin: 1rem 0 .5rem; font-size: 1.375rem; line-height: 1.3 }
+  p { margin: 0; color: #5f6673 }
+  a { display: block; margin-top: 1.5rem; padding: .875rem; border-radius: 1rem;
       background: #1344ff; color: #fff; font-weight: 600; text-decoration: none }
+  @media (prefers-color-scheme: dark) {
+    body { background: #0e1014; color: #f3f4f6 }
+    main { background: #1a1d23 }
+    header { color: #93abff }
+    p { color: #a3aab8 }
+  }
 </style>
 <main>
+  <header>Taktline</header>
   <h1>${heading}</h1>
   <p>${message}</p>
   <a href="taktline://">${TEXTS[language].action}</a>
