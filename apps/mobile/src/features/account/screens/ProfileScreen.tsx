@@ -3,13 +3,13 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { HolderNameSchema } from '@taktline/core';
-import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { getQueryErrorCode } from '../../../api/getQueryErrorCode';
 import { showToast } from '../../../components/modals';
 import { useAppServices } from '../../../hooks/useAppServices';
+import { useExclusiveMutation } from '../../../hooks/useExclusiveMutation';
 import { useSession } from '../../../hooks/useSession';
 import type { ScreenProps } from '../../../navigation/types';
 import {
@@ -30,7 +30,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
   );
-  const update = useMutation({
+  const update = useExclusiveMutation({
     mutationFn: ticketing.account.updateProfile,
     onSuccess: () => showToast(t('account.saved')),
   });
@@ -50,7 +50,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
 
   function saveProfile() {
     setIsSubmitted(true);
-    if (nameResult.success && birthDate !== undefined && !update.isPending) {
+    if (nameResult.success && birthDate !== undefined) {
       update.mutate({ name: nameResult.output, birthDate });
     }
   }

@@ -1,11 +1,11 @@
 import { EmailSchema, SignInCodeSchema } from '@taktline/core';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { getErrorCode } from '../../../api/ApiError';
 import { showToast } from '../../../components/modals';
 import { useAppServices } from '../../../hooks/useAppServices';
+import { useExclusiveMutation } from '../../../hooks/useExclusiveMutation';
 import { useSession } from '../../../hooks/useSession';
 import { useTicketGroups } from '../../../hooks/useTicketGroups';
 import type { ScreenProps } from '../../../navigation/types';
@@ -25,7 +25,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
     onError: (error: Error) => setErrorCode(getErrorCode(error)),
   };
 
-  const codeRequest = useMutation({
+  const codeRequest = useExclusiveMutation({
     ...errorHandlers,
     mutationFn: api.account.requestSignInCode,
     onSuccess(_response: unknown, address: string) {
@@ -36,7 +36,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
       setRecipient(address);
     },
   });
-  const verification = useMutation({
+  const verification = useExclusiveMutation({
     ...errorHandlers,
     mutationFn: (digits: string) =>
       ticketing.account.signIn(recipient ?? email, digits),
@@ -46,7 +46,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
     const result = v.safeParse(EmailSchema, email);
     if (!result.success) {
       setErrorCode('email_invalid');
-    } else if (!codeRequest.isPending) {
+    } else {
       codeRequest.mutate(result.output);
     }
   }
@@ -59,7 +59,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
   /** Returns whether `text` is a complete code. */
   function verifyCode(text: string) {
     const result = v.safeParse(SignInCodeSchema, text);
-    if (result.success && !verification.isPending) {
+    if (result.success) {
       verification.mutate(result.output, { onSuccess: leaveScreen });
     }
     return result.success;

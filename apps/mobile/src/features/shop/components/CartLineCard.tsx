@@ -11,9 +11,11 @@ import {
   Text,
 } from '../../../components/ui';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useRegion } from '../../../hooks/useRegion';
 import { useTicketLabels } from '../../../hooks/useTicketLabels';
 import { useStyles } from '../../../theme';
 import type { PricedLine } from '../utils/priceCart';
+import { DayEndBanner } from './DayEndBanner';
 import { createStyles } from './shopCard.styles';
 import { ValidityText } from './ValidityText';
 
@@ -22,21 +24,27 @@ interface CartLineCardProps {
   nowMs: number;
   /** 0 removes the line. */
   onChangeQuantity(quantity: number): void;
-  onStartNow(): void;
+  /** Null means "now". */
+  onChangeStart(startMs: number | null): void;
 }
 
 export function CartLineCard({
   pricedLine,
   nowMs,
   onChangeQuantity,
-  onStartNow,
+  onChangeStart,
 }: CartLineCardProps) {
   const { t } = useTranslation();
   const { formatPrice } = useFormatter();
   const { describeProduct } = useTicketLabels();
+  const { timeZone } = useRegion();
   const styles = useStyles(createStyles);
   const { line, product } = pricedLine;
   const name = product ? describeProduct(product) : t('cart.unknownProduct');
+  const isDayTicketFromNow =
+    pricedLine.problem === null &&
+    pricedLine.product.kind === 'day' &&
+    pricedLine.validity.validFromMs <= nowMs;
   return (
     <Card style={styles.card}>
       <Row>
@@ -64,7 +72,13 @@ export function CartLineCard({
           label={t('cart.startNow')}
           variant="tinted"
           isCompact
-          onPress={onStartNow}
+          onPress={() => onChangeStart(null)}
+        />
+      )}
+      {isDayTicketFromNow && (
+        <DayEndBanner
+          purchaseTime={{ nowMs, timeZone }}
+          onChangeStart={onChangeStart}
         />
       )}
       {product && (

@@ -24,7 +24,7 @@ function HolderNameFields({ isSaving, errorCode, onSubmit }: HolderNameForm) {
 
   function submitName() {
     setIsSubmitted(true);
-    if (result.success && !isSaving) {
+    if (result.success) {
       onSubmit(result.output);
     }
   }

@@ -3,10 +3,10 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { EmptyState, useAnnouncement } from '../../../components/ui';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { useTheme } from '../../../theme';
+import { useStyles, useTheme, type Theme } from '../../../theme';
 import type { PurchasePhase } from '../utils/getPurchasePhase';
 
 interface PurchaseStatusProps {
@@ -24,6 +24,7 @@ export function PurchaseStatus({
 }: PurchaseStatusProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const styles = useStyles(createStyles);
   const { formatPrice } = useFormatter();
   useAnnouncement(t(`checkout.${phase}`, { count: ticketCount }));
   const appendCartNote = (message: string) =>
@@ -40,6 +41,7 @@ export function PurchaseStatus({
           <ActivityIndicator
             aria-label={t('common.loading')}
             color={colors.primary}
+            style={styles.spinner}
           />
         </>
       );
@@ -87,3 +89,8 @@ export function PurchaseStatus({
       );
   }
 }
+
+const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    spinner: { marginTop: -spacing.xl, marginBottom: spacing.lg },
+  });

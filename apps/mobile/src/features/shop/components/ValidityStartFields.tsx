@@ -4,12 +4,10 @@ import {
   type ProductKind,
   type PurchaseTime,
 } from '@taktline/core';
-import Moon from 'lucide-react-native/icons/moon';
 import { useTranslation } from 'react-i18next';
-import { Banner, SegmentedControl } from '../../../components/ui';
-import { useFormatter } from '../../../hooks/useFormatter';
-import { getRemainingNightMinutes } from '../utils/purchaseDraft';
+import { SegmentedControl } from '../../../components/ui';
 import { DateTimeFields } from './DateTimeFields';
+import { DayEndBanner } from './DayEndBanner';
 
 interface ValidityStartFieldsProps {
   kind: Exclude<ProductKind, 'single'>;
@@ -25,16 +23,11 @@ export function ValidityStartFields({
   onChange,
 }: ValidityStartFieldsProps) {
   const { t } = useTranslation();
-  const { formatDuration } = useFormatter();
   const { nowMs, timeZone } = purchaseTime;
   const laterStartMs =
     kind === 'day'
       ? getServiceDayEndMs(nowMs, timeZone)
       : (Math.floor(nowMs / HOUR_MS) + 1) * HOUR_MS;
-  const nightMinutes =
-    kind === 'day' && requestedStartMs === null
-      ? getRemainingNightMinutes(purchaseTime)
-      : null;
   return (
     <>
       <SegmentedControl
@@ -57,15 +50,8 @@ export function ValidityStartFields({
           onChange={onChange}
         />
       )}
-      {nightMinutes !== null && (
-        <Banner
-          icon={Moon}
-          title={t('shop.dayEndsSoon', {
-            duration: formatDuration(nightMinutes),
-          })}
-          message={t('shop.chooseComingDay')}
-          onPress={() => onChange(laterStartMs)}
-        />
+      {kind === 'day' && requestedStartMs === null && (
+        <DayEndBanner purchaseTime={purchaseTime} onChangeStart={onChange} />
       )}
     </>
   );

@@ -1,9 +1,9 @@
 import type { OrderRequest } from '@taktline/core';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { getErrorCode } from '../../../api/ApiError';
 import { getQueryErrorCode } from '../../../api/getQueryErrorCode';
 import { useAppServices } from '../../../hooks/useAppServices';
+import { useExclusiveMutation } from '../../../hooks/useExclusiveMutation';
 import { useProducts } from '../../../hooks/useProducts';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { getCartItems } from '../../../store/cartLines';
@@ -21,7 +21,7 @@ export function useCheckout(cart: PricedCart | null) {
   const requestSignIn = () =>
     navigation.navigate('SignIn', { resumesCheckout: true });
 
-  const submission = useMutation({
+  const submission = useExclusiveMutation({
     mutationFn: (request: OrderRequest) =>
       ticketing.checkout.submitOrder(request),
     async onError(error) {
@@ -57,12 +57,12 @@ export function useCheckout(cart: PricedCart | null) {
       requestSignIn();
     } else if (!profile?.name) {
       setIsNameRequested(true);
-    } else if (cart && !submission.isPending) {
+    } else if (cart) {
       submitOrder(cart);
     }
   }
 
-  const nameUpdate = useMutation({
+  const nameUpdate = useExclusiveMutation({
     mutationFn: (name: string) => ticketing.account.updateProfile({ name }),
   });
   const nameForm: HolderNameForm = {

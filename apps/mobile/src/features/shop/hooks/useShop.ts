@@ -1,5 +1,5 @@
 import { getStartForPeriod, type FareTrip, type Product } from '@taktline/core';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getQueryErrorCode } from '../../../api/getQueryErrorCode';
 import { showToast } from '../../../components/modals';
@@ -27,14 +27,17 @@ export function useShop(trip?: FareTrip) {
   // The draft outlives `isOpen` by the sheet's closing animation.
   const [draft, setDraft] = useState<PurchaseDraft | null>(null);
   const [isOpen, setIsOpen] = useState(false);
+  // The sheet's portal receives new props a render later, so state cannot stop a double tap.
+  const isSubmittedRef = useRef(false);
   const openCart = () => navigation.navigate('Cart');
 
   function submitDraft(onAdded: () => void) {
     if (
       draft &&
-      isOpen &&
+      !isSubmittedRef.current &&
       addToCart([createCartLine(draft, trip?.direction ?? null, purchaseTime)])
     ) {
+      isSubmittedRef.current = true;
       setIsOpen(false);
       onAdded();
     }
@@ -73,6 +76,7 @@ export function useShop(trip?: FareTrip) {
           ? getStartForPeriod(product, trip, purchaseTime)
           : null,
       });
+      isSubmittedRef.current = false;
       setIsOpen(true);
     },
   };

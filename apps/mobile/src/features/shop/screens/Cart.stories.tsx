@@ -63,7 +63,7 @@ const meta = {
     onOpenShop() {},
     onPay() {},
     onRetry() {},
-    onStartNow() {},
+    onChangeStart() {},
   },
 } satisfies Meta<typeof CartView>;
 

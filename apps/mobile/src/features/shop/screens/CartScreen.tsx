@@ -1,4 +1,4 @@
-import { normalizeVoucherCode } from '@taktline/core';
+import { formatInstant, normalizeVoucherCode } from '@taktline/core';
 import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 import { getQueryErrorCode } from '../../../api/getQueryErrorCode';
@@ -49,6 +49,17 @@ export function CartScreen({ navigation, route }: ScreenProps<'Cart'>) {
       lines: setLineQuantity(lines, line, quantity),
     }));
 
+  function changeStart(line: CartLine, startMs: number | null) {
+    const validFrom = startMs === null ? null : formatInstant(startMs);
+    // After the first tap of a double tap, `line` is no longer in the cart.
+    if (
+      stores.cart.getState().lines.includes(line) &&
+      addToCart([{ ...line, validFrom }])
+    ) {
+      void changeQuantity(line, 0);
+    }
+  }
+
   // Paying with a typed but unchecked code would charge the full price.
   const hasUncheckedVoucher =
     normalizeVoucherCode(voucherForm.input) !== '' &&
@@ -66,15 +77,13 @@ export function CartScreen({ navigation, route }: ScreenProps<'Cart'>) {
       voucherForm={voucherForm}
       onBack={navigation.goBack}
       onChangeQuantity={changeQuantity}
+      onChangeStart={changeStart}
       onEmptyCart={() =>
         stores.cart.updateState(() => ({ lines: [], voucher: null }))
       }
       onOpenShop={() => openTab(navigation, 'Shop')}
       onPay={hasUncheckedVoucher ? voucherForm.onApply : checkout.startCheckout}
       onRetry={() => productsQuery.refetch()}
-      onStartNow={line =>
-        addToCart([{ ...line, validFrom: null }]) && changeQuantity(line, 0)
-      }
     />
   );
 }

@@ -34,7 +34,7 @@ interface CartViewProps {
   onOpenShop(): void;
   onPay(): void;
   onRetry(): void;
-  onStartNow(line: CartLine): void;
+  onChangeStart(line: CartLine, startMs: number | null): void;
 }
 
 function CartContent({
@@ -73,7 +73,9 @@ function CartContent({
           onChangeQuantity={quantity =>
             handlers.onChangeQuantity(pricedLine.line, quantity)
           }
-          onStartNow={() => handlers.onStartNow(pricedLine.line)}
+          onChangeStart={startMs =>
+            handlers.onChangeStart(pricedLine.line, startMs)
+          }
         />
       ))}
       <TimeZoneNote timeMs={nowMs} />

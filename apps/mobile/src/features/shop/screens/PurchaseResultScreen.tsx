@@ -1,9 +1,9 @@
 import type { OrderResponse } from '@taktline/core';
-import { useMutation } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { getQueryErrorCode } from '../../../api/getQueryErrorCode';
 import { NO_CONNECTION } from '../../../constants/errorCodes';
 import { useAppServices } from '../../../hooks/useAppServices';
+import { useExclusiveMutation } from '../../../hooks/useExclusiveMutation';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useTicketGroups } from '../../../hooks/useTicketGroups';
 import { useTicketNotifications } from '../../../hooks/useTicketNotifications';
@@ -30,7 +30,7 @@ export function PurchaseResultScreen({
     phase === 'unconfirmed' ||
     (phase === 'confirming' && request !== undefined);
 
-  const retry = useMutation({
+  const retry = useExclusiveMutation({
     mutationFn: (operation: typeof checkout.retryOrder) =>
       operation(orderId, request),
   });

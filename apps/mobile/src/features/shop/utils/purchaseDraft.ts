@@ -67,7 +67,7 @@ export function getRemainingNightMinutes({
   const isAfterMidnight =
     getServiceDate(nowMs, timeZone) !== getLocalTime(nowMs, timeZone).date;
   return isAfterMidnight
-    ? Math.floor((getServiceDayEndMs(nowMs, timeZone) - nowMs) / MINUTE_MS)
+    ? Math.ceil((getServiceDayEndMs(nowMs, timeZone) - nowMs) / MINUTE_MS)
     : null;
 }
 

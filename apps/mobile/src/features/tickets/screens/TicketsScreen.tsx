@@ -31,12 +31,13 @@ export function TicketsScreen({ navigation }: ScreenProps<'Tickets'>) {
   });
 
   // A ticket that has just been bought or become valid must not hide behind another segment.
-  const validTicketIds = groups.valid.map(({ id }) => id).join();
+  const leadingState = groups.valid.length > 0 ? 'valid' : 'upcoming';
+  const leadingTicketIds = groups[leadingState].map(({ id }) => id).join();
   useEffect(() => {
-    if (validTicketIds) {
-      setSelectedState('valid');
+    if (leadingTicketIds) {
+      setSelectedState(leadingState);
     }
-  }, [validTicketIds]);
+  }, [leadingState, leadingTicketIds]);
 
   function openOrder(order: Order) {
     if (order.status === 'pending') {

@@ -36,6 +36,7 @@ test.each([
   ['23:59', null],
   ['00:55', 125],
   ['02:59', 1],
+  ['02:59:30', 1],
   ['03:00', null],
 ])('at %s the night warning has %s minutes', (time, expected) => {
   expect(
