@@ -33,9 +33,15 @@ export function hideToast() {
 
 function ToastCard({ message, action }: ToastContent) {
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   return (
     <View role="status" style={styles.card}>
-      <Text size="label" weight="medium" color="onFill" style={styles.message}>
+      <Text
+        size="label"
+        weight="medium"
+        color="onFill"
+        style={[styles.message, isLargeText && styles.fullWidth]}
+      >
         {message}
       </Text>
       {action && (
@@ -83,15 +89,18 @@ const createStyles = ({ colors, floatingShadow, radius, spacing }: Theme) =>
   StyleSheet.create({
     card: {
       flexDirection: 'row',
+      flexWrap: 'wrap',
+      justifyContent: 'flex-end',
       alignItems: 'center',
       alignSelf: 'stretch',
-      gap: spacing.md,
+      columnGap: spacing.md,
       marginHorizontal: spacing.lg,
       paddingHorizontal: spacing.lg,
       borderRadius: radius.control,
       backgroundColor: colors.toast,
       boxShadow: floatingShadow,
     },
-    message: { flex: 1, paddingVertical: 14 },
-    action: { justifyContent: 'center', maxWidth: '50%' },
+    message: { flexGrow: 1, flexBasis: 0, paddingVertical: 14 },
+    fullWidth: { flexBasis: '100%' },
+    action: { justifyContent: 'center', paddingVertical: spacing.sm },
   });

@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useStyles, type ColorName, type Theme } from '../../theme';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
@@ -33,9 +34,13 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps) {
   const styles = useStyles(createStyles);
+  // Large text needs the icon's width to avoid breaking words.
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      {icon && <Icon icon={icon} color={color ?? 'textSecondary'} />}
+      {icon && !isLargeText && (
+        <Icon icon={icon} color={color ?? 'textSecondary'} />
+      )}
       <View style={styles.texts}>
         <Text weight="semibold" color={color}>
           {title}
