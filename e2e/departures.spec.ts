@@ -71,7 +71,7 @@ test('the nearest stop lists 20 live departures that filter by line and open the
     stopId: 'mill-bridge-2',
   });
   await phone.resumeApp();
-  await expect(row).toContainText(/08:12 \+4 · Platform \w+, was 2/);
+  await expect(row).toContainText(/08:12 \+4 · Platform\s\w+, was 2/);
   await expectAccessible(page);
 
   await row.click();

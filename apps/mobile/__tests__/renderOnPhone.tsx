@@ -1,6 +1,7 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+const FRAME_MS = 16;
 const METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 48, right: 0, bottom: 28, left: 0 },
@@ -18,6 +19,8 @@ function findBareStrings(node) {
 /** Also rejects a string outside `Text`, which a browser renders and a phone does not. */
 export async function advanceTimers(durationMs = 500) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  // A screen that has just mounted renders its body in the next frame.
+  await act(() => jest.advanceTimersByTimeAsync(FRAME_MS));
   expect(findBareStrings(screen.toJSON())).toEqual([]);
 }
 

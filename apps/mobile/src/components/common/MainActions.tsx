@@ -1,5 +1,6 @@
 import Star from 'lucide-react-native/icons/star';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAlerts } from '../../hooks/useAlerts';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -7,7 +8,7 @@ import { IconButton } from '../ui';
 import { AccountButton } from './AccountButton';
 
 /** The top-bar actions of a tab's first screen: Favorites, Disruptions, Account. */
-export function MainActions() {
+export const MainActions = memo(function MainActionsContent() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const alertCount =
@@ -32,4 +33,4 @@ export function MainActions() {
       <AccountButton />
     </>
   );
-}
+});

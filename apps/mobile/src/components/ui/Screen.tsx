@@ -6,6 +6,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHasPainted } from '../../hooks/useHasPainted';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useStyles, useTheme, type Theme } from '../../theme';
 import { TopBar, type TopBarProps } from './TopBar';
@@ -41,12 +42,14 @@ export function Screen({
       {header}
     </View>
   ) : null;
+  const hasBody = useHasPainted();
+  const body = hasBody && children;
   const bodyInset = footer ? 0 : insets.bottom;
   const scrollViewRef = useRef<ScrollView>(null);
   const hasScrolledToEndRef = useRef(false);
 
   function handleContentSizeChange() {
-    if (startsAtEnd && !hasScrolledToEndRef.current) {
+    if (hasBody && startsAtEnd && !hasScrolledToEndRef.current) {
       hasScrolledToEndRef.current = true;
       scrollViewRef.current?.scrollToEnd({ animated: false });
     }
@@ -56,6 +59,7 @@ export function Screen({
     <KeyboardAvoidingView
       // Edge-to-edge Android does not resize the window, so both platforms need padding.
       behavior="padding"
+      aria-busy={!hasBody}
       style={[
         styles.screen,
         {
@@ -79,12 +83,10 @@ export function Screen({
           ]}
         >
           {!isHeaderFixed && headerPanel}
-          {children}
+          {body}
         </ScrollView>
       ) : (
-        <View style={[styles.body, { paddingBottom: bodyInset }]}>
-          {children}
-        </View>
+        <View style={[styles.body, { paddingBottom: bodyInset }]}>{body}</View>
       )}
       {footer ? (
         <View

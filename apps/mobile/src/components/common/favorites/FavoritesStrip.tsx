@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { useAlertBanner } from '../../../hooks/useAlertBanner';
@@ -16,7 +17,7 @@ const renderCard = ({ item }: { item: Favorite }) => (
 );
 
 /** The favorites with their next departures, and a banner for the alerts that concern them. */
-export function FavoritesStrip() {
+export const FavoritesStrip = memo(function FavoritesStripContent() {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const navigation = useAppNavigation();
@@ -63,7 +64,7 @@ export function FavoritesStrip() {
       <AlertBanner {...alertBanner} />
     </>
   );
-}
+});
 
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({

@@ -24,7 +24,8 @@ export function DepartureCaption({
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
   const { cancelled, mode, plannedPlatform } = departure;
-  const platform = describePlatform(t, mode, departure);
+  // The no-break space keeps "Platform" and its number on one line.
+  const platform = describePlatform(t, mode, departure)?.replace(' ', '\u00a0');
   const delay = ` ${time.delayMinutes > 0 ? '+' : '−'}${Math.abs(time.delayMinutes)}`;
   return (
     <Text size="caption" color="textSecondary" isTabular>

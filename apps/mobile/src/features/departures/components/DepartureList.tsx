@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EmptyState, Text } from '../../../components/ui';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useHasPainted } from '../../../hooks/useHasPainted';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useStyles, type Theme } from '../../../theme';
@@ -12,6 +13,8 @@ import { DepartureRow } from './DepartureRow';
 
 /** On a narrow screen, a longer line name leaves the destination too little width. */
 const MAX_INLINE_LINE_LENGTH = 4;
+/** Enough to fill a phone's screen. */
+const FIRST_FRAME_ROW_COUNT = 10;
 
 interface DepartureListProps {
   response: DeparturesResponse;
@@ -30,6 +33,7 @@ export function DepartureList({
   const { t } = useTranslation();
   const { formatDay } = useFormatter();
   const styles = useStyles(createStyles);
+  const rowCount = useHasPainted() ? departures.length : FIRST_FRAME_ROW_COUNT;
   const isNarrow = useIsNarrow();
   const isStacked =
     useIsLargeText() ||
@@ -49,7 +53,7 @@ export function DepartureList({
     />
   );
   if (departures.length > 0) {
-    return departures.map(renderRow);
+    return departures.slice(0, rowCount).map(renderRow);
   }
   return (
     <>

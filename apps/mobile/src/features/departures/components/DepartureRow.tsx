@@ -54,7 +54,7 @@ function DepartureRowContent({
       style={styles.row}
     >
       <Row isSpread>
-        <View style={styles.line}>
+        <View style={isStacked ? styles.stackedLine : styles.line}>
           <LineBadge line={departure} />
         </View>
         {!isStacked && details}
@@ -83,5 +83,6 @@ const createStyles = ({ colors, spacing }: Theme) =>
       borderTopColor: colors.border,
     },
     line: { alignItems: 'flex-start', minWidth: 62, maxWidth: '40%' },
+    stackedLine: { flexShrink: 1 },
     details: { flex: 1 },
   });

@@ -66,6 +66,7 @@ export function TimeSheet({
     >
       <Row gap="xs" canWrap>
         <Chip
+          isStretched
           label={t('planner.time.now')}
           isSelected={time.type === 'now'}
           onPress={() => selectPreset(DEPART_NOW)}
@@ -73,6 +74,7 @@ export function TimeSheet({
         {OFFSET_MINUTES.map(minutes => (
           <Chip
             key={minutes}
+            isStretched
             label={t('planner.time.offset', {
               duration: formatDuration(minutes),
             })}

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useAppServices } from '../../../hooks/useAppServices';
 import { useLocationPermission } from '../../../hooks/useLocationPermission';
@@ -30,7 +30,8 @@ export function useSearchForm(
   const { timeZone } = useRegion();
   const nowMs = useServerTime();
   const permission = useLocationPermission();
-  const [inputs, setInputs] = useState<EndpointInputs>({});
+  const [inputs, setInputs] = useState<EndpointInputs>({ ...chosenEndpoints });
+  const [mergedEndpoints, setMergedEndpoints] = useState(chosenEndpoints);
   const [timeChange, setTimeChange] = useState({
     input: DEPART_NOW,
     changedAtMs: nowMs,
@@ -41,10 +42,10 @@ export function useSearchForm(
     nowMs,
   );
 
-  useEffect(
-    () => setInputs(current => ({ ...current, ...chosenEndpoints })),
-    [chosenEndpoints],
-  );
+  if (chosenEndpoints !== mergedEndpoints) {
+    setMergedEndpoints(chosenEndpoints);
+    setInputs({ ...inputs, ...chosenEndpoints });
+  }
 
   const canStartAtCurrentLocation =
     inputs.from === undefined && inputs.to?.type !== 'currentLocation';

@@ -32,6 +32,7 @@ const meta = {
     previousPage: pageControl,
     nextPage: pageControl,
     onOpenJourney() {},
+    onChangeSearch() {},
     onResetOptions() {},
     onRetry() {},
     onBack() {},

@@ -15,6 +15,7 @@ import { useJourneySearch } from '../../../hooks/useJourneySearch';
 import { useRegion } from '../../../hooks/useRegion';
 import { useServerTime } from '../../../hooks/useServerTime';
 import { getErrorMessage } from '../../../i18n/getErrorMessage';
+import { openTab } from '../../../navigation/openTab';
 import type { ScreenProps } from '../../../navigation/types';
 import { DEFAULT_ROUTING_OPTIONS } from '../../../utils/routingOptions';
 import { useJourneyFares } from '../hooks/useJourneyFares';
@@ -97,6 +98,7 @@ export function JourneyResultsScreen({
       }
       getFare={useJourneyFares()}
       onOpenJourney={openJourney}
+      onChangeSearch={() => openTab(navigation, 'Planner', { from, to })}
       onResetOptions={() =>
         stores.routingOptions.updateState(() => DEFAULT_ROUTING_OPTIONS)
       }

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { LocationBanner } from '../../../components/common/LocationBanner';
 import { PendingState } from '../../../components/common/PendingState';
 import { TimeZoneNote } from '../../../components/common/TimeZoneNote';
-import { EmptyState, Screen, Text } from '../../../components/ui';
+import { Button, EmptyState, Screen, Text } from '../../../components/ui';
 import { LOCATION_DENIED } from '../../../constants/errorCodes';
 import { useRegion } from '../../../hooks/useRegion';
 import { getEndpointName } from '../../../utils/journeyEndpoint';
@@ -31,6 +31,7 @@ interface JourneyResultsViewProps extends Omit<
   actions?: ReactNode;
   /** Shown above the list when `journeys` come from the cache. */
   cacheNotice?: ReactNode;
+  onChangeSearch(): void;
   onResetOptions(): void;
   onRetry(): void;
   onBack(): void;
@@ -43,6 +44,7 @@ export function JourneyResultsView({
   errorCode,
   actions,
   cacheNotice,
+  onChangeSearch,
   onResetOptions,
   onRetry,
   onBack,
@@ -55,6 +57,7 @@ export function JourneyResultsView({
     ...describeExcludedModes(t, options, modes),
     ...describeRoutingOptions(t, options),
   ];
+  const isLocationDenied = errorCode === LOCATION_DENIED;
   const hasOptions = optionLabels.length > 0;
   const optionsHintKey = options.isStepFree
     ? 'results.emptyStepFreeHint'
@@ -87,8 +90,17 @@ export function JourneyResultsView({
         </View>
       }
     >
-      {errorCode === LOCATION_DENIED && <LocationBanner />}
-      {!journeys && <PendingState errorCode={errorCode} onRetry={onRetry} />}
+      {isLocationDenied && <LocationBanner />}
+      {!journeys && isLocationDenied && (
+        <Button
+          label={t('results.changeSearch')}
+          variant="tinted"
+          onPress={onChangeSearch}
+        />
+      )}
+      {!journeys && !isLocationDenied && (
+        <PendingState errorCode={errorCode} onRetry={onRetry} />
+      )}
       {journeys && cacheNotice}
       {journeys?.length === 0 && (
         <EmptyState
@@ -98,7 +110,7 @@ export function JourneyResultsView({
           action={
             hasOptions
               ? { label: t('results.resetOptions'), onPress: onResetOptions }
-              : { label: t('results.changeSearch'), onPress: onBack }
+              : { label: t('results.changeSearch'), onPress: onChangeSearch }
           }
         />
       )}

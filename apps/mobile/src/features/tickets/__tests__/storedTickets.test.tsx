@@ -5,7 +5,10 @@ import {
   SAMPLE_PROFILE,
 } from '../../../../../../dev/fakes/app/samples/sampleTicketing';
 import { pressElement } from '../../../../__tests__/pressElement';
-import { renderOnPhone } from '../../../../__tests__/renderOnPhone';
+import {
+  advanceTimers,
+  renderOnPhone,
+} from '../../../../__tests__/renderOnPhone';
 import { App } from '../../../../App';
 
 const TICKET = createSampleTicket(-10, 80);
@@ -48,6 +51,7 @@ test('after a rendering error the barcode is still reachable and the app restart
     .mockImplementation(() => {});
   await act(() => services.stores.cart.updateState(() => ({ lines: null })));
   consoleError.mockClear();
+  await advanceTimers();
   expect(
     screen.getByRole('heading', { name: 'Something went wrong' }),
   ).toBeVisible();
