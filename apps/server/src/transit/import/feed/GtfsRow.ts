@@ -6,6 +6,7 @@ import { RowError } from '../ImportReport';
 
 const TIME_PATTERN = /^(\d{1,2}|1[0-5]\d)(:[0-5]\d){1,2}$/;
 const ZERO_CHAR_CODE = 48;
+const COLON_CHAR_CODE = 58;
 const DATE_PATTERN = /^(\d{4})-?(\d{2})-?(\d{2})$/;
 const MAX_INTEGER = 2 ** 31 - 1;
 
@@ -15,12 +16,13 @@ function parseSeconds(text: string): number {
   let unitSeconds = 3600;
   let field = 0;
   for (let index = 0; index < text.length; index++) {
-    if (text[index] === ':') {
+    const charCode = text.charCodeAt(index);
+    if (charCode === COLON_CHAR_CODE) {
       seconds += field * unitSeconds;
       unitSeconds /= 60;
       field = 0;
     } else {
-      field = 10 * field + text.charCodeAt(index) - ZERO_CHAR_CODE;
+      field = 10 * field + charCode - ZERO_CHAR_CODE;
     }
   }
   return seconds + field * unitSeconds;
@@ -30,6 +32,8 @@ function parseSeconds(text: string): number {
 export class GtfsRow {
   lineNumber = 0;
   private values: string[] = [];
+  /** Most departures repeat the arrival that was parsed before them. */
+  private readonly lastTime = { text: '0:00', seconds: 0 };
 
   constructor(
     private readonly columnIndexes: Partial<Record<string, number>>,
@@ -138,10 +142,14 @@ export class GtfsRow {
     if (!text && defaultValue !== undefined) {
       return defaultValue;
     }
-    if (!TIME_PATTERN.test(text)) {
-      throw new RowError(column, text, 'is not a time in the form HH:MM:SS');
+    if (text !== this.lastTime.text) {
+      if (!TIME_PATTERN.test(text)) {
+        throw new RowError(column, text, 'is not a time in the form HH:MM:SS');
+      }
+      this.lastTime.text = text;
+      this.lastTime.seconds = parseSeconds(text);
     }
-    return parseSeconds(text);
+    return this.lastTime.seconds;
   }
 
   getServiceDay(column: string): number {
