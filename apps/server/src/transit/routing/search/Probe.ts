@@ -88,7 +88,7 @@ export class Probe {
       query.targets,
       query.maxEndTime,
     );
-    search.runRounds(query.sources, startTime, maxStopCount);
+    Array.from(search.runRounds(query.sources, startTime, maxStopCount));
     for (let round = firstRound; round < ROUND_COUNT; round++) {
       minEndTimes[round] = Math.max(
         minEndTimes[round],

@@ -25,19 +25,22 @@ export class RaptorSearch {
     this.scanner = new RouteScanner(space, state, this.tripTransfers);
   }
 
-  /** Returns the rounds that improved `state.targetTimes`. Ends before a round that would exceed `maxStopCount`. */
-  runRounds(
+  /**
+   * Yields each round that improves `state.targetTimes`, as early as possible:
+   * the caller may lower the limits or stop. Ends before a round that would exceed `maxStopCount`.
+   */
+  *runRounds(
     sources: StopWalk[],
     startTime: number,
     maxStopCount = UNREACHABLE,
-  ): number[] {
+  ): Generator<number> {
     const { space, state, scanner } = this;
     const { arrivalLabels, boardingLabels } = state;
     const { boardings } = this.tripTransfers;
     for (const { stopIndex, seconds } of sources) {
       boardingLabels.improveTime(stopIndex, 0, startTime + seconds);
     }
-    const improvedRounds: number[] = [];
+
     for (
       let round = 1;
       round <= space.maxRound &&
@@ -51,16 +54,17 @@ export class RaptorSearch {
       }
       arrivalLabels.openRound(round);
       boardingLabels.openRound(round);
-      scanner.scanRoutes(round);
+      scanner.scanRoutes(round, 'final');
       if (state.improveTargetTime(round, this.getTargetTime(round))) {
-        improvedRounds.push(round);
+        yield round;
       }
+      scanner.scanRoutes(round, 'intermediate');
+      boardingLabels.clearMarks();
       this.relaxTransfers(round);
       this.tripTransfers.relaxTransfers(round);
     }
     boardingLabels.clearMarks();
     boardings.length = 0;
-    return improvedRounds;
   }
 
   private getTargetTime(round: number): number {

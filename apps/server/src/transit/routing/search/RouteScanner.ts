@@ -3,6 +3,9 @@ import type { SearchSpace } from './SearchSpace';
 import type { SearchState } from './SearchState';
 import type { TripTransfers } from './TripTransfers';
 
+/** `final` covers every boarding that may reach the target in this round. Its result prunes the others. */
+type ScanPhase = 'final' | 'intermediate';
+
 /** The first half of a round: boards runs and turns their later stops into arrival labels. */
 export class RouteScanner {
   constructor(
@@ -11,9 +14,9 @@ export class RouteScanner {
     private readonly tripTransfers: TripTransfers,
   ) {}
 
-  scanRoutes(round: number): void {
+  scanRoutes(round: number, phase: ScanPhase): void {
     const { space, tripTransfers } = this;
-    this.queueRoutes(round);
+    this.queueRoutes(round, phase === 'final');
     for (const routes of space.network.layers) {
       const { queue } = routes;
       for (let index = 0; index < queue.routeCount; index++) {
@@ -24,27 +27,32 @@ export class RouteScanner {
       }
       queue.clearRoutes();
     }
-    this.state.boardingLabels.clearMarks();
+
     while (tripTransfers.boardings.length > 0) {
       this.scanSingleRun(tripTransfers.boardings.pop()!, round);
     }
   }
 
-  /** Unmarks the stops that cannot improve the result, and queues the routes at the others. */
-  private queueRoutes(round: number): void {
+  /** Queues the routes at the phase's stops that can improve the result, and leaves only those stops marked. */
+  private queueRoutes(round: number, isFinal: boolean): void {
     const { state } = this;
     const { boardingLabels, remainingSeconds } = state;
     const { markedStops, markedCount, isMarked, previousTimes } =
       boardingLabels;
+    const labelTimes = boardingLabels.timesByRound[round - 1];
     const { layers, sign, memory } = this.space.network;
     for (let index = 0; index < markedCount; index++) {
       const stop = markedStops[index];
+      isMarked[stop] = 0;
+      if (state.mayFinishFrom(stop, labelTimes[stop]) !== isFinal) {
+        continue;
+      }
       const time = boardingLabels.propagateTime(stop, round - 1);
       const limit = state.getTargetLimit(stop, round - 1, time, false);
       if (time > limit) {
-        isMarked[stop] = 0;
         continue;
       }
+      isMarked[stop] = 1;
       memory.limitsByStop[stop] = limit;
       // Runs from the previous label's time on were within reach before.
       const maxTime = Math.min(

@@ -82,6 +82,11 @@ export class SearchState {
     return -UNREACHABLE;
   }
 
+  /** Whether one run boarded at `stop` from `time` on may reach the target. */
+  mayFinishFrom(stop: number, time: number): boolean {
+    return this.opposite?.mayReachStop(stop, 1, 0 - time, true) ?? true;
+  }
+
   private mayReachStop(
     stop: number,
     round: number,
