@@ -1,30 +1,27 @@
-import getPort from 'get-port';
 import * as v from 'valibot';
 import { createLogger } from '../apps/server/src/createLogger';
 import { createServer } from '../apps/server/src/createServer';
-import { listenOnPort } from '../apps/server/src/http/listenOnPort';
 import { loadRegionConfig } from '../apps/server/src/region/loadRegionConfig';
 import { TariffSchema } from '../apps/server/src/region/tariffSchema';
 import { parseSettings } from '../apps/server/src/settings/parseSettings';
 import { SERVER_SETTINGS } from '../apps/server/src/settings/serverSettings';
-import { buildTemporaryServer } from './buildTemporaryServer';
 import {
   createDatabaseIfMissing,
   createTemporaryDatabase,
 } from './database/databaseAdministration';
 import type { DemoRegionOptions } from './demo-region/describeDemoRegion';
 import { getDemoRegionFile } from './demo-region/getDemoRegionFile';
+import { buildTemporaryServer } from './deployment/buildTemporaryServer';
+import { importRegionIfChanged } from './deployment/importRegionIfChanged';
 import { createAdjustableClock } from './fakes/createAdjustableClock';
 import { createFakeServer } from './fakes/createFakeServer';
 import { registerFakeRealtimeFeed } from './fakes/realtime/registerFakeRealtimeFeed';
 import { registerClockControls } from './fakes/registerClockControls';
-import { importRegionIfChanged } from './importRegionIfChanged';
+import { listenOnLoopback } from './loopback';
 import { startWithCleanup } from './startWithCleanup';
 import { DEMO_TARIFF } from './ticketing/demoTariff';
-import { registerDemoVouchers } from './ticketing/registerDemoVouchers';
 import { startTicketingFakes } from './ticketing/startTicketingFakes';
 
-const HOST = '127.0.0.1';
 /** A table precedes those that it references. */
 const TICKETING_TABLES = [
   'refunds',
@@ -49,7 +46,7 @@ export interface DevServerOptions extends DemoRegionOptions {
   reportProgress?(message: string): void;
 }
 
-/** Starts the fakes and hands their addresses to the production `createServer`. */
+/** Starts the fakes and passes their addresses to the production `createServer`. */
 export function startDevServer(options: DevServerOptions) {
   return startWithCleanup(async addCleanup => {
     const regionFile = options.regionFile ?? (await getDemoRegionFile(options));
@@ -64,30 +61,22 @@ export function startDevServer(options: DevServerOptions) {
     const { workerDirectory, removeBuild } = await buildTemporaryServer();
     addCleanup(removeBuild);
 
-    const port = options.port ?? (await getPort({ host: HOST }));
     const clock = createAdjustableClock(options.startTimeMs);
     const fakeServer = await createFakeServer();
     addCleanup(() => fakeServer.close());
     registerClockControls(fakeServer, clock);
-    const ticketingFakes = await startTicketingFakes(
-      fakeServer,
-      `http://${HOST}:${port}`,
-    );
-    const seedDemoVouchers = registerDemoVouchers(fakeServer);
+
     const realtimeFeed = options.regionFile
       ? undefined
       : registerFakeRealtimeFeed(fakeServer, clock);
-    const fakesUrl = await listenOnPort(
-      fakeServer,
-      HOST,
-      options.port === undefined ? 0 : options.port + 1,
-    );
+    const fakes = await startTicketingFakes(fakeServer, options.port);
+    const { fakesUrl, seedDemoVouchers } = fakes;
 
     const environment = {
       DATABASE_URL: databaseUrl,
       REGION_FILE: regionFile,
       LOG_LEVEL: 'warn',
-      ...ticketingFakes.createEnvironment(fakesUrl),
+      ...fakes.environment,
       ...options.environment,
     };
     const settings = parseSettings(SERVER_SETTINGS, environment);
@@ -109,7 +98,7 @@ export function startDevServer(options: DevServerOptions) {
     addCleanup(() => server.app.close());
     await seedDemoVouchers(server.context.sequelize);
     await realtimeFeed?.connectServer(server.transit);
-    const apiUrl = await listenOnPort(server.app, HOST, port);
+    const apiUrl = await listenOnLoopback(server.app, fakes.apiPort);
 
     /** Deletes all accounts, orders and mail, and restores the demo vouchers. */
     async function resetTicketing() {
@@ -118,7 +107,7 @@ export function startDevServer(options: DevServerOptions) {
         TICKETING_TABLES.map(table => `DELETE FROM ${table};`).join(''),
       );
       await seedDemoVouchers(sequelize);
-      ticketingFakes.resetFakes();
+      fakes.resetFakes();
     }
     return { ...server, apiUrl, fakesUrl, clock, environment, resetTicketing };
   });

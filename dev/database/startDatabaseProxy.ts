@@ -1,7 +1,6 @@
-import { once } from 'node:events';
-import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+import { connect, createServer, type Socket } from 'node:net';
+import { listenOnFreePort, LOOPBACK_HOST } from '../loopback';
 
-const HOST = '127.0.0.1';
 const DEFAULT_PORT = 5432;
 
 function connectToDatabase({ hostname, port, searchParams }: URL): Socket {
@@ -32,9 +31,9 @@ export async function startDatabaseProxy(databaseUrl: string) {
         .pipe(client);
     }
   });
-  await once(server.listen(0, HOST), 'listening');
+
   const proxyUrl = new URL(databaseUrl);
-  proxyUrl.host = `${HOST}:${(server.address() as AddressInfo).port}`;
+  proxyUrl.host = `${LOOPBACK_HOST}:${await listenOnFreePort(server)}`;
   proxyUrl.searchParams.delete('host');
 
   return {

@@ -1,26 +1,22 @@
-import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
+import { writeFileAtomically } from '../../apps/server/src/cli/writeFileAtomically';
+import { hashContent } from '../../apps/server/src/hashes';
 import {
   describeDemoRegion,
   type DemoRegionOptions,
 } from './describeDemoRegion';
-import { writeFileAtomically } from './writeFileAtomically';
 
 const SOURCE_DIRECTORY = import.meta.dirname;
 const CACHE_DIRECTORY = join(SOURCE_DIRECTORY, '../../.cache/demo-region');
 
-function hashText(text: string): string {
-  return createHash('sha256').update(text).digest('hex').slice(0, 12);
-}
-
 function hashGeneratorSource(): string {
-  return hashText(
+  return hashContent(
     readdirSync(SOURCE_DIRECTORY, { recursive: true, encoding: 'utf8' })
       .filter(path => path.endsWith('.ts') && !path.includes('__tests__'))
       .sort()
-      .map(path => readFileSync(join(SOURCE_DIRECTORY, path), 'utf8'))
-      .join(),
+      .map(path => readFileSync(join(SOURCE_DIRECTORY, path), 'utf8')),
   );
 }
 
@@ -36,6 +32,7 @@ export async function getDemoRegionFile(
     `${hashGeneratorSource()}-x${options.scale ?? 1}`,
   );
   const { regionConfig, generators } = describeDemoRegion(options);
+  await mkdir(directory, { recursive: true });
   for (const [fileName, generateFile] of Object.entries(generators)) {
     const filePath = join(directory, fileName);
     if (!existsSync(filePath)) {
@@ -43,7 +40,10 @@ export async function getDemoRegionFile(
     }
   }
   const regionJson = JSON.stringify(regionConfig, null, 2);
-  const regionFile = join(directory, `region-${hashText(regionJson)}.json`);
+  const regionFile = join(
+    directory,
+    `region-${hashContent([regionJson])}.json`,
+  );
   await writeFileAtomically(regionFile, regionJson);
   return regionFile;
 }

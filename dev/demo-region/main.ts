@@ -1,10 +1,12 @@
 import { existsSync, readdirSync } from 'node:fs';
+import { mkdir } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { Command } from 'commander';
 import {
   createIntegerParser,
   parseInstantOption,
 } from '../../apps/server/src/cli/optionParsers';
+import { writeFileAtomically } from '../../apps/server/src/cli/writeFileAtomically';
 import {
   exitWithError,
   OperatorError,
@@ -12,7 +14,6 @@ import {
 import { DEMO_TARIFF } from '../ticketing/demoTariff';
 import { describeDemoRegion } from './describeDemoRegion';
 import { MAX_SCALE } from './geography/replicas';
-import { writeFileAtomically } from './writeFileAtomically';
 
 async function writeDemoRegion(
   outputDirectory: string,
@@ -29,6 +30,7 @@ async function writeDemoRegion(
     scale: options.scale,
     hasTiles: true,
   });
+  await mkdir(outputDirectory, { recursive: true });
   for (const [fileName, generateFile] of Object.entries(generators)) {
     await writeFileAtomically(
       join(outputDirectory, fileName),

@@ -1,9 +1,8 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import * as v from 'valibot';
 import type { HttpServer } from '../../apps/server/src/http/HttpServer';
+import { listenOnFreePort, LOOPBACK_HOST } from '../loopback';
 
 const MAX_STORED_MAIL_COUNT = 10_000;
 
@@ -34,11 +33,11 @@ export async function startFakeMail(fakeServer: HttpServer) {
   });
   // A client that is killed resets its connection.
   smtpServer.on('error', () => {});
-  await once(smtpServer.listen(0, '127.0.0.1'), 'listening');
+  const port = await listenOnFreePort(smtpServer.server);
   fakeServer.addHook('onClose', (_app, done) => smtpServer.close(() => done()));
 
   const fakeMail = {
-    smtpUrl: `smtp://127.0.0.1:${(smtpServer.server.address() as AddressInfo).port}`,
+    smtpUrl: `smtp://${LOOPBACK_HOST}:${port}`,
     /** Newest first. */
     listMails: (recipient?: string) =>
       mails.filter(mail => !recipient || mail.to === recipient),

@@ -3,19 +3,11 @@ import {
   METERS_PER_DEGREE,
   type Coordinates,
 } from '@taktline/core';
+import { DAY_COLUMNS } from '../demo-region/gtfs/GtfsTables';
 import type { TestRow } from './testFeed';
 
 const ORIGIN = { lat: 50, lon: 10 };
 const STOP_SPACING_METERS = 3000;
-const WEEKDAYS = [
-  'monday',
-  'tuesday',
-  'wednesday',
-  'thursday',
-  'friday',
-  'saturday',
-  'sunday',
-];
 
 /** Columns to add or replace, by id. An id that no trip mentions adds a row. */
 type RowOverrides = Record<string, TestRow>;
@@ -92,7 +84,7 @@ export function createTestTables(
     calendar: [
       {
         service_id: 'daily',
-        ...Object.fromEntries(WEEKDAYS.map(day => [day, 1])),
+        ...Object.fromEntries(DAY_COLUMNS.map(day => [day, 1])),
         start_date: '20200101',
         end_date: '20391231',
       },

@@ -1,6 +1,5 @@
-import { buffer } from 'node:stream/consumers';
 import Papa from 'papaparse';
-import { ZipFile } from 'yazl';
+import { encodeZip } from '../demo-region/gtfs/encodeZip';
 
 export type TestRow = Record<string, string | number | undefined>;
 
@@ -29,10 +28,5 @@ export function encodeTables(
 }
 
 export function createTestZip(tables: TestTables): Promise<Buffer> {
-  const zipFile = new ZipFile();
-  encodeTables(tables).forEach(([fileName, bytes]) =>
-    zipFile.addBuffer(bytes, fileName),
-  );
-  zipFile.end();
-  return buffer(zipFile.outputStream);
+  return encodeZip(encodeTables(tables));
 }

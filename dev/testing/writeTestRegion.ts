@@ -24,7 +24,7 @@ export async function writeTestRegion(
   }
   return {
     regionFile: join(directory, 'region.json'),
-    gtfsFile: join(directory, 'gtfs.zip'),
+
     removeRegion: () => rm(directory, { recursive: true }),
   };
 }

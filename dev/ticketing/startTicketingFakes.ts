@@ -11,25 +11,35 @@ import { registerApprovalPage } from '../fakes/paypal/registerApprovalPage';
 import { registerPayPalApi } from '../fakes/paypal/registerPayPalApi';
 import { registerPayPalControls } from '../fakes/paypal/registerPayPalControls';
 import { startFakeMail } from '../fakes/startFakeMail';
+import { formatLoopbackUrl, listenOnLoopback, reservePort } from '../loopback';
+import { registerDemoVouchers } from './registerDemoVouchers';
 
 const UNLIMITED_RATE = '1000000000';
 
-/** Adds the fake PayPal and SMTP servers to `fakeServer`, which must not be listening yet. */
+/**
+ * Adds the fake PayPal and SMTP servers and the voucher control to `fakeServer`, and starts it on the port after `apiPort`.
+ * Both default to free ports. `environment` points the API at the fakes and lifts its per-IP limits.
+ */
 export async function startTicketingFakes(
   fakeServer: HttpServer,
-  apiUrl: string,
+  apiPort?: number,
 ) {
+  const port = apiPort ?? (await reservePort());
+  const apiUrl = formatLoopbackUrl(port);
   const mail = await startFakeMail(fakeServer);
   const paypal = createFakePayPal(apiUrl + WEBHOOK_PATH);
+  const seedDemoVouchers = registerDemoVouchers(fakeServer);
+
   await fakeServer.register(formBody);
   registerApprovalPage(fakeServer, paypal);
   registerPayPalControls(fakeServer, paypal);
   fakeServer.register(async (scope: HttpServer) =>
     registerPayPalApi(scope, paypal),
   );
+  const fakesUrl = await listenOnLoopback(fakeServer, apiPort && apiPort + 1);
 
-  /** The server settings that point at the fakes and lift the per-IP limits. */
-  const createEnvironment = (fakesUrl: string) => ({
+  const environment = {
+    PORT: String(port),
     PUBLIC_BASE_URL: apiUrl,
     SERVER_SECRET: 'development-only-secret-0123456789',
     SMTP_URL: mail.smtpUrl,
@@ -41,7 +51,7 @@ export async function startTicketingFakes(
     REQUESTS_PER_IP_PER_MINUTE: UNLIMITED_RATE,
     SIGN_IN_REQUESTS_PER_IP_PER_HOUR: UNLIMITED_RATE,
     UNKNOWN_VOUCHERS_PER_IP_PER_HOUR: UNLIMITED_RATE,
-  });
+  };
 
   function resetFakes() {
     mail.clearMails();
@@ -49,5 +59,14 @@ export async function startTicketingFakes(
     paypal.faults.interceptAll();
     paypal.webhooks.setDeliveryCount(() => 1);
   }
-  return { mail, paypal, createEnvironment, resetFakes };
+
+  return {
+    apiPort: port,
+    environment,
+    fakesUrl,
+    mail,
+    paypal,
+    resetFakes,
+    seedDemoVouchers,
+  };
 }

@@ -1,11 +1,10 @@
-import getPort from 'get-port';
 import { runMigrations } from 'graphile-worker';
 import { Registry } from 'prom-client';
 import * as v from 'valibot';
+import type { Clock } from '../../apps/server/src/clock';
 import { createLogger } from '../../apps/server/src/createLogger';
 import { connectDatabase } from '../../apps/server/src/database/connectDatabase';
 import { createHttpServer } from '../../apps/server/src/http/createHttpServer';
-import { listenOnPort } from '../../apps/server/src/http/listenOnPort';
 import { createOrderContext } from '../../apps/server/src/orders/createOrderContext';
 import { createTicketingJobs } from '../../apps/server/src/orders/createTicketingJobs';
 import { createRegionConfigSchema } from '../../apps/server/src/region/regionConfigSchema';
@@ -14,13 +13,11 @@ import { parseSettings } from '../../apps/server/src/settings/parseSettings';
 import { SERVER_SETTINGS } from '../../apps/server/src/settings/serverSettings';
 import { createTemporaryDatabase } from '../database/databaseAdministration';
 import { createFakeServer } from '../fakes/createFakeServer';
+import { listenOnLoopback } from '../loopback';
 import { startWithCleanup } from '../startWithCleanup';
 import { DEMO_TARIFF } from './demoTariff';
-import { registerDemoVouchers } from './registerDemoVouchers';
 import { startTicketingFakes } from './startTicketingFakes';
-import type { Clock } from '../../apps/server/src/clock';
 
-const HOST = '127.0.0.1';
 const REGION = v.parse(createRegionConfigSchema('.'), {
   name: 'Test Region',
   operator: { name: 'Test Transit', taxId: 'DE000000000' },
@@ -38,19 +35,13 @@ export function startTicketingServer(
     addCleanup(dropDatabase);
     await runMigrations({ connectionString: databaseUrl });
 
-    const port = await getPort({ host: HOST });
     const fakeServer = await createFakeServer();
     addCleanup(() => fakeServer.close());
-    const fakes = await startTicketingFakes(
-      fakeServer,
-      `http://${HOST}:${port}`,
-    );
-    const seedDemoVouchers = registerDemoVouchers(fakeServer);
-    const fakesUrl = await listenOnPort(fakeServer, HOST, 0);
+    const fakes = await startTicketingFakes(fakeServer);
     const environment = {
       DATABASE_URL: databaseUrl,
       REGION_FILE: 'region.json',
-      ...fakes.createEnvironment(fakesUrl),
+      ...fakes.environment,
       ...overrides,
     };
     const logLines: string[] = [];
@@ -81,11 +72,11 @@ export function startTicketingServer(
       const app = await createHttpServer(serverContext);
       addCleanup(() => app.close());
       registerTicketingRoutes(app, context);
-      return { context, apiUrl: await listenOnPort(app, HOST, instancePort) };
+      return { context, apiUrl: await listenOnLoopback(app, instancePort) };
     }
 
-    const { apiUrl, context } = await startInstance(port);
-    await seedDemoVouchers(context.sequelize);
+    const { apiUrl, context } = await startInstance(fakes.apiPort);
+    await fakes.seedDemoVouchers(context.sequelize);
 
     async function runJobs(): Promise<void> {
       for (const job of createTicketingJobs(context)) {
@@ -97,10 +88,8 @@ export function startTicketingServer(
       apiUrl,
       context,
       environment,
-      fakesUrl,
       logLines,
       runJobs,
-      seedDemoVouchers,
       startInstance,
     };
   });

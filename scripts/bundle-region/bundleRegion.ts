@@ -7,8 +7,8 @@ import {
   TILES_FILE_KEY,
 } from '@taktline/core';
 import * as v from 'valibot';
+import { hashContent } from '../../apps/server/src/hashes';
 import { OperatorError } from '../../apps/server/src/OperatorError';
-import { hashContent } from '../../apps/server/src/transit/maps/mapFileUrls';
 import { createGlyphFiles } from './createGlyphFiles';
 import { createSpriteFiles } from './createSpriteFiles';
 import { readTileArchive } from './readTileArchive';

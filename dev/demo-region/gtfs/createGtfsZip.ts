@@ -1,7 +1,5 @@
-import { buffer } from 'node:stream/consumers';
 import { addDays } from '@taktline/core';
 import Papa from 'papaparse';
-import { ZipFile } from 'yazl';
 import type { Replica } from '../geography/replicas';
 import { createPatterns } from '../network/patterns';
 import {
@@ -12,12 +10,12 @@ import {
 import { createLinkPatterns } from './createLinkPatterns';
 import { AGENCY_ID, createPatternTables } from './createPatternTables';
 import { createStopRows } from './createStopRows';
-import { mergeTables, type GtfsRow } from './GtfsTables';
+import { encodeZip } from './encodeZip';
+import { DAY_COLUMNS, mergeTables, type GtfsRow } from './GtfsTables';
 
 const PAST_DAY_COUNT = 7;
 const FUTURE_DAY_COUNT = 90;
-const WEEKDAYS = ['monday', 'tuesday', 'wednesday', 'thursday', 'friday'];
-const ALL_DAYS = [...WEEKDAYS, 'saturday', 'sunday'];
+const WEEKDAYS = DAY_COLUMNS.slice(0, 5);
 
 const AGENCY_ROW = {
   agency_id: AGENCY_ID,
@@ -35,7 +33,7 @@ function createCalendarRow(
   return {
     service_id: serviceId,
     ...Object.fromEntries(
-      ALL_DAYS.map(day => [day, Number(days.includes(day))]),
+      DAY_COLUMNS.map(day => [day, Number(days.includes(day))]),
     ),
     start_date: addDays(date, -PAST_DAY_COUNT).replaceAll('-', ''),
     end_date: addDays(date, FUTURE_DAY_COUNT).replaceAll('-', ''),
@@ -52,7 +50,7 @@ export function createGtfsZip(
     {
       agency: [AGENCY_ROW],
       calendar: [
-        createCalendarRow('daily', ALL_DAYS, date),
+        createCalendarRow('daily', DAY_COLUMNS, date),
         createCalendarRow('weekday', WEEKDAYS, date),
       ],
     },
@@ -64,13 +62,10 @@ export function createGtfsZip(
       createPatternTables(pattern, replicas[0]),
     ),
   ]);
-  const zipFile = new ZipFile();
-  for (const [name, rows] of Object.entries(tables)) {
-    zipFile.addBuffer(Buffer.from(`${Papa.unparse(rows)}\r\n`), `${name}.txt`, {
-      mtime: new Date(`${date}T00:00`),
-      forceDosTimestamp: true,
-    });
-  }
-  zipFile.end();
-  return buffer(zipFile.outputStream);
+  return encodeZip(
+    Object.entries(tables).map(([name, rows]) => [
+      `${name}.txt`,
+      Buffer.from(`${Papa.unparse(rows)}\r\n`),
+    ]),
+  );
 }

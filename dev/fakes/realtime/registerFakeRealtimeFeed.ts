@@ -1,44 +1,12 @@
 import * as v from 'valibot';
 import { getEpochSeconds, type Clock } from '../../../apps/server/src/clock';
 import type { HttpServer } from '../../../apps/server/src/http/HttpServer';
-import type { FeedEntity } from '../../../apps/server/src/transit/realtime/feedTypes';
-import type { Timetable } from '../../../apps/server/src/transit/timetable/Timetable';
 import type { TransitServices } from '../../../apps/server/src/transit/TransitServices';
-import { createSeededAlerts } from './createSeededAlerts';
-import {
-  createTripUpdateEntity,
-  createVehicleEntities,
-} from './createTripEntities';
 import { encodeFeedMessage } from './encodeFeedMessage';
-import {
-  createFeedScenario,
-  FEED_MODES,
-  type FeedScenario,
-} from './FeedScenario';
-import { listReportedTrips } from './listReportedTrips';
+import { ENTITY_LISTERS } from './entityListers';
+import { createFeedScenario, FEED_MODES } from './FeedScenario';
 import { registerAlertControls } from './registerAlertControls';
 import { registerTripControls } from './registerTripControls';
-
-type EntityLister = (
-  timetable: Timetable,
-  scenario: FeedScenario,
-  time: number,
-) => FeedEntity[];
-
-export const FEEDS: Record<string, EntityLister> = {
-  tripUpdates: (timetable, scenario, time) =>
-    listReportedTrips(timetable, scenario, time).map(trip =>
-      createTripUpdateEntity(timetable, trip),
-    ),
-  vehiclePositions: (timetable, scenario, time) =>
-    listReportedTrips(timetable, scenario, time).flatMap(trip =>
-      createVehicleEntities(timetable, trip, time),
-    ),
-  alerts: ({ timeZone }, { alerts, hasSeededAlerts }, time) =>
-    hasSeededAlerts
-      ? [...createSeededAlerts(time, timeZone), ...alerts]
-      : alerts,
-};
 
 const ResetSchema = v.nullish(
   v.object({
@@ -59,7 +27,7 @@ export function registerFakeRealtimeFeed(fakeServer: HttpServer, clock: Clock) {
     }
   }
 
-  for (const [kind, listEntities] of Object.entries(FEEDS)) {
+  for (const [kind, listEntities] of Object.entries(ENTITY_LISTERS)) {
     let message = encodeFeedMessage([]);
     fakeServer.get(`/realtime/${kind}.pb`, (_request, reply) => {
       if (scenario.mode === 'normal' && transit?.snapshots.hasSnapshot()) {
@@ -119,7 +87,7 @@ export function registerFakeRealtimeFeed(fakeServer: HttpServer, clock: Clock) {
     /** Returns the region file's three realtime keys. */
     getSources: (fakesUrl: string) =>
       Object.fromEntries(
-        Object.keys(FEEDS).map(kind => [
+        Object.keys(ENTITY_LISTERS).map(kind => [
           `${kind}Source`,
           `${fakesUrl}/realtime/${kind}.pb`,
         ]),

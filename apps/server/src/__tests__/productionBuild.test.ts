@@ -1,75 +1,47 @@
-import { spawn, spawnSync } from 'node:child_process';
-import { once } from 'node:events';
-import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { spawnSync } from 'node:child_process';
+import { readdir, readFile } from 'node:fs/promises';
 import { dirname, join, relative, resolve } from 'node:path';
-import getPort from 'get-port';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { startDatabaseProxy } from '../../../../dev/database/startDatabaseProxy';
-import { startDevServer } from '../../../../dev/startDevServer';
+import { prepareMinimalDeployment } from '../../../../dev/deployment/prepareMinimalDeployment';
+import { startServerProcess } from '../../../../dev/deployment/startServerProcess';
+import { reservePort } from '../../../../dev/loopback';
+import { SINGLE_CART } from '../../../../dev/testing/setUpTicketing';
 import { createRiderClient } from '../../../../dev/ticketing/createRiderClient';
-import { DEMO_TARIFF } from '../../../../dev/ticketing/demoTariff';
+import { openConnectionPool } from '../database/connectDatabase';
 
 const REPOSITORY_DIRECTORY = join(import.meta.dirname, '../../../..');
 const JOURNEY_PATH =
-  '/journeys?from=stop:mill-bridge&to=stop:airport&time=2027-01-07T07:00:00Z';
-const CART = {
-  items: [{ productId: 'single-1-adult', quantity: 1, validFrom: null }],
-};
-const POLL_OPTIONS = { timeout: 45_000 };
+  '/journeys?from=stop:A&to=stop:B&time=2027-01-07T06:00:00Z';
 
-// Supplies the build, the fakes and a database with the demo timetable.
-const devServer = await startDevServer({
-  startTimeMs: Date.parse('2027-01-07T07:00:00Z'),
-});
-afterAll(devServer.close);
-const outputDirectory = dirname(devServer.context.workerDirectory);
-const mainFile = join(outputDirectory, 'main.js');
-const REGION_FILE = join(outputDirectory, 'region.json');
-await writeFile(
-  REGION_FILE,
-  JSON.stringify({ ...devServer.context.region, tariff: DEMO_TARIFF }),
-);
+const deployment = await prepareMinimalDeployment();
+afterAll(deployment.close);
+const { outputDirectory } = deployment.build;
 
-async function startServerProcess(settings = {}) {
-  const [PORT, METRICS_PORT] = [await getPort(), await getPort()];
-  const serverProcess = spawn(process.execPath, [mainFile], {
-    env: {
-      ...devServer.environment,
-      LOG_LEVEL: 'silent',
-      REGION_FILE,
-      PORT,
-      METRICS_PORT,
-      ...settings,
-    },
-    stdio: 'inherit',
-  });
-  onTestFinished(() => serverProcess.kill('SIGKILL'));
-  const fetchPath = (path, port = PORT) =>
-    fetch(`http://127.0.0.1:${port}${path}`);
-  await expect
-    .poll(async () => (await fetchPath('/ready')).status, POLL_OPTIONS)
-    .toBe(200);
-  const rider = createRiderClient({
-    apiUrl: `http://127.0.0.1:${PORT}`,
-    fakesUrl: devServer.fakesUrl,
-  });
-  await rider.signIn();
+async function startServer(settings) {
+  const server = await startServerProcess(deployment, settings);
+  onTestFinished(() => server.stopProcess('SIGKILL'));
+  await server.waitUntilListening();
   return {
-    fetchPath,
-    rider,
-    readMetrics: async () => (await fetchPath('/metrics', METRICS_PORT)).text(),
-    terminateProcess() {
-      serverProcess.kill('SIGTERM');
-      return once(serverProcess, 'exit');
+    ...server,
+    fetchPath: path => fetch(server.apiUrl + path),
+    async signInRider() {
+      const rider = createRiderClient({ ...deployment, ...server });
+      await rider.signIn();
+      return rider;
     },
   };
 }
 
 function runUntilExit(env) {
-  const { status, stderr } = spawnSync(process.execPath, [mainFile], {
-    env,
-    encoding: 'utf8',
-  });
+  const { status, stderr } = spawnSync(
+    process.execPath,
+    [join(outputDirectory, 'main.js')],
+    {
+      env,
+      encoding: 'utf8',
+    },
+  );
   return { status, lines: stderr.trim().split('\n') };
 }
 
@@ -109,54 +81,56 @@ test('every missing setting is named, and no secret has a default', () => {
 });
 
 test('without PostgreSQL the server prints one line with the remedy', async () => {
-  const DATABASE_URL = `postgres://127.0.0.1:${await getPort()}/taktline`;
-  expect(runUntilExit({ ...devServer.environment, DATABASE_URL })).toEqual({
+  const DATABASE_URL = `postgres://127.0.0.1:${await reservePort()}/taktline`;
+  expect(runUntilExit({ ...deployment.environment, DATABASE_URL })).toEqual({
     status: 1,
     lines: [expect.stringContaining('Set DATABASE_URL')],
   });
 });
 
 test('the server plans a journey and keeps metrics off the public port', async () => {
-  const { fetchPath, readMetrics } = await startServerProcess();
+  const { fetchMetrics, fetchPath } = await startServer();
   const response = await fetchPath(JOURNEY_PATH);
-  expect((await response.json()).journeys).toHaveLength(6);
+  expect((await response.json()).journeys[0].legs).toMatchObject([
+    { tripId: 'T1-1' },
+  ]);
   expect((await fetchPath('/metrics')).status).toBe(404);
-  expect(await readMetrics()).toContain('route="/journeys",status="200"');
+  expect(await fetchMetrics()).toContain('route="/journeys",status="200"');
 });
 
 test('SIGTERM closes the listener, finishes a running request and exits with 0', async () => {
-  const { fetchPath, rider, terminateProcess } = await startServerProcess();
-  const { sequelize } = devServer.context;
+  const { fetchPath, signInRider, stopProcess } = await startServer();
+  const rider = await signInRider();
+  const sequelize = await openConnectionPool(
+    deployment.environment.DATABASE_URL,
+  );
+  onTestFinished(() => sequelize.close());
   const transaction = await sequelize.transaction();
   await sequelize.query('LOCK tickets', { transaction });
   const response = rider.sendRequest('GET', '/tickets');
   await expect
-    .poll(
-      () =>
-        sequelize.query(
-          "SELECT pid FROM pg_locks WHERE relation = 'tickets'::regclass AND NOT granted",
-          { type: 'SELECT' },
-        ),
-      POLL_OPTIONS,
+    .poll(() =>
+      sequelize.query(
+        "SELECT pid FROM pg_locks WHERE relation = 'tickets'::regclass AND NOT granted",
+        { type: 'SELECT' },
+      ),
     )
     .not.toEqual([]);
 
-  const exit = terminateProcess();
+  const exit = stopProcess();
   await expect
-    .poll(
-      () => fetchPath('/ready').catch(error => error.cause.code),
-      POLL_OPTIONS,
-    )
+    .poll(() => fetchPath('/ready').catch(error => error.cause.code))
     .toBe('ECONNREFUSED');
   await transaction.commit();
   expect((await response).status).toBe(200);
-  expect(await exit).toEqual([0, null]);
+  expect(await exit).toMatchObject({ exitCode: 0 });
 });
 
 test('overload sheds journey searches while a purchase completes', async () => {
-  const { fetchPath, rider } = await startServerProcess({
+  const { fetchPath, signInRider } = await startServer({
     MAX_PENDING_SEARCHES: '1',
   });
+  const rider = await signInRider();
   const outcomes = new Set();
   let isDone = false;
   const clients = Array.from({ length: 16 }, async () => {
@@ -168,8 +142,8 @@ test('overload sheds journey searches while a purchase completes', async () => {
       );
     }
   });
-  await expect.poll(() => outcomes.size, POLL_OPTIONS).toBe(2);
-  await rider.buyTickets(CART);
+  await expect.poll(() => outcomes.size).toBe(2);
+  await rider.buyTickets(SINGLE_CART);
   const { body } = await rider.sendRequest('GET', '/tickets');
   isDone = true;
   await Promise.all(clients);
@@ -178,19 +152,20 @@ test('overload sheds journey searches while a purchase completes', async () => {
 });
 
 test('while database packets are dropped, journeys and metrics are answered and ticketing gets 503 until it recovers', async () => {
-  const proxy = await startDatabaseProxy(devServer.environment.DATABASE_URL);
+  const proxy = await startDatabaseProxy(deployment.environment.DATABASE_URL);
   onTestFinished(proxy.close);
-  const { fetchPath, readMetrics, rider, terminateProcess } =
-    await startServerProcess({
+  const { fetchMetrics, fetchPath, signInRider, stopProcess } =
+    await startServer({
       DATABASE_URL: proxy.databaseUrl,
       QUERY_TIMEOUT_MS: '3000',
     });
+  const rider = await signInRider();
 
   proxy.startDropping();
   const [ticketResponse, signInResponse, metrics] = await Promise.all([
     rider.sendRequest('GET', '/tickets'),
     rider.sendRequest('POST', '/auth/request', { email: rider.email }),
-    readMetrics(),
+    fetchMetrics(),
   ]);
   for (const { status, headers } of [ticketResponse, signInResponse]) {
     expect([status, headers.get('retry-after')]).toEqual([503, '5']);
@@ -200,7 +175,11 @@ test('while database packets are dropped, journeys and metrics are answered and 
 
   proxy.stopDropping();
   await expect
-    .poll(async () => (await rider.buyTickets(CART)).order.status, POLL_OPTIONS)
+    .poll(async () => {
+      // A purchase that fails during its capture blocks its rider's next order.
+      const newRider = await signInRider();
+      return (await newRider.buyTickets(SINGLE_CART)).order.status;
+    })
     .toBe('paid');
-  expect(await terminateProcess()).toEqual([0, null]);
+  expect(await stopProcess()).toMatchObject({ exitCode: 0 });
 });

@@ -1,4 +1,3 @@
-import { rename, rm, writeFile } from 'node:fs/promises';
 import type { Command } from 'commander';
 import { OperatorError } from '../../OperatorError';
 import { writeSalesReport } from '../../orders/report/writeSalesReport';
@@ -6,23 +5,7 @@ import { formatDecimalAmount } from '../../payments/money';
 import type { CliContext } from '../CliContext';
 import { parseDateOption } from '../optionParsers';
 import { runWithDatabase } from '../runWithDatabase';
-
-/** An incomplete report never appears under `filePath`. */
-async function writeAtomically(
-  filePath: string,
-  chunks: AsyncIterable<string>,
-) {
-  const temporaryPath = `${filePath}.${process.pid}.tmp`;
-  try {
-    await writeFile(temporaryPath, chunks);
-    await rename(temporaryPath, filePath);
-  } catch (error) {
-    await rm(temporaryPath, { force: true });
-    throw new OperatorError(
-      `${filePath} was not written: ${(error as Error).message}`,
-    );
-  }
-}
+import { writeFileAtomically } from '../writeFileAtomically';
 
 export function addReportCommands(program: Command, cli: CliContext): void {
   program
@@ -47,7 +30,7 @@ export function addReportCommands(program: Command, cli: CliContext): void {
       }
       return runWithDatabase(cli, async sequelize => {
         const totals = await writeSalesReport(sequelize, options, chunks =>
-          writeAtomically(options.output, chunks),
+          writeFileAtomically(options.output, chunks),
         );
         cli.printLine(`Wrote ${options.output}.`);
         for (const [currency, { rowCount, grossCents, taxCents }] of totals) {

@@ -1,8 +1,8 @@
-import type { CliContext } from '../CliContext';
+import { MIB } from '../../byteUnits';
 import type { CompiledSnapshot } from '../../transit/import/compilerMessages';
-import { MIB } from '../../transit/import/importLimits';
 import { formatImportSummary } from '../../transit/import/ImportSummary';
 import { findValidityProblem } from '../../transit/import/replacementRules';
+import type { CliContext } from '../CliContext';
 
 export function printImportResult(
   { clock, printLine, printProgress }: CliContext,

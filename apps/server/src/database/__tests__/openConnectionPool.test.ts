@@ -1,6 +1,6 @@
-import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { expect, onTestFinished, test } from 'vitest';
+import { listenOnFreePort } from '../../../../../dev/loopback';
 import { openConnectionPool } from '../connectDatabase';
 
 function encodeMessage(type, body) {
@@ -19,11 +19,9 @@ test('a connection that is terminated as it opens raises no uncaught exception',
       socket.end(authenticationOk + readyForQuery + errorResponse),
     ),
   );
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const port = await listenOnFreePort(server);
   onTestFinished(() => server.close());
   await expect(
-    openConnectionPool(
-      `postgres://user@127.0.0.1:${server.address().port}/database`,
-    ),
+    openConnectionPool(`postgres://user@127.0.0.1:${port}/database`),
   ).rejects.toThrow('Cannot connect to PostgreSQL');
 });

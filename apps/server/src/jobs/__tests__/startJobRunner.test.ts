@@ -5,8 +5,6 @@ import { createLogger } from '../../createLogger';
 import { openConnectionPool } from '../../database/connectDatabase';
 import { startJobRunner } from '../startJobRunner';
 
-const POLLING = { timeout: 30_000, interval: 50 };
-
 test('jobs still run after the connection broke while a job was being released', async () => {
   const { databaseUrl, dropDatabase } = await createTemporaryDatabase();
   onTestFinished(dropDatabase);
@@ -28,23 +26,27 @@ test('jobs still run after the connection broke while a job was being released',
     sequelize.query("SELECT graphile_worker.add_job('probe')");
 
   await addJob();
-  await vi.waitFor(() => expect(run).toHaveBeenCalledTimes(1), POLLING);
-  // The lock holds up the release until its connection is cut. The pool has one connection.
+  await expect.poll(() => run).toHaveBeenCalledOnce();
+  // The lock blocks the release until its connection is terminated. The pool has one connection.
   await sequelize.query('BEGIN; LOCK graphile_worker.jobs IN EXCLUSIVE MODE');
   finishJob();
-  await vi.waitFor(async () => {
-    await sequelize.query('SELECT pg_stat_clear_snapshot()');
-    const [rows] = await sequelize.query(
-      `SELECT FROM pg_stat_activity
+  await expect
+    .poll(async () => {
+      await sequelize.query('SELECT pg_stat_clear_snapshot()');
+      const [rows] = await sequelize.query(
+        `SELECT FROM pg_stat_activity
        WHERE datname = current_database() AND wait_event_type = 'Lock' AND query ILIKE '%delete from%'`,
-    );
-    expect(rows).not.toEqual([]);
-  }, POLLING);
+      );
+      return rows;
+    })
+    .not.toEqual([]);
   await terminateConnections(sequelize);
   await sequelize.query('COMMIT');
 
-  await vi.waitFor(async () => {
-    await addJob();
-    expect(run.mock.calls.length).toBeGreaterThan(5);
-  }, POLLING);
+  await expect
+    .poll(async () => {
+      await addJob();
+      return run.mock.calls.length;
+    })
+    .toBeGreaterThan(5);
 });

@@ -38,12 +38,9 @@ fakeServer.addHook(
     });
   },
 );
-const { paypal, createEnvironment } = await startTicketingFakes(fakeServer, '');
+const { environment, paypal } = await startTicketingFakes(fakeServer);
 paypal.webhooks.setDeliveryCount(() => 0);
-const settings = parseSettings(
-  PAYPAL_SETTINGS,
-  createEnvironment(await fakeServer.listen({ host: '127.0.0.1', port: 0 })),
-);
+const settings = parseSettings(PAYPAL_SETTINGS, environment);
 afterAll(() => fakeServer.close());
 
 let client;

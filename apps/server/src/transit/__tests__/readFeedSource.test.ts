@@ -1,6 +1,7 @@
 import { gzipSync } from 'node:zlib';
 import fastify from 'fastify';
 import { afterAll, expect, test } from 'vitest';
+import { listenOnLoopback } from '../../../../../dev/loopback';
 import { readFeedSource } from '../readFeedSource';
 
 const feedServer = fastify({ forceCloseConnections: true })
@@ -17,7 +18,7 @@ const feedServer = fastify({ forceCloseConnections: true })
   .get('/stalled', (_request, reply) => {
     reply.raw.write('partial');
   });
-const feedUrl = await feedServer.listen({ host: '127.0.0.1', port: 0 });
+const feedUrl = await listenOnLoopback(feedServer);
 afterAll(() => feedServer.close());
 
 function readSource(

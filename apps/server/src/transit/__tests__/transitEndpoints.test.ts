@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import fastify from 'fastify';
 import { afterAll, expect, test } from 'vitest';
 import { encodeFeedMessage } from '../../../../../dev/fakes/realtime/encodeFeedMessage';
+import { listenOnLoopback } from '../../../../../dev/loopback';
 import { startDevServer } from '../../../../../dev/startDevServer';
 import { compileTestSnapshot } from '../../../../../dev/testing/compileTestSnapshot';
 import { createTestTables } from '../../../../../dev/testing/createTestTables';
@@ -24,7 +25,7 @@ const feedServer = fastify({ forceCloseConnections: true })
       : reply.code(401).send(),
   )
   .get('/hanging', () => new Promise(() => undefined));
-const feedUrl = await feedServer.listen({ host: '127.0.0.1', port: 0 });
+const feedUrl = await listenOnLoopback(feedServer);
 const { regionFile, removeRegion } = await writeTestRegion(
   createTestTables(SCHEDULES, { stops: { B: { stop_name: 'Harbor' } } }),
   {
@@ -50,10 +51,7 @@ const STOP_ID = encodeURIComponent('de:1/ü');
 
 function expectPrediction() {
   return expect
-    .poll(
-      async () => (await getJson(`/departures?stop=${STOP_ID}`)).departures,
-      { timeout: 30_000 },
-    )
+    .poll(async () => (await getJson(`/departures?stop=${STOP_ID}`)).departures)
     .toMatchObject([{ tripId: 'T1-a/b', realtime: '2027-01-08T07:32:00Z' }]);
 }
 

@@ -1,6 +1,5 @@
 import { MINUTE_MS } from '@taktline/core';
-
-export const MIB = 1024 * 1024;
+import { MIB } from '../../byteUnits';
 
 /** Applies to the GTFS zip and to the OSM extract. */
 export const MAX_SOURCE_BYTES = 512 * MIB;

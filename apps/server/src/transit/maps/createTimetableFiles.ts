@@ -1,10 +1,11 @@
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
+import { hashContent } from '../../hashes';
 import type { Snapshot } from '../snapshot/Snapshot';
 import { createStationFinder } from '../stops/createStationFinder';
 import { createStopRecord } from '../stops/createStopRecord';
 import { createLineFeatures } from './createLineFeatures';
-import { formatMapFileUrl, hashContent } from './mapFileUrls';
+import { formatMapFileUrl } from './formatMapFileUrl';
 
 /** Change it with the files' structure, so that phones replace their copies. */
 const FORMAT_VERSION = '1';

@@ -1,8 +1,9 @@
 import { readFile, stat } from 'node:fs/promises';
+import { MIB } from '../../byteUnits';
+import { hashContent } from '../../hashes';
 import { OperatorError } from '../../OperatorError';
-import { hashContent } from './mapFileUrls';
 
-const MAX_MAP_FILE_BYTES = 25 * 1024 * 1024;
+const MAX_MAP_FILE_BYTES = 25 * MIB;
 
 /** `signature` and `endMarker` are Latin-1. */
 const FILE_FORMATS = [

@@ -1,7 +1,8 @@
 import type { NetworkMap } from '@taktline/core';
+import { hashContent } from '../../hashes';
 import type { ServerContext } from '../../ServerContext';
+import { formatMapFileUrl } from './formatMapFileUrl';
 import { inspectMapFile } from './inspectMapFile';
-import { formatMapFileUrl, hashContent } from './mapFileUrls';
 
 /** Inspects the network maps and station plans of the region file. A defective file is logged and not served. */
 export async function loadOperatorMaps({

@@ -6,8 +6,8 @@ import * as v from 'valibot';
 import { ApiError } from '../../http/ApiError';
 import type { HttpServer } from '../../http/HttpServer';
 import type { createTimetableFiles } from './createTimetableFiles';
+import { formatMapFileUrl } from './formatMapFileUrl';
 import type { OperatorMaps } from './loadOperatorMaps';
-import { formatMapFileUrl } from './mapFileUrls';
 
 const IMMUTABLE = 'public, max-age=31536000, immutable';
 

@@ -2,20 +2,21 @@ import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND_MS } from '@taktline/core';
 import { Piscina } from 'piscina';
+import { MIB } from '../../byteUnits';
 import { getEpochSeconds } from '../../clock';
 import type { ServerContext } from '../../ServerContext';
 import { startPolling, type Poller } from '../../startPolling';
 import type { CompiledAlert } from '../alerts/compileAlert';
 import { createOperatorAlertReader } from '../alerts/createOperatorAlertReader';
+import { readFeedSource } from '../readFeedSource';
 import { HOUR_SECONDS } from '../timetable/serviceDays';
 import type { Timetable } from '../timetable/Timetable';
 import type { FeedTask } from './compileFeed';
 import { FeedSubscription } from './FeedSubscription';
-import { readFeedSource } from '../readFeedSource';
 import type { CompiledFeed, FeedKind } from './RealtimeState';
 import { RealtimeStore } from './RealtimeStore';
 
-const READ_LIMITS = { maxBytes: 32 * 1024 * 1024, timeoutMs: 10_000 };
+const READ_LIMITS = { maxBytes: 32 * MIB, timeoutMs: 10_000 };
 /** A message that exhausts this heap ends the worker, not the process. */
 const WORKER_LIMITS = {
   maxOldGenerationSizeMb: 1536,

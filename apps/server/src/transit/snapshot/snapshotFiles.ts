@@ -1,6 +1,6 @@
 import { promisify } from 'node:util';
 import { constants, gunzip, gzip } from 'node:zlib';
-import { MIB } from '../import/importLimits';
+import { MIB } from '../../byteUnits';
 import type { ImportSources } from '../import/ImportSources';
 import { SNAPSHOT_FORMAT_VERSION, type Snapshot } from './Snapshot';
 import { decodeSnapshot } from './snapshotEncoding';

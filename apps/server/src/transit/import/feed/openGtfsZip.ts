@@ -2,15 +2,16 @@ import { posix } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { crc32, createInflateRaw } from 'node:zlib';
 import yauzl, { type Entry, type ZipFile } from 'yauzl';
+import { KIB, MIB } from '../../../byteUnits';
 import { OperatorError } from '../../../OperatorError';
-import { MAX_UNPACKED_BYTES, MAX_ZIP_ENTRY_COUNT, MIB } from '../importLimits';
+import { MAX_UNPACKED_BYTES, MAX_ZIP_ENTRY_COUNT } from '../importLimits';
 import type { GtfsFiles } from './GtfsFeed';
 
 /** A zip file ends with this record, whose last field is the length of a comment. */
 const END_RECORD_SIGNATURE = 'PK\x05\x06';
 const END_RECORD_BYTES = 22;
 const DEFLATE_METHOD = 8;
-const CHUNK_BYTES = 64 * 1024;
+const CHUNK_BYTES = 64 * KIB;
 
 /** yauzl inflates in 16 KiB steps, each a round trip to the thread pool. */
 async function openEntry(

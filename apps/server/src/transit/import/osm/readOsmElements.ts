@@ -1,12 +1,13 @@
 import { Readable, type TransformCallback } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { OSMTransform } from 'osm-pbf-parser-node';
+import { KIB } from '../../../byteUnits';
 import { OperatorError } from '../../../OperatorError';
 import { splitIntoChunks } from '../../snapshot/splitIntoChunks';
 import type { OsmElement } from './OsmElement';
 
 /** The parser decodes all blocks of a chunk at once, so the size bounds its memory. */
-const CHUNK_BYTES = 64 * 1024;
+const CHUNK_BYTES = 64 * KIB;
 
 /** The parser throws from its stream callbacks, which would end the process. */
 class OsmParser extends OSMTransform {

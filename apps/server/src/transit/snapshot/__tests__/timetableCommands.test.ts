@@ -1,5 +1,5 @@
 import { beforeAll, beforeEach, expect, test } from 'vitest';
-import { importRegionIfChanged } from '../../../../../../dev/importRegionIfChanged';
+import { importRegionIfChanged } from '../../../../../../dev/deployment/importRegionIfChanged';
 import { createTestTables } from '../../../../../../dev/testing/createTestTables';
 import { runCliCommand } from '../../../../../../dev/testing/runCliCommand';
 import { loadRegionConfig } from '../../../region/loadRegionConfig';

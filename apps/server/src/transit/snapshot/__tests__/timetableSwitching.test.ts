@@ -2,12 +2,12 @@ import { setTimeout } from 'node:timers/promises';
 import { beforeAll, beforeEach, expect, onTestFinished, test } from 'vitest';
 import { runOnMaintenanceDatabase } from '../../../../../../dev/database/databaseAdministration';
 import { createFakeServer } from '../../../../../../dev/fakes/createFakeServer';
+import { listenOnLoopback } from '../../../../../../dev/loopback';
 import { runCliCommand } from '../../../../../../dev/testing/runCliCommand';
 import { createTestZip } from '../../../../../../dev/testing/testFeed';
 import {
   createVersion,
   getServedTripId,
-  POLL_OPTIONS,
   startInstance,
   startVersionServer,
   TRANSIT_PATHS,
@@ -88,14 +88,14 @@ test('a recheck imports a changed feed once, ignores a bad one and respects a ro
     return feedBytes;
   });
   onTestFinished(() => feedServer.close());
-  const gtfsSource = `${await feedServer.listen({ host: '127.0.0.1', port: 0 })}/gtfs.zip?key=secret`;
+  const gtfsSource = `${await listenOnLoopback(feedServer)}/gtfs.zip?key=secret`;
   const instances = [
     await startInstance(server, { gtfsSource }),
     await startInstance(server, { gtfsSource }),
   ];
   const getLogs = () => instances.map(instance => instance.getLog()).join('');
 
-  await expect.poll(getLogs, POLL_OPTIONS).toContain('not a readable zip file');
+  await expect.poll(getLogs).toContain('not a readable zip file');
   expect((await instances[0].app.inject('/ready')).json().error.code).toBe(
     'not_ready',
   );
@@ -106,11 +106,11 @@ test('a recheck imports a changed feed once, ignores a bad one and respects a ro
 
   await runCliCommand(server, 'timetable', 'rollback');
   downloadCount = 0;
-  await expect.poll(() => downloadCount, POLL_OPTIONS).toBeGreaterThan(1);
+  await expect.poll(() => downloadCount).toBeGreaterThan(1);
   feedBytes = await createTestZip(
     createVersion('third', { end_date: '20261231' }),
   );
-  await expect.poll(getLogs, POLL_OPTIONS).toContain('expired on 2026-12-31');
+  await expect.poll(getLogs).toContain('expired on 2026-12-31');
 
   await waitForTripId(instances, 'first');
   expect(await runCliCommand(server, 'timetable', 'list')).toMatch(
@@ -143,7 +143,7 @@ test('transit requests are answered while PostgreSQL is unreachable, and switchi
   const instance = await startInstance(server);
   await setDatabaseReachable(false);
   await expect
-    .poll(instance.getLog, POLL_OPTIONS)
+    .poll(instance.getLog)
     .toContain('timetable synchronization failed');
   for (const path of TRANSIT_PATHS) {
     expect((await instance.app.inject(path)).statusCode).toBe(200);

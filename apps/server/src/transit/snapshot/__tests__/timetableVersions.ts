@@ -6,7 +6,7 @@ import { createLogger } from '../../../createLogger';
 import { createServer } from '../../../createServer';
 
 const START_TIME_MS = Date.parse('2027-01-08T07:00:00+01:00');
-export const POLL_OPTIONS = { timeout: 40_000 };
+
 const JOURNEYS_PATH = '/journeys?from=stop:A&to=stop:B';
 export const TRANSIT_PATHS = [
   JOURNEYS_PATH,
@@ -43,7 +43,7 @@ export async function getServedTripId({ app }) {
 
 export async function waitForTripId(instances, tripId) {
   await expect
-    .poll(() => Promise.all(instances.map(getServedTripId)), POLL_OPTIONS)
+    .poll(() => Promise.all(instances.map(getServedTripId)))
     .toEqual(instances.map(() => tripId));
 }
 

@@ -1,22 +1,22 @@
 import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { connectDatabase } from '../apps/server/src/database/connectDatabase';
-import type { RegionConfig } from '../apps/server/src/region/regionConfigSchema';
-import { formatImportSummary } from '../apps/server/src/transit/import/ImportSummary';
+import { connectDatabase } from '../../apps/server/src/database/connectDatabase';
+import type { RegionConfig } from '../../apps/server/src/region/regionConfigSchema';
+import { formatImportSummary } from '../../apps/server/src/transit/import/ImportSummary';
 import {
   importTimetable,
   type ImportContext,
-} from '../apps/server/src/transit/import/importTimetable';
-import { loadImportSources } from '../apps/server/src/transit/import/loadImportSources';
-import { COMPILER_FILE_NAME } from '../apps/server/src/transit/import/runCompilerProcess';
-import { SNAPSHOT_FORMAT_VERSION } from '../apps/server/src/transit/snapshot/Snapshot';
-import { defineSnapshotModels } from '../apps/server/src/transit/snapshot/snapshotModels';
+} from '../../apps/server/src/transit/import/importTimetable';
+import { loadImportSources } from '../../apps/server/src/transit/import/loadImportSources';
+import { COMPILER_FILE_NAME } from '../../apps/server/src/transit/import/runCompilerProcess';
+import { SNAPSHOT_FORMAT_VERSION } from '../../apps/server/src/transit/snapshot/Snapshot';
+import { defineSnapshotModels } from '../../apps/server/src/transit/snapshot/snapshotModels';
 import {
   activateSnapshotRow,
   listSnapshotRows,
   runWithImportLock,
-} from '../apps/server/src/transit/snapshot/snapshotRecords';
+} from '../../apps/server/src/transit/snapshot/snapshotRecords';
 
 /** Activates the region whatever its dates. A change to the compiler's code counts as a change. */
 export async function importRegionIfChanged(

@@ -4,7 +4,7 @@ import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 
-const SERVER_DIRECTORY = join(import.meta.dirname, '../apps/server');
+const SERVER_DIRECTORY = join(import.meta.dirname, '../../apps/server');
 
 /** Runs the production build into a new directory; worker threads need the bundles. */
 export async function buildTemporaryServer() {

@@ -1,0 +1,3 @@
+export function formatMapFileUrl(fileName: string): string {
+  return `/maps/${fileName}`;
+}
