@@ -1,8 +1,8 @@
 type Cleanup = () => unknown;
 
-/** Adds `close`, which runs the registered cleanups in reverse order. They also run when `start` rejects. */
+/** Adds `close`, which runs the registered cleanups in reverse order. They also run when `startResources` rejects. */
 export async function startWithCleanup<Result extends object>(
-  start: (addCleanup: (cleanup: Cleanup) => void) => Promise<Result>,
+  startResources: (addCleanup: (cleanup: Cleanup) => void) => Promise<Result>,
 ): Promise<Result & { close(): Promise<void> }> {
   const cleanups: Cleanup[] = [];
   async function close(): Promise<void> {
@@ -11,7 +11,10 @@ export async function startWithCleanup<Result extends object>(
     }
   }
   try {
-    return { ...(await start(cleanup => cleanups.push(cleanup))), close };
+    return {
+      ...(await startResources(cleanup => cleanups.push(cleanup))),
+      close,
+    };
   } catch (error) {
     await close();
     throw error;

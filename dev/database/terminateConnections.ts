@@ -1,6 +1,6 @@
 import { QueryTypes, type Sequelize } from 'sequelize';
 
-/** Cuts every other connection to the database of `sequelize`, and returns their count. */
+/** Terminates every other connection to the database of `sequelize`, and returns their count. */
 export async function terminateConnections(
   sequelize: Sequelize,
 ): Promise<number> {

@@ -10,12 +10,12 @@ import {
 } from '../../apps/server/src/transit/import/importTimetable';
 import { loadImportSources } from '../../apps/server/src/transit/import/loadImportSources';
 import { COMPILER_FILE_NAME } from '../../apps/server/src/transit/import/runCompilerProcess';
+import { runWithImportLock } from '../../apps/server/src/transit/snapshot/runWithImportLock';
 import { SNAPSHOT_FORMAT_VERSION } from '../../apps/server/src/transit/snapshot/Snapshot';
 import { defineSnapshotModels } from '../../apps/server/src/transit/snapshot/snapshotModels';
 import {
   activateSnapshotRow,
   listSnapshotRows,
-  runWithImportLock,
 } from '../../apps/server/src/transit/snapshot/snapshotRecords';
 
 /** Activates the region whatever its dates. A change to the compiler's code counts as a change. */

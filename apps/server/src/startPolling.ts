@@ -7,9 +7,9 @@ export interface Poller {
   stopPolling(): Promise<void>;
 }
 
-/** Runs `poll` now and `intervalMs` after each run ends. Runs never overlap. `poll` must not reject. */
+/** Calls `runPoll` now and `intervalMs` after each run ends. Runs never overlap. `runPoll` must not reject. */
 export function startPolling(
-  poll: (signal: AbortSignal) => Promise<void>,
+  runPoll: (signal: AbortSignal) => Promise<void>,
   intervalMs: number,
 ): Poller {
   const controller = new AbortController();
@@ -20,7 +20,7 @@ export function startPolling(
     lastPoll = lastPoll.then(async () => {
       clearTimeout(timer);
       if (!controller.signal.aborted) {
-        await poll(controller.signal);
+        await runPoll(controller.signal);
         timer = setTimeout(pollNow, intervalMs);
       }
     });

@@ -31,7 +31,7 @@ function drawZones(pdf: PdfDocument, zoneCount: number): void {
     const [right, top] = convertCellToPage(ZONE_EXTENTS[zone - 1]);
     pdf
       .roundedRect(-right, top, 2 * right, -2 * top, 28)
-      .fill(zone % 2 === 1 ? COLORS.zone : COLORS.paper);
+      .fill(zone % 2 === 1 ? COLORS.zone : COLORS.background);
     drawText(
       pdf.font('bold').fontSize(13),
       `ZONE ${zone}`,
@@ -87,7 +87,7 @@ export function createDiagramPdf(
   for (const { line, points } of drawnLines.toSorted(
     (a, b) => LINE_WIDTHS[a.line.mode] - LINE_WIDTHS[b.line.mode],
   )) {
-    drawRoundedPath(pdf, points, LINE_WIDTHS[line.mode] + 3, COLORS.paper);
+    drawRoundedPath(pdf, points, LINE_WIDTHS[line.mode] + 3, COLORS.background);
     drawRoundedPath(pdf, points, LINE_WIDTHS[line.mode], `#${line.color}`);
   }
   drawStations(pdf, drawnLines);

@@ -6,7 +6,7 @@ export type PdfDocument = PDFKit.PDFDocument;
 export const COLORS = {
   text: '#1A1A1A',
   secondaryText: '#5F6673',
-  paper: '#FFFFFF',
+  background: '#FFFFFF',
   zone: '#F3F5F8',
   water: '#C4DDF5',
   waterText: '#2F6197',
@@ -58,7 +58,7 @@ export function drawMarker(
   // Not every PDF renderer draws the caps of a zero-length path.
   const points: Point[] = [start, [end[0] + 0.01, end[1]]];
   drawRoundedPath(pdf, points, 2 * radius, color);
-  drawRoundedPath(pdf, points, 2 * radius - 4, COLORS.paper);
+  drawRoundedPath(pdf, points, 2 * radius - 4, COLORS.background);
 }
 
 export function drawText(
@@ -89,6 +89,6 @@ export function drawLineBadge(
     pdf,
     name,
     [x + (BADGE_WIDTH - pdf.widthOfString(name)) / 2, y + 1.6],
-    COLORS.paper,
+    COLORS.background,
   );
 }

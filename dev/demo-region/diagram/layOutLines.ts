@@ -1,5 +1,5 @@
 import {
-  addScaled,
+  addScaledVector,
   getDistance,
   subtractPoints,
   type Point,
@@ -59,7 +59,7 @@ function allocateRun(from: Point, to: Point, runs: Run[]): Run {
 }
 
 function getLaneOffset({ axis, lane }: Run): Point {
-  return addScaled(
+  return addScaledVector(
     [0, 0],
     [-axis[1], axis[0]],
     (lane * LANE_WIDTH) / Math.hypot(...axis),
@@ -72,7 +72,7 @@ function getCornerOffset(incoming: Run, outgoing: Run): Point {
   const distance =
     getCrossProduct(gap, outgoing.axis) /
     getCrossProduct(incoming.axis, outgoing.axis);
-  return addScaled(getLaneOffset(incoming), incoming.axis, distance);
+  return addScaledVector(getLaneOffset(incoming), incoming.axis, distance);
 }
 
 /** Shifts lines that share a corridor into parallel lanes. */
@@ -99,7 +99,7 @@ export function layOutLines(lines: Line[]): DrawnLine[] {
       points: points.map((point, index) => {
         const incoming = segmentRuns[index - 1] ?? segmentRuns[index];
         const outgoing = segmentRuns[index] ?? incoming;
-        return addScaled(
+        return addScaledVector(
           point,
           incoming === outgoing
             ? getLaneOffset(incoming)

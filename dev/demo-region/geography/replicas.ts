@@ -1,6 +1,6 @@
 import type { Coordinates } from '@taktline/core';
 import { projectBlock } from './projection';
-import { addScaled, type Point } from './vector';
+import { addScaledVector, type Point } from './vector';
 
 const NAME_STEMS = ['Bram', 'Crans', 'Dun', 'Fern', 'Glen', 'Hart', 'Ives'];
 const NAME_ENDINGS = [
@@ -37,7 +37,7 @@ function createReplica(index: number): Replica {
     origin,
     formatId: id => (index === 0 ? id : `r${index}-${id}`),
     formatName: name => (index === 0 ? name : `${namePrefix} ${name}`),
-    projectBlock: block => projectBlock(addScaled(origin, block, 1)),
+    projectBlock: block => projectBlock(addScaledVector(origin, block, 1)),
   };
 }
 

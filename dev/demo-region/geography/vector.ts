@@ -1,12 +1,16 @@
 /** `[east, north]`. */
 export type Point = readonly [number, number];
 
-export function addScaled(origin: Point, vector: Point, factor: number): Point {
+export function addScaledVector(
+  origin: Point,
+  vector: Point,
+  factor: number,
+): Point {
   return [origin[0] + vector[0] * factor, origin[1] + vector[1] * factor];
 }
 
 export function subtractPoints(to: Point, from: Point): Point {
-  return addScaled(to, from, -1);
+  return addScaledVector(to, from, -1);
 }
 
 export function getDistance(from: Point, to: Point): number {
@@ -14,7 +18,7 @@ export function getDistance(from: Point, to: Point): number {
 }
 
 export function interpolatePoint(from: Point, to: Point, fraction: number) {
-  return addScaled(from, subtractPoints(to, from), fraction);
+  return addScaledVector(from, subtractPoints(to, from), fraction);
 }
 
 /** Moves `origin` by `forward` toward `target`, and by `right` across that direction. */
@@ -26,8 +30,8 @@ export function offsetPoint(
 ): Point {
   const [east, north] = subtractPoints(target, origin);
   const length = getDistance(origin, target);
-  return addScaled(
-    addScaled(origin, [east, north], forward / length),
+  return addScaledVector(
+    addScaledVector(origin, [east, north], forward / length),
     [north, -east],
     right / length,
   );

@@ -1,5 +1,5 @@
 import type { Replica } from '../geography/replicas';
-import { addScaled, type Point } from '../geography/vector';
+import { addScaledVector, type Point } from '../geography/vector';
 import type { Platform } from '../network/patterns';
 import { isRailMode } from '../network/serviceClasses';
 import { STATIONS, type Station } from '../network/stations';
@@ -63,7 +63,7 @@ function createStationRows(
     ...entrances.map(({ id, name, offset }) =>
       createRow(
         `${station.id}-${id}-entrance`,
-        addScaled(station.block, offset, 1),
+        addScaledVector(station.block, offset, 1),
         {
           stop_name: name,
           location_type: LOCATION_TYPE.entrance,

@@ -32,15 +32,15 @@ function listLots(
     const start = 0.01 + 0.03 * getRandom();
     const end = getDistance(midpoint, junction) * (0.42 + 0.14 * getRandom());
     const rear = SETBACK_BLOCKS + 0.09 + 0.06 * getRandom();
-    const locate = (along: number, across: number) =>
+    const getLotPoint = (along: number, across: number) =>
       offsetPoint(midpoint, junction, along, side * across);
     return {
-      center: locate((start + end) / 2, (SETBACK_BLOCKS + rear) / 2),
+      center: getLotPoint((start + end) / 2, (SETBACK_BLOCKS + rear) / 2),
       outline: [
-        locate(start, SETBACK_BLOCKS),
-        locate(end, SETBACK_BLOCKS),
-        locate(end, rear),
-        locate(start, rear),
+        getLotPoint(start, SETBACK_BLOCKS),
+        getLotPoint(end, SETBACK_BLOCKS),
+        getLotPoint(end, rear),
+        getLotPoint(start, rear),
       ],
     };
   });

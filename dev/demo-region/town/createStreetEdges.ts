@@ -1,6 +1,6 @@
 import { createRandom } from '../geography/random';
 import {
-  addScaled,
+  addScaledVector,
   formatPointKey,
   interpolatePoint,
   listPairs,
@@ -37,7 +37,7 @@ export function isMainRoad(highway: Highway): boolean {
 function listMainEdges(): StreetEdge[] {
   return LINES.flatMap(({ mode, blocks }) => {
     const pairs = isRailMode(mode)
-      ? listPairs(blocks.map(block => addScaled(block, EAST, -1))).filter(
+      ? listPairs(blocks.map(block => addScaledVector(block, EAST, -1))).filter(
           ([from]) => Math.abs(from[1]) > COUNTRY_ROAD_START_BLOCKS,
         )
       : listPairs(blocks);
@@ -56,7 +56,7 @@ function listResidentialNodes(): Map<string, Point> {
   const candidates = new Map(
     STATIONS.flatMap(({ block }) =>
       offsets.flatMap(east =>
-        offsets.map(north => addScaled(block, [east, north], 1)),
+        offsets.map(north => addScaledVector(block, [east, north], 1)),
       ),
     ).map(block => [formatPointKey(block), block]),
   );
@@ -77,7 +77,7 @@ function listMinorEdges(): StreetEdge[] {
   );
   return [...nodes.values()]
     .flatMap(from =>
-      [EAST, NORTH].map(step => ({ from, to: addScaled(from, step, 1) })),
+      [EAST, NORTH].map(step => ({ from, to: addScaledVector(from, step, 1) })),
     )
     .filter(({ to }) => nodes.has(formatPointKey(to)))
     .flatMap(({ from, to }): StreetEdge[] => {
@@ -85,8 +85,12 @@ function listMinorEdges(): StreetEdge[] {
       const isAtStation = [from, to].some(block =>
         stationKeys.has(formatPointKey(block)),
       );
-      const draw = isAtStation ? 1 : getRandom();
-      if (kind === 'lake' || kind === 'airfield' || draw < GAP_PROBABILITY) {
+      const randomValue = isAtStation ? 1 : getRandom();
+      if (
+        kind === 'lake' ||
+        kind === 'airfield' ||
+        randomValue < GAP_PROBABILITY
+      ) {
         return [];
       }
       const highway = kind ? 'footway' : 'residential';
@@ -95,7 +99,9 @@ function listMinorEdges(): StreetEdge[] {
           from,
           to,
           highway:
-            draw < GAP_PROBABILITY + STEPS_PROBABILITY ? 'steps' : highway,
+            randomValue < GAP_PROBABILITY + STEPS_PROBABILITY
+              ? 'steps'
+              : highway,
         },
       ];
     });

@@ -1,6 +1,6 @@
 import { createNoise } from '../geography/random';
 import {
-  addScaled,
+  addScaledVector,
   formatPointKey,
   interpolatePoint,
   subtractPoints,
@@ -76,8 +76,8 @@ const sampleEastNoise = createNoise('bend-east');
 const sampleNorthNoise = createNoise('bend-north');
 
 function bendPoint(block: Point): Point {
-  const phase = addScaled([0, 0], block, 1 / BEND_WAVELENGTH_BLOCKS);
-  return addScaled(
+  const phase = addScaledVector([0, 0], block, 1 / BEND_WAVELENGTH_BLOCKS);
+  return addScaledVector(
     block,
     [sampleEastNoise(...phase), sampleNorthNoise(...phase)],
     BEND_AMPLITUDE_BLOCKS,

@@ -1,4 +1,4 @@
-import { addScaled, type Point } from '../geography/vector';
+import { addScaledVector, type Point } from '../geography/vector';
 import { CITY_NAME, getStation, STATIONS } from '../network/stations';
 import { CITY_AREAS } from './areas';
 
@@ -60,7 +60,7 @@ function createLandmark([name, tag, stationName]: string[]): Landmark {
     name,
     key,
     value,
-    block: addScaled(getStation(stationName).block, offset, 1),
+    block: addScaledVector(getStation(stationName).block, offset, 1),
   };
 }
 

@@ -25,34 +25,34 @@ type Fault = (typeof FAULTS)[number];
 type Interceptor = () => Fault | undefined | Promise<Fault | undefined>;
 
 export function createFaultInjector() {
-  const queue: { operation: Operation; intercept: Interceptor }[] = [];
+  const queue: { operation: Operation; interceptor: Interceptor }[] = [];
   let defaultInterceptor: Interceptor | undefined;
   return {
     /** Applies to one request: the next for `operation` that has no interceptor yet. */
-    interceptNext(operation: Operation, intercept: Interceptor): void {
-      queue.push({ operation, intercept });
+    interceptNext(operation: Operation, interceptor: Interceptor): void {
+      queue.push({ operation, interceptor });
     },
 
     /** Applies to every request. Without an argument it ends all faults. */
-    interceptAll(intercept?: Interceptor): void {
+    interceptAll(interceptor?: Interceptor): void {
       queue.length = 0;
-      defaultInterceptor = intercept;
+      defaultInterceptor = interceptor;
     },
 
     async runOperation<Result>(
       operation: Operation,
       reply: Pick<FastifyReply, 'raw'>,
-      perform: () => Result,
+      performOperation: () => Result,
     ): Promise<Result> {
       const index = queue.findIndex(entry => entry.operation === operation);
-      const intercept =
-        index < 0 ? defaultInterceptor : queue.splice(index, 1)[0].intercept;
-      const fault = await intercept?.();
+      const interceptor =
+        index < 0 ? defaultInterceptor : queue.splice(index, 1)[0].interceptor;
+      const fault = await interceptor?.();
       if (fault === undefined) {
-        return perform();
+        return performOperation();
       }
       if (fault.endsWith('_after')) {
-        perform();
+        performOperation();
       }
       if (fault.startsWith('timeout')) {
         // Rejects when the client closes the connection.

@@ -1,3 +1,4 @@
+import { getOrCreate } from '../../../apps/server/src/transit/grouping';
 import type { FeedEntity } from '../../../apps/server/src/transit/realtime/feedTypes';
 import { getInstanceKey } from '../../../apps/server/src/transit/realtime/getInstanceKey';
 import type { TripInstance } from '../../../apps/server/src/transit/timetable/TripInstance';
@@ -36,7 +37,5 @@ export function getOrAddTripChange(
   { tripChanges }: FeedScenario,
   trip: TripInstance,
 ): TripChange {
-  const change = tripChanges.get(getInstanceKey(trip)) ?? { trip };
-  tripChanges.set(getInstanceKey(trip), change);
-  return change;
+  return getOrCreate(tripChanges, getInstanceKey(trip), () => ({ trip }));
 }

@@ -49,10 +49,10 @@ function listTripsNear(timetable: Timetable, time: number): TripInstance[] {
 
 /** A trip has the same delay on every day. */
 function getSeededDelaySeconds(tripId: string): number {
-  const drawNumber = createRandom(`delay:${tripId}`);
+  const getRandom = createRandom(`delay:${tripId}`);
   return (
     60 *
-    SEEDED_DELAY_MINUTES[Math.floor(drawNumber() * SEEDED_DELAY_MINUTES.length)]
+    SEEDED_DELAY_MINUTES[Math.floor(getRandom() * SEEDED_DELAY_MINUTES.length)]
   );
 }
 

@@ -4,7 +4,7 @@ import {
   ProfileUpdateSchema,
 } from '@taktline/core';
 import type { DatabaseContext } from '../database/createDatabaseContext';
-import { ApiError } from '../http/ApiError';
+import { createParameterError } from '../http/createParameterError';
 import type { HttpServer } from '../http/HttpServer';
 import { getSession } from './requireSession';
 import { serializeProfile } from './serializeProfile';
@@ -33,11 +33,9 @@ export function registerProfileRoutes(
     async request => {
       const { birthDate } = request.body;
       if (birthDate && !isValidBirthDate(birthDate, getNow().getTime())) {
-        throw new ApiError(
-          400,
-          'invalid_request',
+        throw createParameterError(
+          'birthDate',
           'Parameter "birthDate": Expected a date from 1900-01-01 to today',
-          { details: { parameter: 'birthDate' } },
         );
       }
       const user = await getSession(request).user.update(request.body);

@@ -71,7 +71,7 @@ export function registerSignInRoutes(
         // Retries during an outage must not lock the rider out, nor allow more guesses.
         await deleteSignInCode(context, email);
         for (const { limiter, key } of counters) {
-          await limiter.discountAttempt(key);
+          await limiter.revertAttempt(key);
         }
         throw createTicketingError('mail_unavailable', 'SMTP delivery failed');
       });

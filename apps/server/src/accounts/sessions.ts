@@ -45,12 +45,3 @@ export async function resumeSession(
   }
   return session;
 }
-
-export async function deleteExpiredCredentials({
-  getNow,
-  models,
-}: DatabaseContext): Promise<void> {
-  const where = { expiresAt: { [Op.lte]: getNow() } };
-  await models.Session.destroy({ where });
-  await models.SignInCode.destroy({ where });
-}

@@ -7,7 +7,7 @@ import { migrateDatabase } from './migrateDatabase';
 
 export const CONNECTION_TIMEOUT_MS = 5000;
 const POOL_SIZE = 10;
-/** PostgreSQL releases the locks of a host that vanished after a minute, instead of two hours. */
+/** PostgreSQL releases the locks of an unreachable host after a minute, instead of two hours. */
 const KEEP_ALIVE_SQL =
   'SET tcp_keepalives_idle = 30; SET tcp_keepalives_interval = 10; SET tcp_keepalives_count = 3';
 

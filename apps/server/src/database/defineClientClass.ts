@@ -9,12 +9,12 @@ const socketErrors = new WeakSet<Error>();
 
 /**
  * The returned client destroys its socket when a query or the disconnect gets
- * no answer within `timeoutMs`. pg's `query_timeout` keeps the socket, so a
- * pool would hand out the blocked connection again.
+ * no response within `timeoutMs`. pg's `query_timeout` keeps the socket, so a
+ * pool would reuse the blocked connection.
  */
 export function defineClientClass(timeoutMs: number): typeof pg.Client {
   return class extends pg.Client {
-    private answerTimer: NodeJS.Timeout | undefined;
+    private responseTimer: NodeJS.Timeout | undefined;
 
     constructor(config?: string | pg.ClientConfig) {
       super({
@@ -24,26 +24,26 @@ export function defineClientClass(timeoutMs: number): typeof pg.Client {
       });
       // Sequelize adds its listener a tick after connecting; an error within that tick would end the process.
       this.on('error', error => socketErrors.add(error));
-      this.on('drain', () => clearTimeout(this.answerTimer));
-      this.on('end', () => clearTimeout(this.answerTimer));
+      this.on('drain', () => clearTimeout(this.responseTimer));
+      this.on('end', () => clearTimeout(this.responseTimer));
     }
 
     override query(...args: unknown[]) {
-      this.restartAnswerTimer();
+      this.restartResponseTimer();
       return Reflect.apply(super.query, this, args);
     }
 
     override end(...args: unknown[]) {
-      this.restartAnswerTimer();
+      this.restartResponseTimer();
       return Reflect.apply(super.end, this, args);
     }
 
-    private restartAnswerTimer(): void {
-      clearTimeout(this.answerTimer);
-      this.answerTimer = setTimeout(
+    private restartResponseTimer(): void {
+      clearTimeout(this.responseTimer);
+      this.responseTimer = setTimeout(
         () =>
           this.connection.stream.destroy(
-            new Error(`PostgreSQL did not answer within ${timeoutMs} ms`),
+            new Error(`PostgreSQL did not respond within ${timeoutMs} ms`),
           ),
         timeoutMs,
       ).unref();

@@ -44,7 +44,7 @@ export function createSharedRateLimiter(
         throw createLimitError(usage);
       }
     },
-    async discountAttempt(key: string): Promise<void> {
+    async revertAttempt(key: string): Promise<void> {
       await limiter.reward(hashKey(key));
     },
     async assertAttemptsLeft(key: string): Promise<void> {

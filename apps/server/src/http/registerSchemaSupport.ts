@@ -3,7 +3,7 @@ import { ErrorResponseSchema } from '@taktline/core';
 import { toJsonSchema } from '@valibot/to-json-schema';
 import type { FastifySchema } from 'fastify';
 import * as v from 'valibot';
-import { ApiError } from './ApiError';
+import { createParameterError } from './createParameterError';
 import type { HttpServer } from './HttpServer';
 
 const REQUEST_PARTS = ['body', 'headers', 'params', 'querystring'] as const;
@@ -50,11 +50,9 @@ export async function registerSchemaSupport(app: HttpServer): Promise<void> {
     const cause =
       issue.input === undefined ? ' is required' : `: ${issue.message}`;
     return {
-      error: new ApiError(
-        400,
-        'invalid_request',
+      error: createParameterError(
+        parameter,
         `Parameter "${parameter}"${cause}`,
-        { details: { parameter } },
       ),
     };
   });

@@ -1,4 +1,4 @@
-import { deleteExpiredCredentials } from '../accounts/sessions';
+import { deleteExpiredCredentials } from '../accounts/deleteExpiredCredentials';
 import type { Job } from '../jobs/startJobRunner';
 import {
   deleteUndeliverableMail,

@@ -1,6 +1,6 @@
 import type { Language } from '@taktline/core';
 import { LOCALES } from '../locales';
-import { formatDecimalAmount } from './money';
+import { createPayPalMoney } from './money';
 
 const MAX_TEXT_LENGTH = 127;
 
@@ -22,10 +22,8 @@ function truncateText(text: string): string {
 
 /** The body of Orders v2 "create order". Prices include tax. */
 export function createOrderRequestBody(payment: PaymentRequest) {
-  const formatMoney = (cents: number) => ({
-    currency_code: payment.currency,
-    value: formatDecimalAmount(cents),
-  });
+  const createMoney = (cents: number) =>
+    createPayPalMoney(cents, payment.currency);
   return {
     intent: 'CAPTURE',
     purchase_units: [
@@ -34,16 +32,16 @@ export function createOrderRequestBody(payment: PaymentRequest) {
         invoice_id: payment.orderId,
         custom_id: payment.orderId,
         amount: {
-          ...formatMoney(payment.subtotalCents - payment.discountCents),
+          ...createMoney(payment.subtotalCents - payment.discountCents),
           breakdown: {
-            item_total: formatMoney(payment.subtotalCents),
-            discount: formatMoney(payment.discountCents),
+            item_total: createMoney(payment.subtotalCents),
+            discount: createMoney(payment.discountCents),
           },
         },
         items: payment.items.map(item => ({
           name: truncateText(item.name),
           quantity: String(item.quantity),
-          unit_amount: formatMoney(item.unitPriceCents),
+          unit_amount: createMoney(item.unitPriceCents),
         })),
       },
     ],

@@ -7,7 +7,7 @@ import {
   createPayPalTransport,
   type PayPalSettings,
 } from './createPayPalTransport';
-import { formatDecimalAmount } from './money';
+import { createPayPalMoney } from './money';
 import { hasResponseStatus, PayPalError } from './PayPalError';
 import {
   CaptureSchema,
@@ -106,10 +106,7 @@ export function createPayPalClient(settings: PayPalSettings, clock: Clock) {
         PayPalRefundSchema,
         {
           json: JSON.stringify({
-            amount: {
-              currency_code: refund.currency,
-              value: formatDecimalAmount(refund.amountCents),
-            },
+            amount: createPayPalMoney(refund.amountCents, refund.currency),
             custom_id: refund.id,
           }),
           requestId: refund.requestId,

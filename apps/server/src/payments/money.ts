@@ -13,3 +13,7 @@ export function formatDecimalAmount(cents: number): string {
 export function parseDecimalAmount(amount: string): number {
   return Math.round(Number(amount) * 100);
 }
+
+export function createPayPalMoney(cents: number, currency: string) {
+  return { currency_code: currency, value: formatDecimalAmount(cents) };
+}

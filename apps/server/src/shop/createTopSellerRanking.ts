@@ -32,7 +32,7 @@ export function createTopSellerRanking(
       queryTimeMs = nowMs;
       try {
         soldProductIds = await findSoldProductIds(context);
-        // The query is free until the first sale.
+        // An empty result is cheap to query, so it is not cached.
         queryTimeMs = soldProductIds.length > 0 ? nowMs : -Infinity;
       } catch (err) {
         // Fare hints need the products even while the database is unreachable.

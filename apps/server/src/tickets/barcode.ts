@@ -65,7 +65,7 @@ export const BarcodeTicketSchema = v.pipe(
   })),
 );
 
-function getEpochSeconds(date: Date): number {
+function convertToEpochSeconds(date: Date): number {
   return Math.floor(date.getTime() / SECOND_MS);
 }
 
@@ -78,9 +78,9 @@ export async function signBarcode(ticket: BarcodeTicket, key: SigningKey) {
     p: ticket.passenger,
     h: ticket.holderName,
     z: ticket.zones,
-    nbf: getEpochSeconds(ticket.validFrom),
-    exp: getEpochSeconds(ticket.validTo),
-    iat: getEpochSeconds(ticket.issuedAt),
+    nbf: convertToEpochSeconds(ticket.validFrom),
+    exp: convertToEpochSeconds(ticket.validTo),
+    iat: convertToEpochSeconds(ticket.issuedAt),
   };
   const barcodePayload = await new CompactSign(
     Buffer.from(JSON.stringify(claims)),

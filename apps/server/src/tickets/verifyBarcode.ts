@@ -47,7 +47,7 @@ function getRejectionStatus(error: unknown): BarcodeVerification['status'] {
     : 'malformed';
 }
 
-/** Needs no network or database, and throws for no `barcode`. */
+/** Needs no network or database, and returns a status for any `barcode`. */
 export async function verifyBarcode(
   barcode: string,
   { publicKeySet, revokedTicketIds, nowMs }: InspectionData,

@@ -11,7 +11,7 @@ const planner = new JourneyPlanner(workerData);
 const encoder = new TextEncoder();
 let realtimeVersion = 0;
 
-function answerRequest(request: RoutingRequest): object {
+function handleRequest(request: RoutingRequest): object {
   switch (request.type) {
     case 'prepare':
       planner.prepareRoutes(request.time);
@@ -34,7 +34,7 @@ export function runRoutingTask(task: RoutingTask): RoutingResult {
   try {
     return {
       type: 'success',
-      body: encoder.encode(JSON.stringify(answerRequest(task.request))),
+      body: encoder.encode(JSON.stringify(handleRequest(task.request))),
     };
   } catch (error) {
     // Cloning an Error to another thread drops its own properties.

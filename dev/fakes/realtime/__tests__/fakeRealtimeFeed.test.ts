@@ -110,7 +110,7 @@ test.each([
   ['/realtime/skip-stop', TRIP],
   ['/realtime/alerts', { header: 'Strike', lineIds: ['T4'], noService: true }],
 ])(
-  'after %s, the departure is marked and nobody boards it',
+  'after %s, the departure is marked and no journey boards it',
   async (path, body) => {
     await postControl(path, body);
     expect(await getDeparture()).toMatchObject({ cancelled: true });

@@ -9,7 +9,7 @@ import { loadImportSources } from '../../transit/import/loadImportSources';
 import { runCompilerProcess } from '../../transit/import/runCompilerProcess';
 import { inspectMapFile } from '../../transit/maps/inspectMapFile';
 import { decodeSnapshot } from '../../transit/snapshot/snapshotEncoding';
-import { NO_INDEX } from '../../transit/timetable/sharedArrays';
+import { NO_INDEX } from '../../transit/timetable/noIndex';
 import { findStationIndex } from '../../transit/timetable/stationRecords';
 import type { CliContext } from '../CliContext';
 import { loadCliRegion } from '../loadCliRegion';

@@ -1,20 +1,18 @@
 import { formatInstant } from '@taktline/core';
 import type { Command } from 'commander';
-import type { CliContext } from '../CliContext';
-import { loadCliRegion } from '../loadCliRegion';
-import { runWithDatabase } from '../runWithDatabase';
 import { importTimetable } from '../../transit/import/importTimetable';
 import { loadImportSources } from '../../transit/import/loadImportSources';
 import { rollBackTimetable } from '../../transit/import/rollBackTimetable';
+import { runWithImportLock } from '../../transit/snapshot/runWithImportLock';
 import {
   defineSnapshotModels,
   type SnapshotRow,
   type SnapshotStore,
 } from '../../transit/snapshot/snapshotModels';
-import {
-  listSnapshotRows,
-  runWithImportLock,
-} from '../../transit/snapshot/snapshotRecords';
+import { listSnapshotRows } from '../../transit/snapshot/snapshotRecords';
+import type { CliContext } from '../CliContext';
+import { loadCliRegion } from '../loadCliRegion';
+import { runWithDatabase } from '../runWithDatabase';
 import { printImportResult } from './printImportResult';
 
 const FORCE_DESCRIPTION =

@@ -1,9 +1,7 @@
 import type { Sequelize } from 'sequelize';
 import { OperatorError } from '../../OperatorError';
-import { readCompiledSnapshot } from '../../transit/snapshot/snapshotFiles';
-import { defineSnapshotModels } from '../../transit/snapshot/snapshotModels';
-import { findActiveSnapshotRow } from '../../transit/snapshot/snapshotRecords';
-import { NO_INDEX } from '../../transit/timetable/sharedArrays';
+import { readActiveSnapshot } from '../../transit/snapshot/readActiveSnapshot';
+import { NO_INDEX } from '../../transit/timetable/noIndex';
 import {
   countStrings,
   findIdIndex,
@@ -51,9 +49,7 @@ export async function resolveAlertTargets(
   lineValues: string[],
   stopValues: string[],
 ) {
-  const store = defineSnapshotModels(sequelize);
-  const row = await findActiveSnapshotRow(store);
-  const snapshot = row && (await readCompiledSnapshot(store, row.id));
+  const snapshot = await readActiveSnapshot(sequelize);
   if (!snapshot) {
     throw new OperatorError('No timetable is active; run "timetable import"');
   }

@@ -63,7 +63,7 @@ test.each([
   },
 );
 
-test('a capture of the wrong amount is refunded in full and the rider is told', async () => {
+test('a capture of the wrong amount is refunded in full and announced by mail', async () => {
   const rider = await fixture.signInRider();
   const { order, tickets } = await rider.buyTickets(
     SINGLE_CART,

@@ -138,7 +138,7 @@ test('an order that expires while PayPal is read is not captured', async () => {
   expect(fixture.getCapture(order)).toBeUndefined();
 });
 
-test('Pay tapped again after a late success returns the paid order', async () => {
+test('a repeated order request after a late capture returns the paid order', async () => {
   const { paypal } = fixture.server;
   const { rider, order } = await approveOrder();
   paypal.faults.interceptNext('capture', () => 'server_error_after');
@@ -159,7 +159,7 @@ test('Pay tapped again after a late success returns the paid order', async () =>
   expect(paypal.ledger.size).toBe(paymentCount);
 });
 
-test('buying anyway supersedes a pending capture, which is refunded when it completes', async () => {
+test('supersededOrderId supersedes a pending capture, which is refunded when it completes', async () => {
   const rider = await fixture.signInRider();
   const { order } = await rider.buyTickets(SINGLE_CART, 'pending');
   expect(await rider.submitOrder(SINGLE_ORDER, 'key')).toMatchObject(

@@ -25,7 +25,7 @@ async function buyUpcomingTickets(voucherCode = null) {
   };
 }
 
-test('parallel requests refund a ticket once, and every device and scanner learns of it', async () => {
+test('parallel requests refund a ticket once, and the ticket list and the revocation list show it', async () => {
   const { rider, tickets, refundTicket, ledgerRefunds } =
     await buyUpcomingTickets();
   const responses = await Promise.all(

@@ -14,7 +14,7 @@ import { createTicketingError } from '../../http/createTicketingError';
 import { priceCart } from '../../shop/priceCart';
 import { markOrderPaid } from '../markOrderPaid';
 import type { OrderContext } from '../OrderContext';
-import { findEarlierOrder, hashOrderRequest } from './findEarlierOrder';
+import { findExistingOrder, hashOrderRequest } from './findExistingOrder';
 import { replacePendingOrder } from './replacePendingOrder';
 
 const ORDER_LIFETIME_MS = 30 * MINUTE_MS;
@@ -27,7 +27,7 @@ interface Checkout {
   body: OrderRequest;
 }
 
-async function assertUserMayOrder(
+async function assertOrderPermitted(
   { getNow, models }: OrderContext,
   user: UserRow,
   transaction: Transaction,
@@ -108,17 +108,21 @@ export function createOrder(
   const { userId, body } = checkout;
   return context.sequelize.transaction(async transaction => {
     const user = await lockUser(context, userId, transaction);
-    // Locked first, so that it cannot become paid after `findEarlierOrder`.
+    // Locked first, so that it cannot become paid after `findExistingOrder`.
     const pendingOrder = await context.models.Order.findOne({
       where: { userId, status: 'pending' },
       lock: true,
       transaction,
     });
-    const earlierOrder = await findEarlierOrder(context, checkout, transaction);
-    if (earlierOrder) {
-      return earlierOrder;
+    const existingOrder = await findExistingOrder(
+      context,
+      checkout,
+      transaction,
+    );
+    if (existingOrder) {
+      return existingOrder;
     }
-    await assertUserMayOrder(context, user, transaction);
+    await assertOrderPermitted(context, user, transaction);
     if (pendingOrder) {
       await replacePendingOrder(context, pendingOrder, body, transaction);
     }

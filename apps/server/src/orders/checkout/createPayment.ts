@@ -2,7 +2,7 @@ import { getPaymentRedirectPath, type PaymentRedirect } from '@taktline/core';
 import type { OrderRow } from '../../database/models/orderModel';
 import { createTicketingError } from '../../http/createTicketingError';
 import type { OrderContext } from '../OrderContext';
-import { formatProductTitle } from '../texts/riderFormats';
+import { formatProductTitle } from '../texts/textFormats';
 
 /** Creates the PayPal order of a committed order. A retry repeats the stored request id. */
 export async function createPayment(

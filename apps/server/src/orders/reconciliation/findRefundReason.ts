@@ -34,7 +34,7 @@ export function findRefundReason(
   const delayMs = nowMs - (order.captureStartedAt ?? order.createdAt).getTime();
   const isTooLate =
     order.status !== 'pending' ||
-    // The money went back at PayPal before the server saw the capture.
+    // PayPal refunded the capture before the server read it.
     status !== 'COMPLETED' ||
     (delayMs > MAX_CAPTURE_DELAY_MS &&
       order.lines.some(line => isObsoleteLine(line, order, nowMs)));

@@ -9,7 +9,7 @@ import {
 } from './reconcileOrder';
 
 /** A rejected capture is checked a little longer, since a concurrent request may still have charged. */
-function needsAnotherCheck(order: OrderRow, now: Date): boolean {
+function needsReconciliation(order: OrderRow, now: Date): boolean {
   const hasRecentAttempt =
     order.capturedAt === null &&
     order.captureAttemptedAt !== null &&
@@ -22,7 +22,7 @@ function needsAnotherCheck(order: OrderRow, now: Date): boolean {
   );
 }
 
-/** Completes or expires the orders for which neither the rider nor a webhook came back. */
+/** Completes or expires the orders that neither a request nor a webhook has reconciled. */
 export function reconcileDueOrders(
   context: OrderContext,
   signal?: AbortSignal,
@@ -33,7 +33,7 @@ export function reconcileDueOrders(
     async order => {
       await reconcileOrder(context, order);
       await order.reload();
-      if (!needsAnotherCheck(order, context.getNow())) {
+      if (!needsReconciliation(order, context.getNow())) {
         await order.update({ nextAttemptAt: null });
       }
     },

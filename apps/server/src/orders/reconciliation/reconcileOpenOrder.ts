@@ -4,7 +4,7 @@ import type { OrderContext } from '../OrderContext';
 import { hasUnresolvedPayment } from '../unresolvedPayment';
 import { reconcileOrder } from './reconcileOrder';
 
-/** For a rider's request: while PayPal fails, the stored order is the answer. */
+/** For a rider's request: while PayPal fails, the response holds the stored order. */
 export async function reconcileOpenOrder(
   context: OrderContext,
   order: OrderRow,

@@ -27,7 +27,7 @@ async function expireOrderIfDue(context: OrderContext, order: OrderRow) {
 /**
  * Moves the order as far as PayPal's state allows. It is idempotent, and
  * `order` may be stale, since every write checks its own precondition.
- * Throws `PayPalError` when PayPal gives no definite answer.
+ * Throws `PayPalError` when the outcome of a PayPal request is unknown.
  */
 export async function reconcileOrder(
   context: OrderContext,
@@ -54,7 +54,7 @@ export async function reconcileOrder(
   if (order.captureRequestId) {
     captureRequestId = await resumeCapture(context, order);
   } else if (order.status === 'pending' && payment?.status === 'APPROVED') {
-    // An instance that cannot sign tickets must not take money.
+    // An instance that cannot sign tickets must not capture a payment.
     await loadSigningKey(null);
     // The loser of a race with the webhook joins its capture, so the rider sees the result at once.
     captureRequestId =

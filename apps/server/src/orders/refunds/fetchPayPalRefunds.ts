@@ -35,20 +35,20 @@ async function reconstructRefunds(
   );
   const paypalRefunds = mergeRefund(completedRefunds, reportedRefund);
   // The capture's status may already count a refund that is pending and can still fail.
-  const isFullyReturned =
+  const isFullyRefunded =
     reportedRefund?.status === 'COMPLETED' &&
     refunds.every(refund => refund.completedAt) &&
     order.captureId !== null &&
     (await context.paypal.getCapture(order.captureId)).status === 'REFUNDED';
   return {
     paypalRefunds,
-    returnedCents: isFullyReturned
+    paypalRefundedCents: isFullyRefunded
       ? order.capturedCents
       : sumCompletedCents(paypalRefunds),
   };
 }
 
-/** Returns the refunds that PayPal holds for an order and the sum that it has paid back. */
+/** Returns the refunds that PayPal holds for an order and the sum of the completed ones. */
 export async function fetchPayPalRefunds(
   context: PaymentContext,
   { orderId, paymentId }: { orderId: string; paymentId: string | null },
@@ -64,5 +64,8 @@ export async function fetchPayPalRefunds(
     return reconstructRefunds(context, orderId, reversal ?? report?.refund);
   }
   const paypalRefunds = mergeRefund(payment.refunds, reversal);
-  return { paypalRefunds, returnedCents: sumCompletedCents(paypalRefunds) };
+  return {
+    paypalRefunds,
+    paypalRefundedCents: sumCompletedCents(paypalRefunds),
+  };
 }

@@ -6,7 +6,7 @@ import { fetchPayPalRefunds, type RefundReport } from './fetchPayPalRefunds';
 import { revokeOrderTickets } from './revokeOrderTickets';
 
 /**
- * Records what PayPal has paid back. Whatever exceeds the stored refunds was
+ * Records what PayPal has refunded. Whatever exceeds the stored refunds was
  * started at PayPal; comparing sums keeps the webhook of a refund of our own,
  * however early it arrives, from counting as such.
  */
@@ -16,7 +16,7 @@ export async function syncRefunds(
   report?: RefundReport,
 ): Promise<void> {
   const { getNow, models, sequelize } = context;
-  const { paypalRefunds, returnedCents } = await fetchPayPalRefunds(
+  const { paypalRefunds, paypalRefundedCents } = await fetchPayPalRefunds(
     context,
     { orderId, paymentId },
     report,
@@ -24,15 +24,15 @@ export async function syncRefunds(
 
   await sequelize.transaction(async transaction => {
     const order = await lockOrder(context, orderId, transaction);
-    const isFullyReturned = returnedCents >= order.capturedCents;
-    const maxCents = returnedCents - order.refundedCents;
+    const isFullyRefunded = paypalRefundedCents >= order.capturedCents;
+    const maxCents = paypalRefundedCents - order.refundedCents;
     const externalRefund = await createRefund(
       context,
       order,
       { reason: 'payment_reversed', maxCents },
       transaction,
     );
-    if (externalRefund && isFullyReturned) {
+    if (externalRefund && isFullyRefunded) {
       await revokeOrderTickets(context, orderId, transaction);
     }
     const pendingRefunds = await models.Refund.findAll({
@@ -45,7 +45,7 @@ export async function syncRefunds(
           customId === refund.id && ['COMPLETED', 'PENDING'].includes(status),
       );
       const isCompleted =
-        isFullyReturned ||
+        isFullyRefunded ||
         refund.id === externalRefund?.id ||
         match?.status === 'COMPLETED';
       await refund.update(

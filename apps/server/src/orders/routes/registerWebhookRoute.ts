@@ -79,7 +79,7 @@ export function registerWebhookRoute(
         log.warn({ err }, 'webhook not processed');
         throw createTicketingError(
           'payment_unavailable',
-          'PayPal did not answer',
+          'The PayPal request failed',
         );
       }
       return reply.code(204).send();

@@ -8,7 +8,7 @@ import {
   createTimeFormat,
   formatMoney,
   formatProductTitle,
-} from './riderFormats';
+} from './textFormats';
 
 const TEXTS = {
   en: {

@@ -1,7 +1,7 @@
 import type { OrderRow } from '../../database/models/orderModel';
 import type { RefundRow } from '../../database/models/refundModel';
 import type { MailContent } from '../../mail/createMailer';
-import { createTimeFormat, formatMoney } from './riderFormats';
+import { createTimeFormat, formatMoney } from './textFormats';
 
 const EXPLANATIONS = {
   en: {

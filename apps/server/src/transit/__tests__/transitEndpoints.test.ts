@@ -146,12 +146,12 @@ test.each([
 });
 
 test('no parameter value causes a 500', async () => {
-  const pickValue = (...values) =>
+  const createValueArbitrary = (...values) =>
     fc.oneof(
       { arbitrary: fc.constantFrom(...values), weight: 5 },
       fc.string({ unit: 'binary' }),
     );
-  const instant = pickValue(
+  const instant = createValueArbitrary(
     '1970-01-01T00:00:00+14:00',
     '2099-12-31T23:59:59Z',
     '2027-01-08T07:00:00.5Z',
@@ -159,13 +159,17 @@ test('no parameter value causes a 500', async () => {
   );
   const queryArbitrary = fc.record(
     {
-      q: pickValue('harbor 1', '...', '__proto__'),
-      lat: pickValue('50', '-90', '1e1', 'NaN'),
-      lon: pickValue('10', '180', '0x10'),
-      bbox: pickValue('9,49,11,51', '-1e300,-1e300,1e300,1e300'),
-      stop: pickValue('B', 'de:1/ü'),
-      line: pickValue('T1'),
-      serviceDate: pickValue('2027-01-08', '1970-01-01', '2099-12-31'),
+      q: createValueArbitrary('harbor 1', '...', '__proto__'),
+      lat: createValueArbitrary('50', '-90', '1e1', 'NaN'),
+      lon: createValueArbitrary('10', '180', '0x10'),
+      bbox: createValueArbitrary('9,49,11,51', '-1e300,-1e300,1e300,1e300'),
+      stop: createValueArbitrary('B', 'de:1/ü'),
+      line: createValueArbitrary('T1'),
+      serviceDate: createValueArbitrary(
+        '2027-01-08',
+        '1970-01-01',
+        '2099-12-31',
+      ),
       time: instant,
       planned: instant,
     },

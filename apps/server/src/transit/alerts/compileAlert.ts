@@ -1,8 +1,8 @@
 import type { Alert } from '@taktline/core';
 import type { FeedContext } from '../realtime/FeedContext';
-import { countMatch } from '../realtime/MatchCounts';
+import { countMatch } from '../realtime/matching/MatchCounts';
 import { createLineRecord } from '../timetable/apiRecords';
-import { NO_INDEX } from '../timetable/sharedArrays';
+import { NO_INDEX } from '../timetable/noIndex';
 import {
   createStationPlace,
   findStationIndex,

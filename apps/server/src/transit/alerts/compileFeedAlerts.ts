@@ -17,13 +17,13 @@ function parsePeriods(
   timeRanges: FeedAlert['activePeriod'],
   currentTime: number,
 ): Period[] {
-  const horizon = currentTime + HORIZON_SECONDS;
+  const horizonTime = currentTime + HORIZON_SECONDS;
   return (timeRanges ?? [UNBOUNDED_PERIOD])
     .map(({ start, end }) => ({
       start: start || -Infinity,
-      end: end && end < horizon ? end : Infinity,
+      end: end && end < horizonTime ? end : Infinity,
     }))
-    .filter(({ start, end }) => start < Math.min(end, horizon))
+    .filter(({ start, end }) => start < Math.min(end, horizonTime))
     .sort((left, right) => left.start - right.start);
 }
 

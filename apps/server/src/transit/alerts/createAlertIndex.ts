@@ -1,7 +1,6 @@
-import type { Closure } from '../timetable/RealtimeOverlay';
+import { appendToGroup } from '../grouping';
 import type { AlertIndex } from './AlertIndex';
 import type { CompiledAlert } from './compileAlert';
-import { appendToGroup } from '../import/collections/grouping';
 
 export function createAlertIndex(alerts: CompiledAlert[]): AlertIndex {
   const index: AlertIndex = {
@@ -25,16 +24,4 @@ export function createAlertIndex(alerts: CompiledAlert[]): AlertIndex {
     }
   }
   return index;
-}
-
-export function listClosures(alerts: CompiledAlert[]): Closure[] {
-  return alerts
-    .filter(alert => alert.isNoService)
-    .flatMap(({ entities, impactPeriods }) =>
-      entities
-        .filter(entity => entity.canCloseService)
-        .flatMap(({ selector }) =>
-          impactPeriods.map(period => ({ ...selector, ...period })),
-        ),
-    );
 }

@@ -8,7 +8,7 @@ import {
 import type { ServerContext } from '../../ServerContext';
 import { createFeedContext } from '../realtime/FeedContext';
 import { getIndexList } from '../timetable/indexLists';
-import { NO_INDEX } from '../timetable/sharedArrays';
+import { NO_INDEX } from '../timetable/noIndex';
 import { findStationIndex } from '../timetable/stationRecords';
 import { getString } from '../timetable/stringTable';
 import type { Timetable } from '../timetable/Timetable';

@@ -3,10 +3,10 @@ import type { TripDescriptor } from '../realtime/feedTypes';
 import {
   findDescribedTrips,
   matchTripDescriptor,
-} from '../realtime/matchTripDescriptor';
+} from '../realtime/matching/matchTripDescriptor';
 import { getIndexList } from '../timetable/indexLists';
+import { NO_INDEX } from '../timetable/noIndex';
 import type { Closure } from '../timetable/RealtimeOverlay';
-import { NO_INDEX } from '../timetable/sharedArrays';
 import { findIdIndex, getString } from '../timetable/stringTable';
 import type { Timetable } from '../timetable/Timetable';
 import { UNBOUNDED_PERIOD, type InformedEntity } from './AlertDefinition';

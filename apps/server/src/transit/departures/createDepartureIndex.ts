@@ -1,5 +1,5 @@
 import { groupIndexesByKey, type IndexLists } from '../timetable/indexLists';
-import { NO_INDEX } from '../timetable/sharedArrays';
+import { NO_INDEX } from '../timetable/noIndex';
 import { CAN_BOARD, type Timetable } from '../timetable/Timetable';
 
 export interface DepartureIndex {

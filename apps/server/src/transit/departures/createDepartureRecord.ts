@@ -6,12 +6,12 @@ import {
   createStopTimeRecord,
   getHeadsign,
 } from '../timetable/apiRecords';
+import { NO_INDEX } from '../timetable/noIndex';
 import {
   readOverlayTrip,
   readPlannedTrip,
 } from '../timetable/readTripInstance';
 import { formatServiceDate } from '../timetable/serviceDays';
-import { NO_INDEX } from '../timetable/sharedArrays';
 import type { Timetable } from '../timetable/Timetable';
 import type { DepartureEvent } from './DepartureEvent';
 

@@ -3,6 +3,7 @@ import {
   type DeparturesResponse,
   type Line,
 } from '@taktline/core';
+import { compareNaturally } from '../compareNaturally';
 import type { RealtimeState } from '../realtime/RealtimeState';
 import { createLineRecord } from '../timetable/apiRecords';
 import { getIndexList } from '../timetable/indexLists';
@@ -17,8 +18,6 @@ import { listPlannedEvents } from './listPlannedEvents';
 const MAX_DEPARTURE_COUNT = 20;
 const WINDOW_SECONDS = 2 * HOUR_SECONDS;
 const NEXT_DEPARTURE_DAY_COUNT = 8;
-
-const lineNameCollator = new Intl.Collator('en', { numeric: true });
 
 interface DepartureQuery {
   stationIndex: number;
@@ -39,7 +38,7 @@ function listStationLines(
     .sort(
       (left, right) =>
         TRANSIT_MODES.indexOf(right.mode) - TRANSIT_MODES.indexOf(left.mode) ||
-        lineNameCollator.compare(left.line, right.line),
+        compareNaturally(left.line, right.line),
     );
 }
 

@@ -1,10 +1,10 @@
 import { findPartitionIndex } from '../timetable/binarySearch';
+import { NO_INDEX } from '../timetable/noIndex';
 import {
   HAS_PREDICTED_DEPARTURE,
   IS_SKIPPED,
   type RealtimeOverlay,
 } from '../timetable/RealtimeOverlay';
-import { NO_INDEX } from '../timetable/sharedArrays';
 import { CAN_BOARD, type Timetable } from '../timetable/Timetable';
 import { TRIP_STATUSES } from '../timetable/TripInstance';
 import type { DepartureEvent, DepartureWindow } from './DepartureEvent';

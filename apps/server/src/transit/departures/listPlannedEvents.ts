@@ -1,5 +1,6 @@
 import { findPartitionIndex } from '../timetable/binarySearch';
 import { getIndexList } from '../timetable/indexLists';
+import { NO_INDEX } from '../timetable/noIndex';
 import { findOverlayTripIndex } from '../timetable/readTripInstance';
 import type { RealtimeOverlay } from '../timetable/RealtimeOverlay';
 import {
@@ -8,7 +9,6 @@ import {
   HOUR_SECONDS,
   isServiceActive,
 } from '../timetable/serviceDays';
-import { NO_INDEX } from '../timetable/sharedArrays';
 import type { DepartureIndex } from './createDepartureIndex';
 import type { DepartureEvent, DepartureWindow } from './DepartureEvent';
 

@@ -1,15 +1,13 @@
-import { hasCoordinates } from '../geometry/PointArrays';
+import { hasCoordinates } from '../geometry/hasCoordinates';
 import { getValidity } from '../snapshot/getValidity';
 import type { Snapshot } from '../snapshot/Snapshot';
-import { estimateWalkMeters } from '../streets/createWalkLocator';
-import { buildTransfers } from '../timetable/buildTransfers';
+import { estimateWalkMeters } from '../streets/estimateWalkMeters';
 import type { Timetable } from '../timetable/Timetable';
 import { buildCalendar } from './compile/buildCalendar';
 import { buildLineTable } from './compile/buildLineTable';
 import { buildStopTables } from './compile/buildStopTables';
 import { buildStreetNetwork } from './compile/buildStreetNetwork';
 import { buildTripTables } from './compile/buildTripTables';
-import { findTransferWalks } from './compile/findTransferWalks';
 import { groupTripsIntoPatterns } from './compile/groupTripsIntoPatterns';
 import { measureStopService } from './compile/measureStopService';
 import { GtfsFeed, type GtfsFiles } from './feed/GtfsFeed';
@@ -21,6 +19,8 @@ import type { ImportSummary } from './ImportSummary';
 import { buildPlaceData } from './osm/buildPlaceData';
 import { buildStreetGraph } from './osm/buildStreetGraph';
 import { readOsmExtract } from './osm/readOsmExtract';
+import { buildTransfers } from './transfers/buildTransfers';
+import { findTransferWalks } from './transfers/findTransferWalks';
 
 /** Throws `OperatorError` for sources that cannot be used. */
 export async function compileSnapshot(

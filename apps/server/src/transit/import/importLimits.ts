@@ -10,6 +10,6 @@ export const MAX_LINE_BYTES = MIB;
 export const MAX_ROW_COUNT = 50_000_000;
 export const MAX_FREQUENCY_DEPARTURE_COUNT = 5_000_000;
 /** The number of services times the number of days that the feed spans. */
-export const MAX_CALENDAR_SIZE = 1_000_000_000;
+export const MAX_CALENDAR_BIT_COUNT = 1_000_000_000;
 export const DOWNLOAD_TIMEOUT_MS = 10 * MINUTE_MS;
 export const COMPILE_TIMEOUT_MS = 30 * MINUTE_MS;

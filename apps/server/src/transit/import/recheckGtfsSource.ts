@@ -1,9 +1,7 @@
 import type { RegionConfig } from '../../region/regionConfigSchema';
+import { runWithImportLock } from '../snapshot/runWithImportLock';
 import type { SnapshotStore } from '../snapshot/snapshotModels';
-import {
-  listSnapshotRows,
-  runWithImportLock,
-} from '../snapshot/snapshotRecords';
+import { listSnapshotRows } from '../snapshot/snapshotRecords';
 import { formatImportSummary } from './ImportSummary';
 import {
   hashFeed,

@@ -11,20 +11,20 @@ import {
   createStationPlace,
   getStopCoordinates,
 } from '../timetable/stationRecords';
+import type { JourneyContext } from './JourneyContext';
+import type { EndpointQuery } from './JourneyQuery';
 import {
   findPositionWalks,
   findStationWalks,
   MAX_STOP_DISTANCE_METERS,
   type EndpointWalk,
-} from './findEndpointWalks';
-import type { JourneyContext } from './JourneyContext';
-import type { EndpointQuery } from './JourneyQuery';
+} from './walks/findEndpointWalks';
 import {
   estimateWalkPath,
   getEndpointCoordinates,
   traceWalkPath,
   type WalkPath,
-} from './walkPaths';
+} from './walks/walkPaths';
 
 /** The origin or the destination of one request, with the walks that join it to the network. */
 export class Endpoint {

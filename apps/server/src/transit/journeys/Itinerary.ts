@@ -1,6 +1,6 @@
 import type { TransitLeg } from '../routing/TransitLeg';
 import type { Endpoint } from './Endpoint';
-import type { WalkPath } from './walkPaths';
+import type { WalkPath } from './walks/walkPaths';
 
 export interface TransitItinerary {
   from: Endpoint;

@@ -6,10 +6,10 @@ import { findStationIndex } from '../timetable/stationRecords';
 import { findIdIndex } from '../timetable/stringTable';
 import type { TripInstance } from '../timetable/TripInstance';
 import { Endpoint } from './Endpoint';
-import { findDirectWalk } from './findDirectWalk';
 import type { JourneyContext } from './JourneyContext';
 import type { JourneyReference, LegReference } from './journeyIds';
 import { createJourneyRecord } from './records/createJourneyRecord';
+import { findDirectWalk } from './walks/findDirectWalk';
 
 function throwJourneyNotFound(cause: string): never {
   throw new ApiError(

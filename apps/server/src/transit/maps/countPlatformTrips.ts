@@ -1,5 +1,6 @@
+import { getOrCreate } from '../grouping';
 import { findPartitionIndex } from '../timetable/binarySearch';
-import { NO_INDEX } from '../timetable/sharedArrays';
+import { NO_INDEX } from '../timetable/noIndex';
 import { getStopName } from '../timetable/stationRecords';
 import { getString } from '../timetable/stringTable';
 import { CAN_BOARD, type Timetable } from '../timetable/Timetable';
@@ -29,9 +30,7 @@ function addPatternTrips(
     return;
   }
   const lineIndex = patterns.lineIndexes[patternIndex];
-  const tripCounts =
-    tripCountsByLine.get(lineIndex) ?? new Map<string, number>();
-  tripCountsByLine.set(lineIndex, tripCounts);
+  const tripCounts = getOrCreate(tripCountsByLine, lineIndex, () => new Map());
   const position = patternStopIndex - offsets[patternIndex];
   const lastStopName = getStopName(timetable, stopIndexes[lastIndex]);
   for (
@@ -63,9 +62,11 @@ export function countPlatformTrips(
   const stopIndexes = timetable.patterns.stops.values;
   for (let index = 0; index < stopIndexes.length; index++) {
     if (stationIndexes[stopIndexes[index]] === stationIndex) {
-      const tripCountsByLine: TripCountsByLine =
-        platforms.get(stopIndexes[index]) ?? new Map();
-      platforms.set(stopIndexes[index], tripCountsByLine);
+      const tripCountsByLine = getOrCreate(
+        platforms,
+        stopIndexes[index],
+        () => new Map(),
+      );
       addPatternTrips(timetable, index, tripCountsByLine);
     }
   }

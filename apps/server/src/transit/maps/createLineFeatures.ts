@@ -1,7 +1,8 @@
 import simplify from 'simplify-js';
+import { roundDegrees } from '../geometry/roundDegrees';
 import { createLineRecord } from '../timetable/apiRecords';
 import { getIndexList, groupIndexesByKey } from '../timetable/indexLists';
-import { NO_INDEX } from '../timetable/sharedArrays';
+import { NO_INDEX } from '../timetable/noIndex';
 import type { Timetable } from '../timetable/Timetable';
 
 /** About two meters. */
@@ -12,8 +13,6 @@ type Path = { x: number; y: number }[];
 
 /** `hasShape` is false for straight segments between stations. */
 type LinePath = { path: Path; hasShape: boolean };
-
-const roundDegrees = (degrees: number) => Math.round(degrees * 1e5) / 1e5;
 
 function readShapePath({ shapes }: Timetable, shapeIndex: number): Path {
   const start = shapes.pointOffsets[shapeIndex];

@@ -1,4 +1,5 @@
 import type { StationPlan, StationPlatform } from '@taktline/core';
+import { compareNaturally } from '../compareNaturally';
 import { createLineRecord } from '../timetable/apiRecords';
 import { getIndexList } from '../timetable/indexLists';
 import {
@@ -13,9 +14,6 @@ import {
 } from './countPlatformTrips';
 
 const MAX_DESTINATION_COUNT = 2;
-const { compare: compareNaturally } = new Intl.Collator('en', {
-  numeric: true,
-});
 
 function describeStationPart(timetable: Timetable, stopIndex: number) {
   const wheelchairBoarding = timetable.stops.wheelchairBoarding[stopIndex];

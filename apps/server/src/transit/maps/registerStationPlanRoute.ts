@@ -4,7 +4,7 @@ import type { HttpServer } from '../../http/HttpServer';
 import { GtfsIdSchema } from '../querySchemas';
 import type { SnapshotHolder } from '../snapshot/SnapshotHolder';
 import { getStationIndex } from '../stops/getStationIndex';
-import { NO_INDEX } from '../timetable/sharedArrays';
+import { NO_INDEX } from '../timetable/noIndex';
 import { findStationIndex } from '../timetable/stationRecords';
 import { createStationPlan } from './createStationPlan';
 import type { OperatorMaps } from './loadOperatorMaps';

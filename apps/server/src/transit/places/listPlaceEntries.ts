@@ -1,10 +1,8 @@
 import type { Place } from '@taktline/core';
 import type { PlaceData } from '../snapshot/PlaceData';
 import type { Snapshot } from '../snapshot/Snapshot';
-import {
-  calculateStationImportances,
-  listServedStations,
-} from '../stops/stationImportance';
+import { calculateStationImportances } from '../stops/calculateStationImportances';
+import { listServedStations } from '../stops/listServedStations';
 import { getString } from '../timetable/stringTable';
 
 /** A searchable name. An `address` entry is a whole street. */

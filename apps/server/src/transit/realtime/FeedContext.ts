@@ -1,5 +1,5 @@
 import type { Timetable } from '../timetable/Timetable';
-import type { MatchCounts } from './MatchCounts';
+import type { MatchCounts } from './matching/MatchCounts';
 
 const MAX_PREDICTION_AGE_SECONDS = 300;
 

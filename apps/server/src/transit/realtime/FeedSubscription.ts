@@ -76,12 +76,13 @@ export class FeedSubscription<Kind extends FeedKind> {
   private logProblemChange(): void {
     const { getCurrentTime, logger } = this.dependencies;
     // Many producers rewrite the alerts message only when an alert changes.
-    const isFrozen =
+    const hasStaleHeader =
       this.kind !== 'alerts' &&
       this.compiledFeed &&
       isStale(this.compiledFeed.messageTime, getCurrentTime());
     const problem =
-      this.failure ?? (isFrozen ? 'The header timestamp is stale' : undefined);
+      this.failure ??
+      (hasStaleHeader ? 'The header timestamp is stale' : undefined);
     if (problem === this.loggedProblem) {
       return;
     }

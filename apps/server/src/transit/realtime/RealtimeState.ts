@@ -2,7 +2,7 @@ import type { AlertIndex } from '../alerts/AlertIndex';
 import type { CompiledAlert } from '../alerts/compileAlert';
 import type { OverlayDepartures } from '../departures/listOverlayEvents';
 import type { RealtimeOverlay } from '../timetable/RealtimeOverlay';
-import type { MatchCounts } from './MatchCounts';
+import type { MatchCounts } from './matching/MatchCounts';
 import type { VehiclePositions } from './vehiclePositions';
 
 export interface CompiledTripUpdates {

@@ -1,7 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import { EMPTY_ALERT_INDEX } from '../alerts/AlertIndex';
 import type { CompiledAlert } from '../alerts/compileAlert';
-import { createAlertIndex, listClosures } from '../alerts/createAlertIndex';
+import { createAlertIndex } from '../alerts/createAlertIndex';
+import { listClosures } from '../alerts/listClosures';
 import { indexOverlayDepartures } from '../departures/listOverlayEvents';
 import { EMPTY_OVERLAY } from '../timetable/createRealtimeOverlay';
 import type { Timetable } from '../timetable/Timetable';

@@ -1,9 +1,9 @@
 import { compileFeedAlerts } from '../alerts/compileFeedAlerts';
 import type { Timetable } from '../timetable/Timetable';
-import { compileTripUpdates } from './compileTripUpdates';
 import { decodeFeedMessage } from './decodeFeedMessage';
 import { createFeedContext, type FeedContext } from './FeedContext';
 import type { FeedEntity } from './feedTypes';
+import { compileTripUpdates } from './matching/compileTripUpdates';
 import type { CompiledFeed, FeedContents, FeedKind } from './RealtimeState';
 import { compileVehiclePositions } from './vehiclePositions';
 

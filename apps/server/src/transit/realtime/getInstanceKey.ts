@@ -1,4 +1,4 @@
-import { NO_INDEX } from '../timetable/sharedArrays';
+import { NO_INDEX } from '../timetable/noIndex';
 import type { TripInstance } from '../timetable/TripInstance';
 
 export function getAddedTripKey(tripId: string): string {

@@ -1,10 +1,11 @@
 import type { Coordinates } from '@taktline/core';
+import { roundDegrees } from '../geometry/roundDegrees';
 import type { TripInstance } from '../timetable/TripInstance';
 import { isStale, type FeedContext } from './FeedContext';
 import type { FeedEntity } from './feedTypes';
 import { getAddedTripKey, getInstanceKey } from './getInstanceKey';
-import { countMatch } from './MatchCounts';
-import { matchTripDescriptor } from './matchTripDescriptor';
+import { countMatch } from './matching/MatchCounts';
+import { matchTripDescriptor } from './matching/matchTripDescriptor';
 
 interface VehiclePosition extends Coordinates {
   /** Epoch seconds. */
@@ -12,9 +13,6 @@ interface VehiclePosition extends Coordinates {
 }
 
 export type VehiclePositions = Map<string, VehiclePosition>;
-
-/** Positions are 32-bit floats, so further digits are noise. */
-const roundDegrees = (degrees: number) => Number(degrees.toFixed(5));
 
 export function compileVehiclePositions(
   context: FeedContext,

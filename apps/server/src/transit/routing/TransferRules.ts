@@ -1,5 +1,5 @@
 import { findPartitionIndex } from '../timetable/binarySearch';
-import { NO_INDEX } from '../timetable/sharedArrays';
+import { NO_INDEX } from '../timetable/noIndex';
 import type { Timetable } from '../timetable/Timetable';
 import type { TransferGraph } from '../timetable/Transfers';
 import { getTransferSeconds } from './getTransferSeconds';

@@ -3,7 +3,7 @@ import type { Timetable } from '../timetable/Timetable';
 import type { PlaceData } from './PlaceData';
 
 /** Increment with every change to the `Snapshot` type or to what the compiler puts in it. */
-export const SNAPSHOT_FORMAT_VERSION = 3;
+export const SNAPSHOT_FORMAT_VERSION = 1;
 
 /**
  * Immutable, and made of JSON values and typed arrays only. The typed arrays of

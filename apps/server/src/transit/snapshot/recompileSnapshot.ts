@@ -2,13 +2,13 @@ import {
   runCompilerProcess,
   type CompilerContext,
 } from '../import/runCompilerProcess';
+import { runWithImportLock } from './runWithImportLock';
 import {
   readCompiledSnapshot,
   readSources,
   writeCompiledSnapshot,
 } from './snapshotFiles';
 import type { SnapshotStore } from './snapshotModels';
-import { runWithImportLock } from './snapshotRecords';
 
 /** Compiles the stored sources to this server's format version, unless another instance has done so. */
 export function recompileSnapshot(

@@ -7,10 +7,8 @@ import { around } from 'geokdbush';
 import KDBush from 'kdbush';
 import { getPoint } from '../geometry/PointArrays';
 import type { Snapshot } from '../snapshot/Snapshot';
-import {
-  calculateStationImportances,
-  listServedStations,
-} from './stationImportance';
+import { calculateStationImportances } from './calculateStationImportances';
+import { listServedStations } from './listServedStations';
 
 const MAX_NEARBY_STATION_COUNT = 10;
 const MAX_NEARBY_KILOMETERS = 5;

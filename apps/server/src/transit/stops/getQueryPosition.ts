@@ -1,5 +1,5 @@
 import type { Coordinates } from '@taktline/core';
-import { ApiError } from '../../http/ApiError';
+import { createParameterError } from '../../http/createParameterError';
 
 /** Throws 400 when the query has only one of `lat` and `lon`. */
 export function getQueryPosition({
@@ -13,12 +13,5 @@ export function getQueryPosition({
     return undefined;
   }
   const parameter = lat === undefined ? 'lat' : 'lon';
-  throw new ApiError(
-    400,
-    'invalid_request',
-    `Parameter "${parameter}" is required`,
-    {
-      details: { parameter },
-    },
-  );
+  throw createParameterError(parameter, `Parameter "${parameter}" is required`);
 }

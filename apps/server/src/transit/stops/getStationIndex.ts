@@ -1,5 +1,5 @@
 import { ApiError } from '../../http/ApiError';
-import { NO_INDEX } from '../timetable/sharedArrays';
+import { NO_INDEX } from '../timetable/noIndex';
 import { findStationIndex } from '../timetable/stationRecords';
 import type { Timetable } from '../timetable/Timetable';
 

@@ -5,7 +5,7 @@ import {
   type Stop,
 } from '@taktline/core';
 import * as v from 'valibot';
-import { ApiError } from '../../http/ApiError';
+import { createParameterError } from '../../http/createParameterError';
 import type { HttpServer } from '../../http/HttpServer';
 import {
   GtfsIdSchema,
@@ -66,13 +66,9 @@ export function registerStopRoutes(
           distanceMeters: Math.round(getDistanceBetween(position, stop)),
         }));
     }
-    throw new ApiError(
-      400,
-      'invalid_request',
+    throw createParameterError(
+      'bbox',
       'Expected either parameter "bbox" or parameters "lat" and "lon"',
-      {
-        details: { parameter: 'bbox' },
-      },
     );
   }
 

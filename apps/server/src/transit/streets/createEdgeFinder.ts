@@ -1,6 +1,7 @@
 import { getRadiusBounds, type Coordinates } from '@taktline/core';
 import Flatbush from 'flatbush';
-import { getSegmentMeters, SegmentProjector } from '../geometry/PointArrays';
+import { getSegmentMeters } from '../geometry/PointArrays';
+import { SegmentProjector } from '../geometry/SegmentProjector';
 import type { StreetGraph } from './StreetNetwork';
 
 const INITIAL_RADIUS_METERS = 40;

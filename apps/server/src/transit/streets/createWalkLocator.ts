@@ -1,6 +1,7 @@
-import { getDistanceBetween, type Coordinates } from '@taktline/core';
+import type { Coordinates } from '@taktline/core';
 import { getPoint } from '../geometry/PointArrays';
 import { createEdgeFinder, type EdgePosition } from './createEdgeFinder';
+import { estimateWalkMeters } from './estimateWalkMeters';
 import {
   EDGE_HAS_STEPS,
   EDGE_IS_SNAPPABLE,
@@ -8,8 +9,6 @@ import {
   type StreetNetwork,
 } from './StreetNetwork';
 
-/** Converts a straight-line distance to a walking distance where no ways are known. */
-export const DETOUR_FACTOR = 1.3;
 /** A stop or position farther than this from every way is outside the extract. */
 export const MAX_STOP_SNAP_METERS = 150;
 const MAX_POSITION_SNAP_METERS = 300;
@@ -27,11 +26,6 @@ export interface WalkLocation extends Coordinates {
   links: StreetLink[];
   /** The radius around the location that contains no way. */
   unmappedRadiusMeters: number;
-}
-
-/** Returns 0 if a position is unknown. */
-export function estimateWalkMeters(from: Coordinates, to: Coordinates): number {
-  return Math.round(getDistanceBetween(from, to) * DETOUR_FACTOR) || 0;
 }
 
 function createLocation(

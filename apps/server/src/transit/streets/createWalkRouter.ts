@@ -2,10 +2,10 @@ import { getDistanceBetween, type Coordinates } from '@taktline/core';
 import { createPointIndex } from '../geometry/createPointIndex';
 import {
   createWalkLocator,
-  estimateWalkMeters,
   type WalkEndpoint,
   type WalkLocation,
 } from './createWalkLocator';
+import { estimateWalkMeters } from './estimateWalkMeters';
 import type { StreetNetwork } from './StreetNetwork';
 import { StreetSearch } from './StreetSearch';
 import { traceShortestPath } from './traceShortestPath';
@@ -70,12 +70,12 @@ export function createWalkRouter(network: StreetNetwork): WalkRouter {
   const stopTree = createPointIndex(network.stops);
   const locateWithSteps = createWalkLocator(network, false);
   const locateStepFree = createWalkLocator(network, true);
-  const hasCoordinates = (endpoint: WalkEndpoint) =>
+  const hasPosition = (endpoint: WalkEndpoint) =>
     typeof endpoint !== 'number' || !Number.isNaN(network.stops.lats[endpoint]);
 
   return {
     findStopWalks(originEndpoint, { maxMeters, avoidSteps }, visitStop) {
-      if (!hasCoordinates(originEndpoint)) {
+      if (!hasPosition(originEndpoint)) {
         return;
       }
       const locateEndpoint = avoidSteps ? locateStepFree : locateWithSteps;
@@ -100,10 +100,7 @@ export function createWalkRouter(network: StreetNetwork): WalkRouter {
     },
 
     findWalk(originEndpoint, destinationEndpoint, { maxMeters, avoidSteps }) {
-      if (
-        !hasCoordinates(originEndpoint) ||
-        !hasCoordinates(destinationEndpoint)
-      ) {
+      if (!hasPosition(originEndpoint) || !hasPosition(destinationEndpoint)) {
         return null;
       }
       const locateEndpoint = avoidSteps ? locateStepFree : locateWithSteps;

@@ -11,7 +11,7 @@ export const CAN_BOARD = 1;
 export const CAN_ALIGHT = 2;
 
 /** One row per row of stops.txt, of any `location_type`. */
-export interface Stops {
+interface Stops {
   ids: IdTable;
   platformCodes: StringTable;
   /** Empty unless the stop is an entrance. */
@@ -29,7 +29,7 @@ export interface Stops {
 }
 
 /** Stops with one `parent_station`, merged with stops of the same name nearby. */
-export interface Stations {
+interface Stations {
   /** The stop whose GTFS id identifies the station in the API. */
   stopIndexes: Int32Array;
   names: StringTable;
@@ -58,7 +58,7 @@ export interface Lines {
 }
 
 /** The trips of one line with equal stops and flags. They may overtake each other. */
-export interface Patterns {
+interface Patterns {
   lineIndexes: Int32Array;
   /** The stop indexes of each pattern, in travel order. */
   stops: IndexLists;
@@ -72,7 +72,7 @@ export interface Patterns {
  * Sorted by pattern, then by `startSeconds`. A trip in frequencies.txt has one
  * row per departure, all with the same `idIndexes` value.
  */
-export interface Trips {
+interface Trips {
   /** Indexes into `Timetable.tripIds`. */
   idIndexes: Int32Array;
   patternIndexes: Int32Array;
@@ -115,10 +115,7 @@ export interface Shapes {
   lons: Float32Array;
 }
 
-/**
- * A compiled GTFS feed: immutable column tables on SharedArrayBuffers, which
- * `postMessage` passes to worker threads without copying.
- */
+/** A compiled GTFS feed, as immutable column tables. */
 export interface Timetable {
   timeZone: string;
   stops: Stops;

@@ -1,3 +1,4 @@
+import { NO_INDEX } from './noIndex';
 import {
   HAS_PREDICTED_ARRIVAL,
   HAS_PREDICTED_DEPARTURE,
@@ -5,7 +6,6 @@ import {
   type Closure,
   type RealtimeOverlay,
 } from './RealtimeOverlay';
-import { NO_INDEX } from './sharedArrays';
 import { CAN_ALIGHT, CAN_BOARD } from './Timetable';
 import {
   TRIP_STATUSES,

@@ -1,8 +1,8 @@
 import { getIndexList } from './indexLists';
+import { NO_INDEX } from './noIndex';
 import { readOverlayTrip, readTripInstance } from './readTripInstance';
 import type { RealtimeOverlay } from './RealtimeOverlay';
 import { isServiceActive } from './serviceDays';
-import { NO_INDEX } from './sharedArrays';
 import { findIdIndex } from './stringTable';
 import type { Timetable } from './Timetable';
 import type { TripInstance } from './TripInstance';

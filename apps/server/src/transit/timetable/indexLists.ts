@@ -1,4 +1,4 @@
-import { createSharedArray, NO_INDEX } from './sharedArrays';
+import { NO_INDEX } from './noIndex';
 
 /** List `key` is `values[offsets[key]]` up to, excluding, `values[offsets[key + 1]]`. */
 export interface IndexLists {
@@ -14,10 +14,8 @@ export function getIndexList(lists: IndexLists, key: number): Int32Array {
 export function groupIndexesByKey(
   keys: ArrayLike<number>,
   keyCount: number,
-  allocate = (length: number): Int32Array =>
-    createSharedArray(Int32Array, length),
 ): IndexLists {
-  const offsets = allocate(keyCount + 1);
+  const offsets = new Int32Array(keyCount + 1);
   for (let index = 0; index < keys.length; index++) {
     if (keys[index] !== NO_INDEX) {
       offsets[keys[index] + 1]++;
@@ -26,7 +24,7 @@ export function groupIndexesByKey(
   for (let key = 0; key < keyCount; key++) {
     offsets[key + 1] += offsets[key];
   }
-  const values = allocate(offsets[keyCount]);
+  const values = new Int32Array(offsets[keyCount]);
   const nextOffsets = offsets.slice();
   for (let index = 0; index < keys.length; index++) {
     if (keys[index] !== NO_INDEX) {
@@ -34,14 +32,6 @@ export function groupIndexesByKey(
     }
   }
   return { offsets, values };
-}
-
-/** For short-lived lists: V8 does not count a SharedArrayBuffer as memory pressure. */
-export function groupIndexesUnshared(
-  keys: ArrayLike<number>,
-  keyCount: number,
-): IndexLists {
-  return groupIndexesByKey(keys, keyCount, length => new Int32Array(length));
 }
 
 /** Returns the start of each list in their concatenation, followed by the total length. */

@@ -1,4 +1,5 @@
 import { findPartitionIndex } from './binarySearch';
+import { NO_INDEX } from './noIndex';
 import {
   HAS_PREDICTED_ARRIVAL,
   HAS_PREDICTED_DEPARTURE,
@@ -6,7 +7,6 @@ import {
   type RealtimeOverlay,
 } from './RealtimeOverlay';
 import { getServiceDayOrigin } from './serviceDays';
-import { NO_INDEX } from './sharedArrays';
 import { getString } from './stringTable';
 import { CAN_ALIGHT, CAN_BOARD, type Timetable } from './Timetable';
 import {

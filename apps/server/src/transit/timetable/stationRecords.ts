@@ -1,7 +1,7 @@
 import type { Coordinates, Place } from '@taktline/core';
 import { getStopTexts } from './getStopTexts';
 import { listModes } from './modeMasks';
-import { NO_INDEX } from './sharedArrays';
+import { NO_INDEX } from './noIndex';
 import { findIdIndex, getString } from './stringTable';
 import type { Timetable } from './Timetable';
 

@@ -1,5 +1,5 @@
 import { findPartitionIndex } from './binarySearch';
-import { copyToSharedArray, createSharedArray, NO_INDEX } from './sharedArrays';
+import { NO_INDEX } from './noIndex';
 
 /** UTF-8 strings outside the JavaScript heap, so that threads share one copy. */
 export interface StringTable {
@@ -16,11 +16,11 @@ export interface IdTable extends StringTable {
 const decoder = new TextDecoder('utf-8', { ignoreBOM: true });
 
 export function createStringTable(strings: readonly string[]): StringTable {
-  const offsets = createSharedArray(Int32Array, strings.length + 1);
+  const offsets = new Int32Array(strings.length + 1);
   strings.forEach((text, index) => {
     offsets[index + 1] = offsets[index] + Buffer.byteLength(text);
   });
-  const bytes = createSharedArray(Uint8Array, offsets[strings.length]);
+  const bytes = new Uint8Array(offsets[strings.length]);
   const buffer = Buffer.from(bytes.buffer);
   strings.forEach((text, index) => buffer.write(text, offsets[index]));
   return { bytes, offsets };
@@ -32,7 +32,7 @@ export function createIdTable(ids: readonly string[]): IdTable {
   );
   return {
     ...createStringTable(ids),
-    sortedIndexes: copyToSharedArray(Int32Array, sortedIndexes),
+    sortedIndexes: new Int32Array(sortedIndexes),
   };
 }
 

@@ -1,13 +1,13 @@
 import type { Coordinates } from '@taktline/core';
+import { encodePolyline } from '../geometry/encodePolyline';
+import { locateStopsOnShape } from '../geometry/locateStopsOnShape';
 import {
   getPoint,
   interpolateSegment,
   type PointArrays,
 } from '../geometry/PointArrays';
-import { encodePolyline } from './encodePolyline';
 import { getIndexList } from './indexLists';
-import { locateStopsOnShape } from './locateStopsOnShape';
-import { NO_INDEX } from './sharedArrays';
+import { NO_INDEX } from './noIndex';
 import { getStopCoordinates } from './stationRecords';
 import type { Timetable } from './Timetable';
 import type { TripInstance } from './TripInstance';

@@ -1,6 +1,6 @@
 import type { Trip } from '@taktline/core';
 import { findAlertIds } from '../alerts/findAlertIds';
-import { findNearestInstance } from '../realtime/findNearest';
+import { findNearestInstance } from '../realtime/matching/findNearest';
 import type { RealtimeState } from '../realtime/RealtimeState';
 import { findVehiclePosition } from '../realtime/vehiclePositions';
 import {

@@ -70,7 +70,7 @@ test('a new key is published before it signs, and only withdrawal invalidates ba
   expect(await verifyTicket(tickets[0])).toContain('Status          valid');
 });
 
-test('an instance whose secret does not decrypt the key neither starts nor takes money', async () => {
+test('an instance whose secret does not decrypt the key neither starts nor captures a payment', async () => {
   fixture.advanceMinutes(60);
   await expect(fixture.server.startInstance(0, OTHER_SECRET)).rejects.toThrow(
     'does not decrypt',

@@ -110,7 +110,7 @@ test('outside communication_period an alert is hidden, and its closure still app
   ]);
 });
 
-test('text stays plain text, and the first line stands in for a missing header', async () => {
+test('text stays plain text, and the first line replaces a missing header', async () => {
   const fixture = await applyAlerts({
     headerText: undefined,
     descriptionText: createText(' <b>Lift</b> & stairs\r\nClosed '),
@@ -152,7 +152,7 @@ test.each([
     'en',
   ],
   ['the untagged text before the first', ['*'], ['de', undefined], 'untagged'],
-  ['the first text as the last resort', ['fr'], ['cs', 'de'], 'cs'],
+  ['the first text as the final fallback', ['fr'], ['cs', 'de'], 'cs'],
 ])('the translation is %s', (_name, languages, tags, expectedText) => {
   const translations = tags.map(language => ({
     language,

@@ -64,11 +64,15 @@ export function prefixTableNames(prefix, tables = SAMPLE_FEED) {
   );
 }
 
-export async function compileZip(tables, editZip = zipBytes => zipBytes) {
+export async function compileZip(
+  tables,
+  editZip = zipBytes => zipBytes,
+  reportProgress = () => undefined,
+) {
   const files = await openGtfsZip(editZip(await createTestZip(tables)));
   return compileSnapshot(
     files,
     { osmPbf: null, options: { modeOverrides: [], zonePolygons: null } },
-    () => {},
+    reportProgress,
   );
 }

@@ -1,4 +1,4 @@
-import { NO_INDEX } from '../../timetable/sharedArrays';
+import { NO_INDEX } from '../../timetable/noIndex';
 
 /** Assigns consecutive indexes to distinct strings, and `NO_INDEX` to the empty string. */
 export class StringPool {

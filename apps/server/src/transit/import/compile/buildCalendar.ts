@@ -1,7 +1,7 @@
 import { OperatorError } from '../../../OperatorError';
 import type { Calendar } from '../../timetable/Timetable';
 import type { GtfsService } from '../gtfs/readServices';
-import { MAX_CALENDAR_SIZE } from '../importLimits';
+import { MAX_CALENDAR_BIT_COUNT } from '../importLimits';
 
 export type CompiledServices = Map<
   GtfsService,
@@ -22,9 +22,9 @@ export function buildCalendar(usedServices: Set<GtfsService>): {
     }
   }
   const dayCount = lastServiceDay - firstServiceDay + 1;
-  if (usedServices.size * dayCount > MAX_CALENDAR_SIZE) {
+  if (usedServices.size * dayCount > MAX_CALENDAR_BIT_COUNT) {
     throw new OperatorError(
-      `calendar.txt: ${usedServices.size} services over ${dayCount} days exceed the limit of ${MAX_CALENDAR_SIZE} service days`,
+      `calendar.txt: ${usedServices.size} services over ${dayCount} days exceed the limit of ${MAX_CALENDAR_BIT_COUNT} service days`,
     );
   }
 

@@ -1,7 +1,8 @@
 import { getCentroid } from '../../geometry/getCentroid';
-import { createPointArrays, hasCoordinates } from '../../geometry/PointArrays';
+import { hasCoordinates } from '../../geometry/hasCoordinates';
+import { createPointArrays } from '../../geometry/PointArrays';
 import { groupIndexesByKey } from '../../timetable/indexLists';
-import { NO_INDEX } from '../../timetable/sharedArrays';
+import { NO_INDEX } from '../../timetable/noIndex';
 import { createIdTable, createStringTable } from '../../timetable/stringTable';
 import type { Timetable } from '../../timetable/Timetable';
 import { StringPool } from '../collections/StringPool';

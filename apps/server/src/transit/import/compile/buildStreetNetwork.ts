@@ -1,9 +1,10 @@
-import { createPointArrays, hasCoordinates } from '../../geometry/PointArrays';
+import { hasCoordinates } from '../../geometry/hasCoordinates';
+import { createPointArrays } from '../../geometry/PointArrays';
+import { groupBy } from '../../grouping';
 import type { StreetGraph, StreetNetwork } from '../../streets/StreetNetwork';
+import { createOffsets } from '../../timetable/indexLists';
 import { createModeMask } from '../../timetable/modeMasks';
 import { WHEELCHAIR_NO, WHEELCHAIR_YES } from '../../timetable/Timetable';
-import { createOffsets } from '../../timetable/indexLists';
-import { groupBy } from '../collections/grouping';
 import { LOCATION_ENTRANCE, type GtfsStop } from '../gtfs/readStops';
 import { markSnappableEdges } from '../osm/markSnappableEdges';
 import type { StopService } from './measureStopService';

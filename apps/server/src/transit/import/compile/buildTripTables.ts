@@ -1,5 +1,5 @@
 import { createOffsets, groupIndexesByKey } from '../../timetable/indexLists';
-import { NO_INDEX } from '../../timetable/sharedArrays';
+import { NO_INDEX } from '../../timetable/noIndex';
 import { createIdTable, createStringTable } from '../../timetable/stringTable';
 import type { Timetable } from '../../timetable/Timetable';
 import type { GtfsTables } from '../gtfs/readGtfsTables';

@@ -1,8 +1,8 @@
 import { getDistanceBetween } from '@taktline/core';
 import { createPointIndex } from '../../geometry/createPointIndex';
 import { createPointArrays } from '../../geometry/PointArrays';
+import { getOrCreate, groupBy } from '../../grouping';
 import { DisjointSets } from '../collections/DisjointSets';
-import { getOrCreate, groupBy } from '../collections/grouping';
 import {
   LOCATION_PLATFORM,
   LOCATION_STATION,

@@ -1,6 +1,6 @@
+import { getOrCreate } from '../../grouping';
 import { getIndexList } from '../../timetable/indexLists';
 import type { StopTimes } from '../../timetable/Timetable';
-import { getOrCreate } from '../collections/grouping';
 import { GrowableArray } from '../collections/GrowableArray';
 import type { GtfsTables } from '../gtfs/readGtfsTables';
 import type { GtfsLine } from '../gtfs/readLines';

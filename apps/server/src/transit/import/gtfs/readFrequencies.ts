@@ -1,5 +1,5 @@
 import { OperatorError } from '../../../OperatorError';
-import { getOrCreate } from '../collections/grouping';
+import { getOrCreate } from '../../grouping';
 import type { GtfsFeed } from '../feed/GtfsFeed';
 import type { GtfsRow } from '../feed/GtfsRow';
 import { MAX_FREQUENCY_DEPARTURE_COUNT } from '../importLimits';

@@ -1,5 +1,5 @@
+import { getOrCreate } from '../../grouping';
 import { parseServiceDate } from '../../timetable/serviceDays';
-import { getOrCreate } from '../collections/grouping';
 import type { GtfsFeed } from '../feed/GtfsFeed';
 import type { GtfsRow } from '../feed/GtfsRow';
 import { RowError } from '../ImportReport';

@@ -1,18 +1,18 @@
-import { NO_INDEX } from '../../timetable/sharedArrays';
+import { groupBy } from '../../grouping';
+import { NO_INDEX } from '../../timetable/noIndex';
+import { DAY_SECONDS } from '../../timetable/serviceDays';
 import {
   DEFAULT_TRANSFER,
   FORBIDDEN_TRANSFER,
   TIMED_TRANSFER,
 } from '../../timetable/Transfers';
+import type { GtfsFeed } from '../feed/GtfsFeed';
+import type { GtfsRow } from '../feed/GtfsRow';
 import type {
   InSeatTransfer,
   TransferRule,
   TransferRuleSide,
-} from '../../timetable/transferSources';
-import { DAY_SECONDS } from '../../timetable/serviceDays';
-import { groupBy } from '../collections/grouping';
-import type { GtfsFeed } from '../feed/GtfsFeed';
-import type { GtfsRow } from '../feed/GtfsRow';
+} from '../transfers/transferSources';
 import type { GtfsLine } from './readLines';
 import { LOCATION_PLATFORM, type GtfsStops } from './readStops';
 import type { GtfsTrips } from './readTrips';

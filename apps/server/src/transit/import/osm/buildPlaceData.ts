@@ -1,8 +1,8 @@
 import { createPointArrays, getPoint } from '../../geometry/PointArrays';
+import { groupBy } from '../../grouping';
 import type { PlaceData } from '../../snapshot/PlaceData';
-import type { Timetable } from '../../timetable/Timetable';
 import { createOffsets } from '../../timetable/indexLists';
-import { groupBy } from '../collections/grouping';
+import type { Timetable } from '../../timetable/Timetable';
 import { StringPool } from '../collections/StringPool';
 import type { StopService } from '../compile/measureStopService';
 import { clusterByDistance } from './clusterByDistance';

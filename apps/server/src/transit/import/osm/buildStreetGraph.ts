@@ -2,9 +2,9 @@ import { getBounds, getDistanceBetween } from '@taktline/core';
 import Flatbush from 'flatbush';
 import { OperatorError } from '../../../OperatorError';
 import { createPointArrays } from '../../geometry/PointArrays';
+import { getOrCreate } from '../../grouping';
 import type { StreetGraph } from '../../streets/StreetNetwork';
 import { createOffsets, groupIndexesByKey } from '../../timetable/indexLists';
-import { getOrCreate } from '../collections/grouping';
 import type { OsmExtract, WalkableWay } from './readOsmExtract';
 
 function splitWaysAtJunctions({ ways, nodes }: OsmExtract): WalkableWay[] {

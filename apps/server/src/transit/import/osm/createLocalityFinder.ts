@@ -1,11 +1,12 @@
 import type { Coordinates } from '@taktline/core';
 import { createPointIndex } from '../../geometry/createPointIndex';
-import { createPointArrays, hasCoordinates } from '../../geometry/PointArrays';
+import { hasCoordinates } from '../../geometry/hasCoordinates';
+import { createPointArrays } from '../../geometry/PointArrays';
 import type { OsmFeatures, PointOfInterest } from './readOsmExtract';
 
 const MAPPED_RADIUS_METERS = 300;
 const ADDRESS_CITY_RADIUS_METERS = 1000;
-/** How far from its center a place lends its name. Extracts rarely have complete boundaries. */
+/** The radius within which a place's name applies. Extracts rarely have complete boundaries. */
 const CITY_RADIUS_METERS = {
   'place=city': 10_000,
   'place=town': 4000,

@@ -1,13 +1,13 @@
 import { getDistanceBetween, type Coordinates } from '@taktline/core';
+import { compareNaturally } from '../../compareNaturally';
 import { getCentroid } from '../../geometry/getCentroid';
-import { groupBy } from '../collections/grouping';
+import { groupBy } from '../../grouping';
 import { clusterByDistance } from './clusterByDistance';
 import type { LocalityFinder } from './createLocalityFinder';
 import type { StreetFeature } from './readOsmExtract';
 
 /** A larger gap between features of one name means two streets. */
 const MAX_GAP_METERS = 1000;
-const houseNumberCollator = new Intl.Collator('en', { numeric: true });
 
 type Address = StreetFeature & { houseNumber: string };
 
@@ -52,7 +52,7 @@ function createStreet(
     addresses: [...addressesByNumber.values()]
       .map(([address]) => address)
       .sort((first, second) =>
-        houseNumberCollator.compare(first.houseNumber, second.houseNumber),
+        compareNaturally(first.houseNumber, second.houseNumber),
       ),
   };
 }

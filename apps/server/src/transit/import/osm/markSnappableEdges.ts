@@ -38,7 +38,7 @@ function findComponents({ nodes, edges }: StreetGraph, excludedFlags: number) {
 
 /**
  * Excludes fragments, such as a platform or a courtyard that joins no street,
- * from snapping: they would strand whatever snaps to them. A minor component
+ * from snapping: a position that snaps to one would be unreachable. A minor component
  * stays only if it has a stop and no major component is near, as on an island.
  */
 export function markSnappableEdges(
@@ -62,29 +62,30 @@ export function markSnappableEdges(
       EDGE_IS_SNAPPABLE,
     ).length > 0;
 
-  const islands = new Set<number>();
+  const isolatedComponents = new Set<number>();
   for (const position of stopPositions) {
     const [link] = findEdges(position, MAX_STOP_SNAP_METERS, EDGE_IS_SNAPPABLE);
     if (link && !isInMajorComponent(link.edgeIndex)) {
-      islands.add(edgeComponents[link.edgeIndex]);
+      isolatedComponents.add(edgeComponents[link.edgeIndex]);
     }
   }
   edgeComponents.forEach((component, edge) => {
     if (
-      islands.has(component) &&
+      isolatedComponents.has(component) &&
       [fromNodes[edge], toNodes[edge]].some(isNearMajorComponent)
     ) {
-      islands.delete(component);
+      isolatedComponents.delete(component);
     }
   });
 
   const stepFreeComponents = findComponents(graph, EDGE_HAS_STEPS);
   edgeComponents.forEach((component, edge) => {
-    if (!isInMajorComponent(edge) && !islands.has(component)) {
+    if (!isInMajorComponent(edge) && !isolatedComponents.has(component)) {
       flags[edge] &= ~EDGE_IS_SNAPPABLE;
     } else if (
       flags[edge] === EDGE_IS_SNAPPABLE &&
-      (stepFreeComponents.isInMajorComponent(edge) || islands.has(component))
+      (stepFreeComponents.isInMajorComponent(edge) ||
+        isolatedComponents.has(component))
     ) {
       flags[edge] |= EDGE_IS_SNAPPABLE_STEP_FREE;
     }

@@ -1,8 +1,8 @@
 import type { Coordinates } from '@taktline/core';
 import { getCentroid } from '../../geometry/getCentroid';
-import { hasCoordinates } from '../../geometry/PointArrays';
+import { hasCoordinates } from '../../geometry/hasCoordinates';
+import { appendToGroup } from '../../grouping';
 import { GrowableArray } from '../collections/GrowableArray';
-import { appendToGroup } from '../collections/grouping';
 import type { OsmTags } from './OsmElement';
 import {
   getPointOfInterestCategory,

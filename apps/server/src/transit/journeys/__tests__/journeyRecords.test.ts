@@ -23,6 +23,16 @@ test('zones counts the distinct zones passed, up to 6 for the network', async ()
   ]).toEqual([2, 5, 6, null]);
 });
 
+test('a zone that a trip crosses without a stop is not counted', async () => {
+  const planner = await createTestPlanner(
+    { RB: 'A 08:00, B 08:10, C 08:20', RE: 'A 09:00, C 09:15' },
+    { stops: { A: { zone_id: 1 }, B: { zone_id: 2 }, C: { zone_id: 3 } } },
+  );
+  expect(
+    planner.planPage('A', 'C', '07:00').journeys.map(({ zones }) => zones),
+  ).toEqual([3, 2]);
+});
+
 test('a polyline follows the pass of the shape that the leg is on', async () => {
   const shapePoints = [
     [0, 0],

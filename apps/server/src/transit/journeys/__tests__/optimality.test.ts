@@ -13,7 +13,7 @@ test('drops a trip that a later one overtakes', async () => {
   expect(planner.describeJourneys('A', 'C')).toEqual(['A 08:05 RB 08:25 C']);
 });
 
-test('keeps a slower journey only if it has fewer changes', async () => {
+test('keeps a slower journey only if it has fewer transfers', async () => {
   const planner = await createTestPlanner({
     slow: 'A 08:00, C 09:00',
     T1: 'A 08:05, B 08:15',
@@ -37,7 +37,7 @@ test('departs as late as the arrival allows', async () => {
   ]);
 });
 
-test('allows eight changes and no more', async () => {
+test('allows eight transfers and no more', async () => {
   const planner = await createTestPlanner(
     Object.fromEntries(
       Array.from({ length: 10 }, (_, index) => [
@@ -75,7 +75,7 @@ test('never leaves a trip to board it again', async () => {
   expect(planner.describeJourneys('R', 'Q')).toEqual([]);
 });
 
-test('among equal journeys, changes where the walk is shortest', async () => {
+test('among equal journeys, transfers where the walk is shortest', async () => {
   const planner = await createTestPlanner(
     {
       T1: 'A 08:00, B 08:05, C 08:10, D 08:15',

@@ -20,7 +20,7 @@ test('modes restricts the lines', async () => {
   expect(planner.describeJourneys('A', 'B', { modes: 'ferry' })).toEqual([]);
 });
 
-test('maxChanges drops journeys with more changes', async () => {
+test('maxChanges drops journeys with more transfers', async () => {
   const planner = await createTestPlanner({
     slow: 'A 08:00, C 09:00',
     T1: 'A 08:05, B 08:15',
@@ -31,7 +31,7 @@ test('maxChanges drops journeys with more changes', async () => {
   ]);
 });
 
-test('walkSpeed decides which trip is caught', async () => {
+test('walkSpeed decides which trip is reachable', async () => {
   const planner = await createTestPlanner({ T4: 'A 08:06, B 08:16' });
   const from = createGeoEndpoint(-460);
   expect(planner.describeJourneys(from, 'B', { start: '08:00' })).toEqual([]);

@@ -18,21 +18,25 @@ const LINE_SCHEDULES = {
 
 test.each([
   [
-    'a delay breaks a change',
+    'a delay breaks a transfer',
     { T1: { delayMinutes: 4 } },
     ['A 08:04 T1 08:14 B > B 08:45 T2 08:55 C'],
   ],
   [
-    'a delay makes a new change possible',
+    'a delay makes a new transfer possible',
     { 'T2-0': { delayMinutes: 7 } },
     ['A 08:00 T1 08:10 B > B 08:12 T2 08:22 C'],
   ],
   [
-    'nobody changes to a cancelled trip',
+    'no journey transfers to a cancelled trip',
     { 'T2-1': { status: 'cancelled' } },
     ['A 08:00 T1 08:10 B > B 08:45 T2 08:55 C'],
   ],
-  ['nobody changes at a skipped stop', { T1: { skippedStopId: 'B' } }, []],
+  [
+    'no journey transfers at a skipped stop',
+    { T1: { skippedStopId: 'B' } },
+    [],
+  ],
 ])('%s', async (_, updates, expected) => {
   const planner = await createTestPlanner(TRANSFER_SCHEDULES);
   planner.applyUpdates(updates);
@@ -70,7 +74,7 @@ test.each([
     ['A 08:00 S1 08:20 C', 'A 08:10 S1 08:30 C'],
   ],
   [
-    'nobody boards at a skipped stop',
+    'no journey boards at a skipped stop',
     { 'S1-1': { skippedStopId: 'A' } },
     ['A 08:10 S1 08:30 C'],
   ],

@@ -9,7 +9,7 @@ async function planTestJourney() {
   return { planner, journey: planner.planPage('A', 'C', '07:00').journeys[0] };
 }
 
-test('keeps the id and reports a broken change as negative slack', async () => {
+test('keeps the id and reports a missed transfer as negative slack', async () => {
   const { planner, journey } = await planTestJourney();
   expect(journey.legs.map(leg => leg.slackSeconds)).toEqual([null, 300]);
   planner.applyUpdates({ T1: { delayMinutes: 7 } });

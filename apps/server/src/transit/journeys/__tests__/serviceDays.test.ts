@@ -13,7 +13,7 @@ test("uses yesterday's trip past 24:00", async () => {
   ).toBe('2027-01-13');
 });
 
-test("changes from today's trip to tomorrow's", async () => {
+test("transfers from today's trip to tomorrow's", async () => {
   const planner = await createTestPlanner(
     { T1: 'A 23:40, B 23:55', N1: 'B 00:05, C 00:20' },
     { dates: TWO_DATES },
@@ -91,7 +91,7 @@ test('expands frequencies, and refreshes each run by its id', async () => {
 });
 
 test.each(['09:00', '02:00+1'])(
-  'finds the last connection of the service day that contains %s',
+  'finds the last journeys of the service day that contains %s',
   async time => {
     const planner = await createTestPlanner(
       { first: 'A 05:00, B 05:30', last: 'A 24:40, B 25:10' },

@@ -82,14 +82,14 @@ function createTokenArbitrary(token) {
 }
 
 /** Returns how many tokens were accepted. Each of the others must be rejected as a client error. */
-function countAcceptedTokens(token, responseSchema, answerRequest) {
+function countAcceptedTokens(token, responseSchema, handleRequest) {
   const tokens = fc.sample(createTokenArbitrary(token), {
     seed: 8,
     numRuns: 6000,
   });
   const responses = tokens.flatMap(mutatedToken => {
     try {
-      return answerRequest(mutatedToken);
+      return handleRequest(mutatedToken);
     } catch (error) {
       if (v.isValiError(error) || error.statusCode < 500) {
         return [];

@@ -149,7 +149,7 @@ test("takes a later trip if the earlier one's transfer is forbidden", async () =
   ]);
 });
 
-test('an in-seat transfer takes no time, is no change and needs no open stop', async () => {
+test('an in-seat transfer takes no time, is not counted in "changes" and needs no open stop', async () => {
   const planner = await createTestPlanner(
     { T1: 'A 08:00, B 08:10', T2: 'B 08:10, C 08:20' },
     { transfers: [{ from_trip_id: 'T1', to_trip_id: 'T2', transfer_type: 4 }] },

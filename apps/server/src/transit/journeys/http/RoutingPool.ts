@@ -11,7 +11,7 @@ import type {
 } from '../routingMessages';
 
 const RETRY_AFTER_SECONDS = 2;
-/** A worker's data is in typed arrays, outside these heaps. The defaults add about 25 MiB per worker. */
+/** A worker's data is in typed arrays, outside these heaps. The default limits would only add resident memory. */
 const WORKER_LIMITS = {
   maxYoungGenerationSizeMb: 8,
   maxOldGenerationSizeMb: 512,
@@ -26,7 +26,7 @@ export class RoutingPool {
   private onDrained: (() => void) | undefined;
   private realtime: JourneyRealtime | undefined;
   private realtimeVersion = 0;
-  /** How many more tasks carry the current realtime state unasked. */
+  /** How many more tasks carry the current realtime state unconditionally. */
   private attachmentCount = 0;
 
   constructor(

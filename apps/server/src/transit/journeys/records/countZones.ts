@@ -1,6 +1,6 @@
 import { NETWORK_ZONES } from '@taktline/core';
 import type { TransitLeg } from '../../routing/TransitLeg';
-import { NO_INDEX } from '../../timetable/sharedArrays';
+import { NO_INDEX } from '../../timetable/noIndex';
 import type { Timetable } from '../../timetable/Timetable';
 
 /** Counts the distinct zones of all stops that the legs pass; null if none has a zone. */

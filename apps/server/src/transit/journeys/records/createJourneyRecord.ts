@@ -1,9 +1,9 @@
 import type { Journey, Leg } from '@taktline/core';
 import type { TransitLeg } from '../../routing/TransitLeg';
-import { findTransferWalk } from '../findTransferWalk';
 import type { Itinerary, TransitItinerary } from '../Itinerary';
 import type { JourneyContext } from '../JourneyContext';
 import { encodeJourneyId } from '../journeyIds';
+import { findTransferWalk } from '../walks/findTransferWalk';
 import { countZones } from './countZones';
 import { createTransitLeg } from './createTransitLeg';
 import { createWalkLeg } from './createWalkLeg';

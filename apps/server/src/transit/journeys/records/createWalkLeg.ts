@@ -7,7 +7,7 @@ import {
 import { getStopName } from '../../timetable/stationRecords';
 import { getString } from '../../timetable/stringTable';
 import type { Timetable } from '../../timetable/Timetable';
-import { getEndpointCoordinates, type WalkPath } from '../walkPaths';
+import { getEndpointCoordinates, type WalkPath } from '../walks/walkPaths';
 import { shiftEvent, type LegEvent } from './legEvents';
 
 export function createLegEndpoint(

@@ -45,7 +45,7 @@ function createSubscription() {
     }),
   });
   /** Returns the delay that is served after the poll, or null without a prediction. */
-  async function pollAt(localTime, nextResponse) {
+  async function pollFeedAt(localTime, nextResponse) {
     [currentTime, response] = [getTime(localTime), nextResponse];
     await subscription.pollFeed(new AbortController().signal);
     const overlay = subscription.compiledFeed?.content.overlay ?? EMPTY_OVERLAY;
@@ -61,7 +61,7 @@ function createSubscription() {
     );
   }
   return {
-    pollAt,
+    pollFeedAt,
     logRecords,
     listProblems: () => logRecords.flatMap(record => record.problem ?? []),
   };
@@ -90,13 +90,15 @@ test.each([
 ])(
   '%s keeps the last predictions for 5 minutes and is logged once',
   async (_name, response, problem) => {
-    const { pollAt, listProblems, logRecords } = createSubscription();
-    await pollAt('08:00', encodeDelay(60, getTime('08:00')));
-    expect(await pollAt('08:05', response)).toBe(60);
-    expect(await pollAt('08:06', response)).toBeNull();
+    const { pollFeedAt, listProblems, logRecords } = createSubscription();
+    await pollFeedAt('08:00', encodeDelay(60, getTime('08:00')));
+    expect(await pollFeedAt('08:05', response)).toBe(60);
+    expect(await pollFeedAt('08:06', response)).toBeNull();
     expect(listProblems()).toEqual([expect.stringContaining(problem)]);
 
-    expect(await pollAt('08:07', encodeDelay(180, getTime('08:07')))).toBe(180);
+    expect(await pollFeedAt('08:07', encodeDelay(180, getTime('08:07')))).toBe(
+      180,
+    );
     expect(logRecords.at(-1).msg).toBe('realtime feed recovered');
   },
 );
@@ -108,23 +110,28 @@ test.each([
 ])(
   'a frozen feed with %s goes stale and is logged',
   async (_name, timestamp) => {
-    const { pollAt, listProblems } = createSubscription();
-    expect(await pollAt('08:00', encodeDelay(60, timestamp))).toBe(60);
-    expect(await pollAt('08:06', encodeDelay(60, timestamp))).toBeNull();
+    const { pollFeedAt, listProblems } = createSubscription();
+    expect(await pollFeedAt('08:00', encodeDelay(60, timestamp))).toBe(60);
+    expect(await pollFeedAt('08:06', encodeDelay(60, timestamp))).toBeNull();
     expect(listProblems()).toEqual(['The header timestamp is stale']);
   },
 );
 
 test("an update's own timestamp keeps aging while the feed is down", async () => {
-  const { pollAt } = createSubscription();
+  const { pollFeedAt } = createSubscription();
   expect(
-    await pollAt('08:00', encodeDelay(60, getTime('08:00'), getTime('07:56'))),
+    await pollFeedAt(
+      '08:00',
+      encodeDelay(60, getTime('08:00'), getTime('07:56')),
+    ),
   ).toBe(60);
-  expect(await pollAt('08:02', new Error('HTTP status 503'))).toBeNull();
+  expect(await pollFeedAt('08:02', new Error('HTTP status 503'))).toBeNull();
 });
 
 test('an earlier message does not replace a later one', async () => {
-  const { pollAt } = createSubscription();
-  await pollAt('08:00', encodeDelay(60, getTime('08:00')));
-  expect(await pollAt('08:01', encodeDelay(120, getTime('07:59')))).toBe(60);
+  const { pollFeedAt } = createSubscription();
+  await pollFeedAt('08:00', encodeDelay(60, getTime('08:00')));
+  expect(await pollFeedAt('08:01', encodeDelay(120, getTime('07:59')))).toBe(
+    60,
+  );
 });

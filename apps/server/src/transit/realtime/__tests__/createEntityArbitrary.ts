@@ -6,7 +6,7 @@ const preferValid = (validArbitrary, invalidArbitrary) =>
     { arbitrary: validArbitrary, weight: 6 },
     { arbitrary: invalidArbitrary, weight: 1 },
   );
-const pickText = (...values) =>
+const createTextArbitrary = (...values) =>
   preferValid(fc.constantFrom(...values), fc.string());
 const createRecord = (fields, ...requiredKeys) =>
   fc.record(fields, { requiredKeys });
@@ -18,15 +18,20 @@ export function createEntityArbitrary({ stopIds, tripIds, routeIds }) {
     fc.oneof(fc.constant(0), fc.integer(), fc.maxSafeInteger()),
   );
   const delay = preferValid(fc.integer({ min: -600, max: 3600 }), fc.integer());
-  const stopId = pickText(...stopIds);
-  const routeId = pickText(...routeIds);
+  const stopId = createTextArbitrary(...stopIds);
+  const routeId = createTextArbitrary(...routeIds);
   const tripStart = {
-    tripId: pickText(...tripIds),
+    tripId: createTextArbitrary(...tripIds),
     startDate: preferValid(
       fc.constant(START_DATE),
-      pickText('20270231', '99991231', '00000000', '20271231'),
+      createTextArbitrary('20270231', '99991231', '00000000', '20271231'),
     ),
-    startTime: pickText('08:00:00', '8:20:00', '25:00:00', '99:99:99'),
+    startTime: createTextArbitrary(
+      '08:00:00',
+      '8:20:00',
+      '25:00:00',
+      '99:99:99',
+    ),
   };
   const trip = createRecord({
     ...tripStart,
@@ -52,7 +57,7 @@ export function createEntityArbitrary({ stopIds, tripIds, routeIds }) {
   const text = createRecord({
     translation: fc.array(
       createRecord(
-        { text: fc.string(), language: pickText('de', 'en-US') },
+        { text: fc.string(), language: createTextArbitrary('de', 'en-US') },
         'text',
       ),
       { maxLength: 2 },
@@ -63,7 +68,7 @@ export function createEntityArbitrary({ stopIds, tripIds, routeIds }) {
     createRecord({
       trip,
       routeType: fc.nat(3),
-      agencyId: pickText('agency'),
+      agencyId: createTextArbitrary('agency'),
       directionId: fc.nat(2),
     }),
   );

@@ -1,6 +1,6 @@
 import { getIndexList } from '../../timetable/indexLists';
+import { NO_INDEX } from '../../timetable/noIndex';
 import type { Closure, RealtimeOverlay } from '../../timetable/RealtimeOverlay';
-import { NO_INDEX } from '../../timetable/sharedArrays';
 import type { Timetable } from '../../timetable/Timetable';
 import { TRIP_STATUSES, type TripStatus } from '../../timetable/TripInstance';
 import { buildPlannedRoutes } from './buildPlannedRoutes';

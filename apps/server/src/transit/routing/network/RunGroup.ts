@@ -19,7 +19,10 @@ export interface RunGroup {
   runs: Run[];
 }
 
-function areEqual(left: ArrayLike<number>, right: ArrayLike<number>): boolean {
+function haveEqualElements(
+  left: ArrayLike<number>,
+  right: ArrayLike<number>,
+): boolean {
   if (left === right) {
     return true;
   }
@@ -46,8 +49,8 @@ export function addRunToGroups(
   const matchingGroup = groups.find(
     group =>
       group.attributeMask === attributeMask &&
-      areEqual(group.stopIndexes, stopIndexes) &&
-      areEqual(group.stopFlags, stopFlags),
+      haveEqualElements(group.stopIndexes, stopIndexes) &&
+      haveEqualElements(group.stopFlags, stopFlags),
   );
   if (matchingGroup) {
     matchingGroup.runs.push(run);

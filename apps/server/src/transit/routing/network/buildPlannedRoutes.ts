@@ -1,11 +1,11 @@
 import { getIndexList } from '../../timetable/indexLists';
+import { NO_INDEX } from '../../timetable/noIndex';
 import type { Closure } from '../../timetable/RealtimeOverlay';
 import {
   getLocalDay,
   getServiceDayOrigin,
   isServiceActive,
 } from '../../timetable/serviceDays';
-import { NO_INDEX } from '../../timetable/sharedArrays';
 import type { Timetable } from '../../timetable/Timetable';
 import { applyClosures, selectClosures } from './applyClosures';
 import { buildRouteTable } from './buildRouteTable';

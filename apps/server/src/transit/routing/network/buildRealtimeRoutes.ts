@@ -1,3 +1,4 @@
+import { getOrCreate } from '../../grouping';
 import {
   IS_SKIPPED,
   type RealtimeOverlay,
@@ -52,8 +53,7 @@ export function buildRealtimeRoutes(
       stopIndexes,
       servedFlags.subarray(start, end),
     );
-    const groups = groupsByLine.get(lineIndex) ?? [];
-    groupsByLine.set(lineIndex, groups);
+    const groups = getOrCreate(groupsByLine, lineIndex, () => []);
     addRunToGroups(timetable, groups, run, stopIndexes, flags);
   });
   return buildRouteTable(

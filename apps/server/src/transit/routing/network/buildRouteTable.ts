@@ -1,7 +1,4 @@
-import {
-  createOffsets,
-  groupIndexesUnshared,
-} from '../../timetable/indexLists';
+import { createOffsets, groupIndexesByKey } from '../../timetable/indexLists';
 import {
   CAN_ALIGHT,
   CAN_BOARD,
@@ -18,14 +15,18 @@ function splitIntoRoutes(
   group: RunGroup,
   { arrivals, departures }: TimeColumns,
 ): RunGroup[] {
-  function staysBehind(leader: Run, follower: Run): boolean {
-    const headway = follower.startTime - leader.startTime;
-    const rowDelta = follower.timeOffset - leader.timeOffset;
-    const endRow = leader.timeOffset + group.stopIndexes.length;
-    for (let row = leader.timeOffset; rowDelta !== 0 && row < endRow; row++) {
+  function preservesOrder(earlierRun: Run, laterRun: Run): boolean {
+    const headwaySeconds = laterRun.startTime - earlierRun.startTime;
+    const rowDelta = laterRun.timeOffset - earlierRun.timeOffset;
+    const endRow = earlierRun.timeOffset + group.stopIndexes.length;
+    for (
+      let row = earlierRun.timeOffset;
+      rowDelta !== 0 && row < endRow;
+      row++
+    ) {
       if (
-        headway + arrivals[row + rowDelta] < arrivals[row] ||
-        headway + departures[row + rowDelta] < departures[row]
+        headwaySeconds + arrivals[row + rowDelta] < arrivals[row] ||
+        headwaySeconds + departures[row + rowDelta] < departures[row]
       ) {
         return false;
       }
@@ -37,7 +38,7 @@ function splitIntoRoutes(
   const routes: RunGroup[] = [];
   for (const run of group.runs) {
     const route = routes.find(({ runs }) =>
-      staysBehind(runs[runs.length - 1], run),
+      preservesOrder(runs[runs.length - 1], run),
     );
     if (route) {
       route.runs.push(run);
@@ -94,7 +95,7 @@ function buildRunColumns(routes: RunGroup[]) {
 }
 
 function buildStopEntries(table: UnindexedRouteTable, stopCount: number) {
-  const { offsets, values: routeStops } = groupIndexesUnshared(
+  const { offsets, values: routeStops } = groupIndexesByKey(
     table.stopIndexes,
     stopCount,
   );
@@ -120,7 +121,7 @@ export function buildRouteTable(
   const table = {
     lineIndexes: Int32Array.from(routes, route => route.runs[0].lineIndex),
     attributeMasks: Uint8Array.from(routes, route => route.attributeMask),
-    runsByTrip: groupIndexesUnshared(runs.tripIndexes, trips.idIndexes.length),
+    runsByTrip: groupIndexesByKey(runs.tripIndexes, trips.idIndexes.length),
     arrivals: times.arrivals,
     departures: times.departures,
     ...routeStops,

@@ -1,4 +1,4 @@
-import { groupIndexesUnshared } from '../../timetable/indexLists';
+import { groupIndexesByKey } from '../../timetable/indexLists';
 import type { Timetable } from '../../timetable/Timetable';
 import type { Directed } from './Sign';
 
@@ -23,7 +23,7 @@ function mergeEdges(
   targets: number[],
   seconds: number[],
 ): StationGraph {
-  const edgesBySource = groupIndexesUnshared(sources, stationCount);
+  const edgesBySource = groupIndexesByKey(sources, stationCount);
   const offsets = new Int32Array(stationCount + 1);
   const mergedTargets: number[] = [];
   const mergedSeconds: number[] = [];

@@ -19,7 +19,7 @@ export interface PageRange {
   oppositeEndKey: number | null;
 }
 
-/** `rank` is the number of changes plus one, or 0 for a cancelled journey. */
+/** `rank` is the number of transfers plus one, or 0 for a cancelled journey. */
 export function createKey(signedTime: number, rank: number): number {
   return signedTime * RANK_COUNT + rank;
 }

@@ -1,9 +1,9 @@
+import { NO_INDEX } from '../../timetable/noIndex';
 import {
   readOverlayTrip,
   readPlannedTrip,
 } from '../../timetable/readTripInstance';
 import type { RealtimeOverlay } from '../../timetable/RealtimeOverlay';
-import { NO_INDEX } from '../../timetable/sharedArrays';
 import type { Timetable } from '../../timetable/Timetable';
 import { FORWARD } from '../network/Sign';
 import type { TracedLeg } from '../search/JourneyTracer';
@@ -16,7 +16,7 @@ export function readTransitLegs(
   firstLeg: TracedLeg | null,
 ): TransitLeg[] {
   const legs: TransitLeg[] = [];
-  let wasSeated = false;
+  let isInSeatTransfer = false;
   for (let leg = firstLeg; leg; leg = leg.next) {
     const { routes, routeStop, run } = leg.boarding;
     const { overlayTripIndexes, tripIndexes, serviceDays } = routes.table;
@@ -31,7 +31,7 @@ export function readTransitLegs(
         trip,
         fromPosition: start,
         toPosition: end,
-        inSeatTransfer: wasSeated,
+        inSeatTransfer: isInSeatTransfer,
       });
     } else {
       legs.unshift({
@@ -41,7 +41,7 @@ export function readTransitLegs(
         inSeatTransfer: leg.continuesInSeat,
       });
     }
-    wasSeated = leg.continuesInSeat;
+    isInSeatTransfer = leg.continuesInSeat;
   }
   return legs;
 }

@@ -88,11 +88,11 @@ export class JourneyTracer {
     return best;
   }
 
-  /** `seatedRunKeys` holds the runs since the last change, which ends a cycle of in-seat transfers. */
+  /** `inSeatRunKeys` holds the runs since the last boarding, which ends a cycle of in-seat transfers. */
   private traceRun(
     boarding: RunStop,
     round: number,
-    seatedRunKeys: number[],
+    inSeatRunKeys: number[],
   ): Path {
     const { routes, run } = boarding;
     const { sign, alighting, table } = routes;
@@ -132,7 +132,7 @@ export class JourneyTracer {
         );
       }
     }
-    const runKeys = [...seatedRunKeys, this.space.getRunKey(boarding)];
+    const runKeys = [...inSeatRunKeys, this.space.getRunKey(boarding)];
     for (const next of findInSeatRuns(this.space, {
       routes,
       routeStop,

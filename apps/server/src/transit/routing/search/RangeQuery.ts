@@ -21,6 +21,6 @@ export interface RangeQuery {
 export interface JourneySummary {
   startTime: number;
   endTime: number;
-  /** The number of changes plus one. */
+  /** The number of transfers plus one. */
   round: number;
 }

@@ -151,7 +151,7 @@ export class RouteScanner {
     { routes, routeStop: first, run }: RunStop,
     round: number,
   ): void {
-    const limit = this.state.getLoosestLimit(round);
+    const limit = this.state.getMaxTargetLimit(round);
     const last = this.scanRun(
       routes,
       run,

@@ -38,17 +38,17 @@ export class SearchState {
     if (time > this.targetLimits[round]) {
       return false;
     }
-    lowerFromRound(this.targetTimes, round, time);
+    lowerTimesFromRound(this.targetTimes, round, time);
     this.lowerTargetLimits(round, time - 1);
     return true;
   }
 
   lowerTargetLimits(firstRound: number, limit: number): void {
-    lowerFromRound(this.targetLimits, firstRound, limit);
+    lowerTimesFromRound(this.targetLimits, firstRound, limit);
   }
 
   /** The limit for any journey that reaches `round`. */
-  getLoosestLimit(round: number): number {
+  getMaxTargetLimit(round: number): number {
     return this.targetLimits[Math.max(round, this.minTargetRound)];
   }
 
@@ -101,7 +101,7 @@ export class SearchState {
   }
 }
 
-function lowerFromRound(
+function lowerTimesFromRound(
   timesByRound: Int32Array,
   firstRound: number,
   time: number,

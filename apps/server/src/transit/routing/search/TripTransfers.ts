@@ -45,7 +45,7 @@ export class TripTransfers {
     ) {
       return;
     }
-    // Staying on board is no change, so the scanner boards these within the round.
+    // An in-seat transfer starts no new round, so the scanner boards these within the round.
     this.visitArrivals(segment, segment.last, arrival => {
       const key = this.space.getRunKey(arrival);
       if (round < (this.inSeatRounds.get(key) ?? Infinity)) {

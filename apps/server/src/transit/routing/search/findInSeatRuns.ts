@@ -1,6 +1,6 @@
 import { findPartitionIndex } from '../../timetable/binarySearch';
 import { getIndexList } from '../../timetable/indexLists';
-import { NO_INDEX } from '../../timetable/sharedArrays';
+import { NO_INDEX } from '../../timetable/noIndex';
 import type { DirectedRoutes, RunStop } from '../network/DirectedRoutes';
 import type { SearchSpace } from './SearchSpace';
 
@@ -42,13 +42,16 @@ export function findInSeatRuns(
     return [];
   }
   // An id in frequencies.txt names many runs, so a link with it identifies no vehicle.
-  const namesOneTrip = (index: number) =>
+  const identifiesOneTrip = (index: number) =>
     tripsById.offsets[index + 1] - tripsById.offsets[index] === 1;
   const idIndex = trips.idIndexes[tripIndex];
   const { offsets, values: linkedIdIndexes } = transfers.inSeatTripIds;
   const runStarts: RunStop[] = [];
   for (let link = offsets[idIndex]; link < offsets[idIndex + 1]; link++) {
-    if (namesOneTrip(idIndex) && namesOneTrip(linkedIdIndexes[link])) {
+    if (
+      identifiesOneTrip(idIndex) &&
+      identifiesOneTrip(linkedIdIndexes[link])
+    ) {
       const [linkedTripIndex] = getIndexList(tripsById, linkedIdIndexes[link]);
       // A continuation with an earlier time of day runs on the next service day.
       const crossesServiceDay =

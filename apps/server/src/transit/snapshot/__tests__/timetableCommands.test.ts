@@ -39,7 +39,7 @@ test('a defective, expired, premature or partial feed never replaces a valid tim
   const tables = createTestTables({
     first: 'A 08:00, B 08:10, C 08:20, D 08:30, E 08:40',
   });
-  const withCalendar = columns => ({
+  const replaceCalendar = columns => ({
     ...tables,
     calendar: createVersion('second', columns).calendar,
   });
@@ -50,18 +50,18 @@ test('a defective, expired, premature or partial feed never replaces a valid tim
   await expect(
     importTables({ ...tables, stops: 'stop_id\nA' }),
   ).rejects.toThrow('stops.txt line 1: the header lacks the column stop_name');
-  await expect(importTables(withCalendar(EXPIRED))).rejects.toThrow(
+  await expect(importTables(replaceCalendar(EXPIRED))).rejects.toThrow(
     'expired on 2027-01-07, so timetable 1 stays active',
   );
   await expect(
-    importTables(withCalendar({ start_date: '20270109' })),
+    importTables(replaceCalendar({ start_date: '20270109' })),
   ).rejects.toThrow('does not start until 2027-01-09');
   await expect(importTables(createVersion('second'))).rejects.toThrow(
     'serves 2 stations, fewer than half',
   );
   expect(await listStatuses()).toEqual(['1 active']);
 
-  expect(await importTables(withCalendar(EXPIRED), '--force')).toContain(
+  expect(await importTables(replaceCalendar(EXPIRED), '--force')).toContain(
     'Warning: the timetable expired on 2027-01-07.',
   );
   expect(await listStatuses()).toEqual(['2 active', '1 replaced']);

@@ -121,7 +121,7 @@ test('a way with missing nodes stays connected', async () => {
   ).toBe(700);
 });
 
-test('a fragment that joins no street does not strand its stop', async () => {
+test('a fragment that joins no street does not make its stop unreachable', async () => {
   const router = await createRouter({
     '-20,0 20,0': { railway: 'platform' },
     '-900,40 900,40': STREET,

@@ -3,8 +3,8 @@ import {
   EMPTY_OVERLAY,
 } from '../../../timetable/createRealtimeOverlay';
 import { findTripInstances } from '../../../timetable/findTripInstances';
+import { NO_INDEX } from '../../../timetable/noIndex';
 import { parseServiceDate } from '../../../timetable/serviceDays';
-import { NO_INDEX } from '../../../timetable/sharedArrays';
 import { findIdIndex } from '../../../timetable/stringTable';
 import { parseLocalTime, TEST_DATE } from './testTimes';
 

@@ -107,7 +107,7 @@ function enumerateJourneys(scenario, { from, to, options }) {
     .filter(stopTime => stopTime.canBoard);
   const journeys = [];
 
-  function alightAt(stopTime, journey) {
+  function visitArrival(stopTime, journey) {
     const { stopId, arrival } = stopTime;
     if (isNearby(stopId, to)) {
       journeys.push({
@@ -125,7 +125,7 @@ function enumerateJourneys(scenario, { from, to, options }) {
       ) {
         const walkMeters =
           journey.walkMeters + getWalkMeters(stopId, next.stopId);
-        rideTrip(next.trip, next.position, {
+        visitTrip(next.trip, next.position, {
           ...journey,
           changes: journey.changes + 1,
           walkMeters,
@@ -134,7 +134,7 @@ function enumerateJourneys(scenario, { from, to, options }) {
     }
   }
 
-  function rideTrip(trip, position, previous) {
+  function visitTrip(trip, position, previous) {
     if (previous.tripIds.includes(trip.id)) {
       return;
     }
@@ -142,7 +142,7 @@ function enumerateJourneys(scenario, { from, to, options }) {
     for (const stopTime of trip.stopTimes
       .slice(position + 1)
       .filter(({ canAlight }) => canAlight)) {
-      alightAt({ ...stopTime, trip }, journey);
+      visitArrival({ ...stopTime, trip }, journey);
     }
     for (const [, nextTripId] of scenario.inSeatLinks.filter(
       ([tripId]) => tripId === trip.id,
@@ -152,7 +152,7 @@ function enumerateJourneys(scenario, { from, to, options }) {
         next?.plannedStart >= trip.plannedStart &&
         next.stopTimes[0].departure >= trip.stopTimes.at(-1).arrival
       ) {
-        rideTrip(next, 0, journey);
+        visitTrip(next, 0, journey);
       }
     }
   }
@@ -160,7 +160,7 @@ function enumerateJourneys(scenario, { from, to, options }) {
   for (const { stopId, departure, trip, position } of departures.filter(next =>
     isNearby(from, next.stopId),
   )) {
-    rideTrip(trip, position, {
+    visitTrip(trip, position, {
       departure: departure - getWalkSeconds(from, stopId, options.walkSpeed),
       changes: 0,
       walkMeters: getWalkMeters(from, stopId),

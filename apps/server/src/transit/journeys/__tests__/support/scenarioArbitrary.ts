@@ -15,13 +15,13 @@ const LINE_IDS = ['L0', 'L1', 'L2', 'L3', 'L4', 'L5'];
 const TRIPS_PER_LINE = 3;
 
 const createRange = (min, max) => fc.noBias(fc.integer({ min, max }));
-const selectOne = values =>
+const createChoice = values =>
   createRange(0, values.length - 1).map(index => values[index]);
 const createRareFlag = period =>
   createRange(1, period).map(value => value === 1);
 const createList = (item, minLength, maxLength) =>
   fc.noBias(fc.array(item, { minLength, maxLength, size: 'max' }));
-const stopId = selectOne(Object.keys(STOP_POSITIONS));
+const stopId = createChoice(Object.keys(STOP_POSITIONS));
 const tripIndex = createRange(0, LINE_IDS.length * TRIPS_PER_LINE - 1);
 
 const line = fc.record({
@@ -32,7 +32,7 @@ const line = fc.record({
   trips: createList(
     fc.record({
       startMinutes: createRange(480, 520),
-      hopMinutes: createList(createRange(1, 5), 4, 4),
+      segmentMinutes: createList(createRange(1, 5), 4, 4),
       dwellMinutes: createRange(0, 1),
       isInaccessible: createRareFlag(6),
     }),
@@ -46,10 +46,13 @@ function expandTrips(lines) {
   return lines.flatMap(
     ({ trips, stopIds, isTram, noPickupStopId, noDropOffStopId }, lineIndex) =>
       trips.map(
-        ({ startMinutes, hopMinutes, dwellMinutes, isInaccessible }, index) => {
+        (
+          { startMinutes, segmentMinutes, dwellMinutes, isInaccessible },
+          index,
+        ) => {
           let departure = startMinutes;
           const stopTimes = stopIds.map((id, position) => {
-            const arrival = departure + hopMinutes[position];
+            const arrival = departure + segmentMinutes[position];
             departure = arrival + dwellMinutes;
             return {
               stopId: id,
@@ -75,7 +78,7 @@ function expandTrips(lines) {
 const ruleSide = fc.record({
   tripIndex,
   position: createRange(0, 11),
-  scope: selectOne(['stop', 'line', 'trip']),
+  scope: createChoice(['stop', 'line', 'trip']),
 });
 
 /** Keeps the rules whose trips meet, so that they take effect. */
@@ -125,7 +128,7 @@ export const scenarioArbitrary = fc
         delayMinutes: createRange(-2, 15),
         delayStepMinutes: createRange(-1, 2),
         skippedStopId: fc.option(stopId),
-        status: selectOne([
+        status: createChoice([
           'running',
           'running',
           'running',
@@ -139,7 +142,7 @@ export const scenarioArbitrary = fc
     closures: createList(
       fc.record({
         stopId,
-        lineId: fc.option(selectOne(LINE_IDS), { freq: 2 }),
+        lineId: fc.option(createChoice(LINE_IDS), { freq: 2 }),
         start: createRange(480, 505),
         end: createRange(505, 530),
       }),
@@ -153,11 +156,11 @@ export const scenarioArbitrary = fc
         minutes: createRange(470, 550),
         arriveBy: fc.boolean(),
         options: fc.record({
-          walkSpeed: selectOne([1.25, 1.25, 0.8, 2]),
-          extraTransferSeconds: selectOne([0, 0, 180]),
-          maxChanges: selectOne([0, 1, 8, 8, 8]),
+          walkSpeed: createChoice([1.25, 1.25, 0.8, 2]),
+          extraTransferSeconds: createChoice([0, 0, 180]),
+          maxChanges: createChoice([0, 1, 8, 8, 8]),
           stepFree: createRareFlag(4),
-          modes: selectOne(['bus', 'bus,tram', 'bus,tram']),
+          modes: createChoice(['bus', 'bus,tram', 'bus,tram']),
         }),
       }),
       8,

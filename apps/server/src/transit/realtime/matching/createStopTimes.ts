@@ -1,8 +1,8 @@
-import { DAY_SECONDS } from '../timetable/serviceDays';
-import { NO_INDEX } from '../timetable/sharedArrays';
-import type { TripStopTime } from '../timetable/TripInstance';
-import type { FeedContext } from './FeedContext';
-import type { StopTimeUpdate } from './feedTypes';
+import { NO_INDEX } from '../../timetable/noIndex';
+import { DAY_SECONDS } from '../../timetable/serviceDays';
+import type { TripStopTime } from '../../timetable/TripInstance';
+import type { FeedContext } from '../FeedContext';
+import type { StopTimeUpdate } from '../feedTypes';
 import { findPlatformIndex } from './findPlatformIndex';
 import { getScheduledTime } from './stopTimeEvents';
 

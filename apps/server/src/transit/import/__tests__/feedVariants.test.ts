@@ -39,6 +39,18 @@ test('a clean feed imports its trips, dates and summary', async () => {
   });
 });
 
+test('an import reports its progress by table and phase', async () => {
+  const messages = [];
+  await compileZip(SAMPLE_FEED, undefined, message => messages.push(message));
+  expect(messages).toEqual(
+    expect.arrayContaining([
+      'Reading stop_times.txt',
+      'Compiling trips',
+      'Computing transfers',
+    ]),
+  );
+});
+
 test.for([
   ['a byte order mark', editAllTables(text => `\uFEFF${text}`)],
   [

@@ -1,12 +1,12 @@
-import { createRuleSubject, TransferRules } from '../routing/TransferRules';
-import type { TransitLeg } from '../routing/TransitLeg';
-import { getIndexList } from '../timetable/indexLists';
-import { NO_WALK } from '../timetable/Transfers';
-import type { JourneyContext } from './JourneyContext';
-import { getArrival, getDeparture } from './records/legEvents';
+import { createRuleSubject, TransferRules } from '../../routing/TransferRules';
+import type { TransitLeg } from '../../routing/TransitLeg';
+import { getIndexList } from '../../timetable/indexLists';
+import { NO_WALK } from '../../timetable/Transfers';
+import type { JourneyContext } from '../JourneyContext';
+import { getArrival, getDeparture } from '../records/legEvents';
 import { estimateWalkPath, traceWalkPath, type WalkPath } from './walkPaths';
 
-/** Returns null for a change on one platform. */
+/** Returns null for a transfer on one platform. */
 export function findTransferWalk(
   context: JourneyContext,
   fromLeg: TransitLeg,

@@ -1,11 +1,11 @@
-import { findTripIndexes } from '../timetable/findTripInstances';
-import { readPlannedTrip } from '../timetable/readTripInstance';
-import { getLocalDay, isServiceActive } from '../timetable/serviceDays';
-import { findIdIndex } from '../timetable/stringTable';
-import type { Timetable } from '../timetable/Timetable';
-import type { TripInstance } from '../timetable/TripInstance';
-import type { FeedContext } from './FeedContext';
-import type { TripDescriptor } from './feedTypes';
+import { findTripIndexes } from '../../timetable/findTripInstances';
+import { readPlannedTrip } from '../../timetable/readTripInstance';
+import { getLocalDay, isServiceActive } from '../../timetable/serviceDays';
+import { findIdIndex } from '../../timetable/stringTable';
+import type { Timetable } from '../../timetable/Timetable';
+import type { TripInstance } from '../../timetable/TripInstance';
+import type { FeedContext } from '../FeedContext';
+import type { TripDescriptor } from '../feedTypes';
 import { findMinimum, findNearestInstance } from './findNearest';
 import type { MismatchCause } from './MatchCounts';
 import { parseStartDate, parseStartTime } from './parseTripStart';
@@ -51,10 +51,10 @@ export function findDescribedTrips(
     return tripIndexes;
   }
   const startSeconds = parseStartTime(descriptor.startTime);
-  const getDeviation = (tripIndex: number) =>
+  const getDeviationSeconds = (tripIndex: number) =>
     Math.abs(timetable.trips.startSeconds[tripIndex] - startSeconds);
-  const nearestIndex = findMinimum(tripIndexes, getDeviation);
-  return getDeviation(nearestIndex) <= MAX_START_DEVIATION_SECONDS
+  const nearestIndex = findMinimum(tripIndexes, getDeviationSeconds);
+  return getDeviationSeconds(nearestIndex) <= MAX_START_DEVIATION_SECONDS
     ? [nearestIndex]
     : [];
 }

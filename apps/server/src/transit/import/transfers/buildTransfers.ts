@@ -1,16 +1,15 @@
-import {
-  collectTransferEdges,
-  getRuleSpecificity,
-  type TransferEdges,
-} from './collectTransferEdges';
-import { groupIndexesByKey, type IndexLists } from './indexLists';
-import { copyToSharedArray, createSharedArray } from './sharedArrays';
+import { groupIndexesByKey, type IndexLists } from '../../timetable/indexLists';
 import {
   NO_WALK,
   type SpecificTransferRules,
   type TransferGraph,
   type Transfers,
-} from './Transfers';
+} from '../../timetable/Transfers';
+import {
+  collectTransferEdges,
+  getRuleSpecificity,
+  type TransferEdges,
+} from './collectTransferEdges';
 import type { TransferRule, TransferSources } from './transferSources';
 
 type Side = 'from' | 'to';
@@ -18,10 +17,7 @@ type Side = 'from' | 'to';
 function selectValues(lists: IndexLists, column: number[]): IndexLists {
   return {
     offsets: lists.offsets,
-    values: copyToSharedArray(
-      Int32Array,
-      lists.values.map(index => column[index]),
-    ),
+    values: lists.values.map(index => column[index]),
   };
 }
 
@@ -42,11 +38,7 @@ function buildSpecificRules(
   );
   const createColumn = (
     getValue: (rule: TransferRule, edgeIndex: number) => number,
-  ) =>
-    copyToSharedArray(
-      Int32Array,
-      rows.map(row => getValue(row.rule, row.edgeIndex)),
-    );
+  ) => new Int32Array(rows.map(row => getValue(row.rule, row.edgeIndex)));
   return {
     offsets: groupIndexesByKey(
       rows.map(row => row.rule[source].stopIndex),
@@ -57,8 +49,7 @@ function buildSpecificRules(
     sourceTripIdIndexes: createColumn(rule => rule[source].tripIdIndex),
     targetLineIndexes: createColumn(rule => rule[target].lineIndex),
     targetTripIdIndexes: createColumn(rule => rule[target].tripIdIndex),
-    specificities: copyToSharedArray(
-      Uint8Array,
+    specificities: new Uint8Array(
       rows.map(row => getRuleSpecificity(row.rule)),
     ),
     seconds: createColumn(rule => rule.seconds),
@@ -78,12 +69,11 @@ function buildTransferGraph(
   const sortColumn = (column: number[]) =>
     edgesByStop.values.map(edgeIndex => Math.round(column[edgeIndex]));
   const sortMeters = (column: number[]) =>
-    copyToSharedArray(
-      Uint16Array,
+    new Uint16Array(
       sortColumn(column.map(meters => Math.min(meters, NO_WALK))),
     );
   const specificRules = buildSpecificRules(edges, edgesByStop, source, target);
-  const hasSpecificRules = createSharedArray(Uint8Array, edges.meters.length);
+  const hasSpecificRules = new Uint8Array(edges.meters.length);
   for (const edgeIndex of specificRules.edgeIndexes) {
     hasSpecificRules[edgeIndex] = 1;
   }
@@ -93,7 +83,7 @@ function buildTransferGraph(
     edges: selectValues(edgesByStop, edges[`${target}StopIndexes`]),
     meters: sortMeters(edges.meters),
     stepFreeMeters: sortMeters(edges.stepFreeMeters),
-    ruleSeconds: copyToSharedArray(Int32Array, sortColumn(edges.ruleSeconds)),
+    ruleSeconds: sortColumn(edges.ruleSeconds),
     hasSpecificRules,
     specificRules,
     inSeatTripIds: selectValues(

@@ -28,8 +28,3 @@ export function calculateStationImportances({
   const maxWeight = weights.reduce((max, weight) => Math.max(max, weight), 1);
   return weights.map(weight => weight / maxWeight);
 }
-
-export function listServedStations({ timetable }: Snapshot): number[] {
-  const { modeMasks } = timetable.stations;
-  return [...modeMasks.keys()].filter(index => modeMasks[index] !== 0);
-}

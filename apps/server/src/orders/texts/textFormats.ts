@@ -2,7 +2,7 @@ import { NETWORK_ZONES, type Language } from '@taktline/core';
 import type { OrderLine } from '../../database/models/orderModel';
 import { LOCALES } from '../../locales';
 
-const WORDS = {
+const LABELS = {
   en: {
     zone: 'zone',
     zones: 'zones',
@@ -24,12 +24,12 @@ export function formatProductTitle(
   product: Pick<OrderLine, 'passenger' | 'productNames' | 'zones'>,
   language: Language,
 ): string {
-  const words = WORDS[language];
+  const labels = LABELS[language];
   const area =
     product.zones === NETWORK_ZONES
-      ? words.network
-      : `${product.zones} ${product.zones === 1 ? words.zone : words.zones}`;
-  return `${product.productNames[language]}, ${area}, ${words[product.passenger]}`;
+      ? labels.network
+      : `${product.zones} ${product.zones === 1 ? labels.zone : labels.zones}`;
+  return `${product.productNames[language]}, ${area}, ${labels[product.passenger]}`;
 }
 
 export function formatMoney(

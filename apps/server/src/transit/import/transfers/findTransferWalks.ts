@@ -1,10 +1,10 @@
 import { getDistanceBetween } from '@taktline/core';
-import { estimateWalkMeters } from '../../streets/createWalkLocator';
+import { groupBy } from '../../grouping';
 import { createWalkRouter } from '../../streets/createWalkRouter';
+import { estimateWalkMeters } from '../../streets/estimateWalkMeters';
 import type { StreetNetwork } from '../../streets/StreetNetwork';
-import type { TransferWalks } from '../../timetable/transferSources';
-import { groupBy } from '../collections/grouping';
 import type { GtfsStop } from '../gtfs/readStops';
+import type { TransferWalks } from './transferSources';
 
 const TRANSFER_RADIUS_METERS = 500;
 /** Twenty minutes: a longer way around a river or a motorway is no transfer. */

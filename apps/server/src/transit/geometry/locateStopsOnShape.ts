@@ -1,9 +1,6 @@
 import type { Coordinates } from '@taktline/core';
-import {
-  getSegmentMeters,
-  SegmentProjector,
-  type PointArrays,
-} from '../geometry/PointArrays';
+import { getSegmentMeters, type PointArrays } from './PointArrays';
+import { SegmentProjector } from './SegmentProjector';
 
 /**
  * Returns each stop's position on `shape` as a segment index plus a fraction.

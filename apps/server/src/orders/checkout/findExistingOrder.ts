@@ -13,10 +13,10 @@ export function hashOrderRequest(body: OrderRequest): string {
 }
 
 /**
- * Returns the order that already answers the request: the one created with its
+ * Returns the order that already exists for the request: the one created with its
  * key, or the one to be superseded if that was paid while the rider decided.
  */
-export async function findEarlierOrder(
+export async function findExistingOrder(
   { models }: DatabaseContext,
   checkout: { userId: string; idempotencyKey: string; body: OrderRequest },
   transaction: Transaction,

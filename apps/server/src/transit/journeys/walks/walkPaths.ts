@@ -1,11 +1,12 @@
-import { getDistanceBetween, type Coordinates } from '@taktline/core';
-import { getWalkSeconds } from '../routing/RoutingOptions';
-import { DETOUR_FACTOR, type WalkEndpoint } from '../streets/createWalkLocator';
-import type { Walk } from '../streets/createWalkRouter';
-import { encodePolyline } from '../timetable/encodePolyline';
-import { getStopCoordinates } from '../timetable/stationRecords';
-import type { Timetable } from '../timetable/Timetable';
-import type { JourneyContext } from './JourneyContext';
+import type { Coordinates } from '@taktline/core';
+import { encodePolyline } from '../../geometry/encodePolyline';
+import { getWalkSeconds } from '../../routing/RoutingOptions';
+import type { WalkEndpoint } from '../../streets/createWalkLocator';
+import type { Walk } from '../../streets/createWalkRouter';
+import { estimateWalkMeters } from '../../streets/estimateWalkMeters';
+import { getStopCoordinates } from '../../timetable/stationRecords';
+import type { Timetable } from '../../timetable/Timetable';
+import type { JourneyContext } from '../JourneyContext';
 
 export interface WalkPath {
   from: WalkEndpoint;
@@ -65,9 +66,7 @@ export function estimateWalkPath(
     getEndpointCoordinates(context.timetable, endpoint),
   );
   return createWalkPath(context, from, to, {
-    meters:
-      meters ??
-      Math.round(getDistanceBetween(points[0], points[1]) * DETOUR_FACTOR),
+    meters: meters ?? estimateWalkMeters(points[0], points[1]),
     hasSteps: null,
     points,
   });

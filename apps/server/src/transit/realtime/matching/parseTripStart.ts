@@ -2,7 +2,7 @@ import {
   DAY_SECONDS,
   HOUR_SECONDS,
   parseServiceDate,
-} from '../timetable/serviceDays';
+} from '../../timetable/serviceDays';
 
 /** Keeps the times of one overlay within 32-bit offsets of each other. */
 const MAX_DAY_DISTANCE = 366;

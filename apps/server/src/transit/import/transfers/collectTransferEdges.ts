@@ -1,6 +1,9 @@
-import { getIndexList, groupIndexesByKey } from './indexLists';
-import { NO_INDEX } from './sharedArrays';
-import { DEFAULT_TRANSFER, FORBIDDEN_TRANSFER } from './Transfers';
+import { getIndexList, groupIndexesByKey } from '../../timetable/indexLists';
+import { NO_INDEX } from '../../timetable/noIndex';
+import {
+  DEFAULT_TRANSFER,
+  FORBIDDEN_TRANSFER,
+} from '../../timetable/Transfers';
 import type {
   TransferRule,
   TransferRuleSide,

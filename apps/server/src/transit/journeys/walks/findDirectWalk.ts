@@ -1,6 +1,6 @@
 import { getDistanceBetween } from '@taktline/core';
-import type { Endpoint } from './Endpoint';
-import type { JourneyContext } from './JourneyContext';
+import type { Endpoint } from '../Endpoint';
+import type { JourneyContext } from '../JourneyContext';
 import {
   findWalkPath,
   getEndpointCoordinates,

@@ -1,8 +1,9 @@
-import { getIndexList } from '../timetable/indexLists';
-import { NO_INDEX } from '../timetable/sharedArrays';
-import { findIdIndex } from '../timetable/stringTable';
-import type { Timetable } from '../timetable/Timetable';
-import type { FeedContext } from './FeedContext';
+import { getOrCreate } from '../../grouping';
+import { getIndexList } from '../../timetable/indexLists';
+import { NO_INDEX } from '../../timetable/noIndex';
+import { findIdIndex } from '../../timetable/stringTable';
+import type { Timetable } from '../../timetable/Timetable';
+import type { FeedContext } from '../FeedContext';
 
 function searchPlatformIndex(
   { stations, stops }: Timetable,
@@ -22,10 +23,7 @@ export function findPlatformIndex(
   { timetable, platformIndexesById }: FeedContext,
   stopId = '',
 ): number {
-  let platformIndex = platformIndexesById.get(stopId);
-  if (platformIndex === undefined) {
-    platformIndex = searchPlatformIndex(timetable, stopId);
-    platformIndexesById.set(stopId, platformIndex);
-  }
-  return platformIndex;
+  return getOrCreate(platformIndexesById, stopId, () =>
+    searchPlatformIndex(timetable, stopId),
+  );
 }

@@ -1,14 +1,14 @@
-import { indexOverlayDepartures } from '../departures/listOverlayEvents';
-import { createRealtimeOverlay } from '../timetable/createRealtimeOverlay';
-import type { TripInstance } from '../timetable/TripInstance';
-import { StopRelationship, TripRelationship } from './decodeFeedMessage';
-import { isStale, type FeedContext } from './FeedContext';
-import type { FeedEntity, TripUpdate } from './feedTypes';
-import { getInstanceKey } from './getInstanceKey';
+import { indexOverlayDepartures } from '../../departures/listOverlayEvents';
+import { createRealtimeOverlay } from '../../timetable/createRealtimeOverlay';
+import type { TripInstance } from '../../timetable/TripInstance';
+import { StopRelationship, TripRelationship } from '../decodeFeedMessage';
+import { isStale, type FeedContext } from '../FeedContext';
+import type { FeedEntity, TripUpdate } from '../feedTypes';
+import { getInstanceKey } from '../getInstanceKey';
+import type { CompiledTripUpdates } from '../RealtimeState';
 import { countMatch } from './MatchCounts';
 import { matchStopTimeUpdates } from './matchStopTimeUpdates';
 import { propagateDelays } from './propagateDelays';
-import type { CompiledTripUpdates } from './RealtimeState';
 import { resolveUpdatedTrip } from './resolveUpdatedTrip';
 
 /** `pickup_type` and `drop_off_type`. */

@@ -1,6 +1,6 @@
-import { HOUR_SECONDS } from '../timetable/serviceDays';
-import type { TripStopTime } from '../timetable/TripInstance';
-import type { StopTimeEvent, StopTimeUpdate } from './feedTypes';
+import { HOUR_SECONDS } from '../../timetable/serviceDays';
+import type { TripStopTime } from '../../timetable/TripInstance';
+import type { StopTimeEvent, StopTimeUpdate } from '../feedTypes';
 
 const MIN_DELAY_SECONDS = -HOUR_SECONDS;
 const MAX_DELAY_SECONDS = 12 * HOUR_SECONDS;

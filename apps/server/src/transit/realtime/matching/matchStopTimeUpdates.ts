@@ -1,9 +1,9 @@
-import { NO_INDEX } from '../timetable/sharedArrays';
-import { findStationIndex } from '../timetable/stationRecords';
-import type { Timetable } from '../timetable/Timetable';
-import type { TripStopTime } from '../timetable/TripInstance';
-import type { FeedContext } from './FeedContext';
-import type { StopTimeUpdate } from './feedTypes';
+import { NO_INDEX } from '../../timetable/noIndex';
+import { findStationIndex } from '../../timetable/stationRecords';
+import type { Timetable } from '../../timetable/Timetable';
+import type { TripStopTime } from '../../timetable/TripInstance';
+import type { FeedContext } from '../FeedContext';
+import type { StopTimeUpdate } from '../feedTypes';
 import { findMinimum } from './findNearest';
 import { findPlatformIndex } from './findPlatformIndex';
 import { countMatch } from './MatchCounts';

@@ -1,4 +1,4 @@
-import type { TripInstance } from '../timetable/TripInstance';
+import type { TripInstance } from '../../timetable/TripInstance';
 
 /** Returns the first item with the lowest cost. `items` must not be empty. */
 export function findMinimum<Item>(

@@ -1,6 +1,6 @@
-import type { TripStopTime } from '../timetable/TripInstance';
-import { StopRelationship } from './decodeFeedMessage';
-import type { StopTimeUpdate } from './feedTypes';
+import type { TripStopTime } from '../../timetable/TripInstance';
+import { StopRelationship } from '../decodeFeedMessage';
+import type { StopTimeUpdate } from '../feedTypes';
 import { getDelaySeconds, isPlausibleDelay } from './stopTimeEvents';
 
 type PredictionKey = 'predictedArrival' | 'predictedDeparture';
@@ -13,15 +13,15 @@ export function propagateDelays(
 ): void {
   let derivedPredictions: [TripStopTime, PredictionKey][] = [];
 
-  /** A derived time gives way to a later stated one, so the feed's own times are never moved. */
+  /** A derived time is clamped to a later explicit one, so the feed's own times are never moved. */
   function setPrediction(
     stopTime: TripStopTime,
     key: PredictionKey,
     time: number,
-    isStated: boolean,
+    isExplicit: boolean,
   ): void {
     stopTime[key] = time;
-    if (!isStated) {
+    if (!isExplicit) {
       derivedPredictions.push([stopTime, key]);
       return;
     }
@@ -34,38 +34,44 @@ export function propagateDelays(
     derivedPredictions = [];
   }
 
-  let carriedDelay = isPlausibleDelay(tripDelaySeconds)
+  let propagatedDelaySeconds = isPlausibleDelay(tripDelaySeconds)
     ? tripDelaySeconds
     : undefined;
   stopTimes.forEach((stopTime, position) => {
     const update = updatesByPosition.get(position);
     if (update?.scheduleRelationship === StopRelationship.NO_DATA) {
-      carriedDelay = undefined;
+      propagatedDelaySeconds = undefined;
       return;
     }
     const { plannedArrival, plannedDeparture } = stopTime;
-    const statedArrivalDelay = getDelaySeconds(update?.arrival, plannedArrival);
-    const statedDepartureDelay = getDelaySeconds(
+    const explicitArrivalDelaySeconds = getDelaySeconds(
+      update?.arrival,
+      plannedArrival,
+    );
+    const explicitDepartureDelaySeconds = getDelaySeconds(
       update?.departure,
       plannedDeparture,
     );
-    const arrivalDelay =
-      statedArrivalDelay ?? statedDepartureDelay ?? carriedDelay;
-    if (arrivalDelay === undefined || stopTime.isSkipped) {
+    const arrivalDelaySeconds =
+      explicitArrivalDelaySeconds ??
+      explicitDepartureDelaySeconds ??
+      propagatedDelaySeconds;
+    if (arrivalDelaySeconds === undefined || stopTime.isSkipped) {
       return;
     }
-    carriedDelay = statedDepartureDelay ?? arrivalDelay;
+    propagatedDelaySeconds =
+      explicitDepartureDelaySeconds ?? arrivalDelaySeconds;
     setPrediction(
       stopTime,
       'predictedArrival',
-      plannedArrival + arrivalDelay,
-      statedArrivalDelay !== undefined,
+      plannedArrival + arrivalDelaySeconds,
+      explicitArrivalDelaySeconds !== undefined,
     );
     setPrediction(
       stopTime,
       'predictedDeparture',
-      plannedDeparture + carriedDelay,
-      statedDepartureDelay !== undefined,
+      plannedDeparture + propagatedDelaySeconds,
+      explicitDepartureDelaySeconds !== undefined,
     );
   });
 }

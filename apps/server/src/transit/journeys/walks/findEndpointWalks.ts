@@ -1,12 +1,13 @@
 import { getDistanceBetween, type Coordinates } from '@taktline/core';
-import { getPoint } from '../geometry/PointArrays';
-import { getWalkSeconds } from '../routing/RoutingOptions';
-import type { StopWalk } from '../routing/search/SearchSpace';
-import { TransferRules } from '../routing/TransferRules';
-import { DETOUR_FACTOR, type WalkEndpoint } from '../streets/createWalkLocator';
-import { getIndexList } from '../timetable/indexLists';
-import { NO_WALK } from '../timetable/Transfers';
-import type { JourneyContext } from './JourneyContext';
+import { getPoint } from '../../geometry/PointArrays';
+import { getWalkSeconds } from '../../routing/RoutingOptions';
+import type { StopWalk } from '../../routing/search/SearchSpace';
+import { TransferRules } from '../../routing/TransferRules';
+import type { WalkEndpoint } from '../../streets/createWalkLocator';
+import { DETOUR_FACTOR } from '../../streets/estimateWalkMeters';
+import { getIndexList } from '../../timetable/indexLists';
+import { NO_WALK } from '../../timetable/Transfers';
+import type { JourneyContext } from '../JourneyContext';
 
 const MAX_ACCESS_SECONDS = 15 * 60;
 const NEARBY_STOP_METERS = 500;

@@ -11,7 +11,7 @@ import {
 
 const fixture = setUpTicketing();
 
-async function placeOrder(cart, outcome) {
+async function checkOutCart(cart, outcome) {
   const rider = await fixture.signInRider();
   const { order, tickets } = await rider.buyTickets(cart, outcome);
   const payment = fixture.server.paypal.ledger.get(order.paymentId);
@@ -25,7 +25,7 @@ function addPendingCapture(payment) {
 }
 
 test('a pending capture of a failed order is polled until it completes, and is then refunded', async () => {
-  const { payment } = await placeOrder(SINGLE_CART, 'refused');
+  const { payment } = await checkOutCart(SINGLE_CART, 'refused');
   const capture = addPendingCapture(payment);
   await fixture.runJobsAfterMinutes(20);
   capture.status = 'COMPLETED';
@@ -34,7 +34,7 @@ test('a pending capture of a failed order is polled until it completes, and is t
 });
 
 test('a pending capture that appears after a rejection prevents cancellation', async () => {
-  const { rider, order, payment } = await placeOrder(
+  const { rider, order, payment } = await checkOutCart(
     SINGLE_CART,
     'action_required',
   );
@@ -53,7 +53,8 @@ test('a pending capture that appears after a rejection prevents cancellation', a
 test.each(['REFUNDED', 'REVERSED'])(
   'when PayPal no longer has the order, a %s remainder revokes the last ticket once',
   async eventType => {
-    const { rider, order, tickets, payment } = await placeOrder(UPCOMING_CART);
+    const { rider, order, tickets, payment } =
+      await checkOutCart(UPCOMING_CART);
     payment.isArchived = true;
     await rider.sendRequest('POST', `/tickets/${tickets[0].id}/refund`);
     await fixture.deliverWebhook(order);
