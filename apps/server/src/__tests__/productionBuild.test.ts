@@ -88,12 +88,14 @@ test('without PostgreSQL the server prints one line with the remedy', async () =
   });
 });
 
-test('the server plans a journey and keeps metrics off the public port', async () => {
+test('the server reports readiness, plans a journey and keeps metrics off the public port', async () => {
   const { fetchMetrics, fetchPath } = await startServer();
   const response = await fetchPath(JOURNEY_PATH);
   expect((await response.json()).journeys[0].legs).toMatchObject([
     { tripId: 'T1-1' },
   ]);
+  expect((await fetchPath('/health')).status).toBe(200);
+  expect((await fetchPath('/ready')).status).toBe(200);
   expect((await fetchPath('/metrics')).status).toBe(404);
   expect(await fetchMetrics()).toContain('route="/journeys",status="200"');
 });

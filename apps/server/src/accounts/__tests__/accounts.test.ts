@@ -17,6 +17,13 @@ const verifyCode = (rider, code, email = rider.email) =>
 const requestCode = (rider, headers = {}) =>
   rider.sendRequest('POST', '/auth/request', { email: rider.email }, headers);
 
+function sendWrongCodes(rider, code, attemptCount) {
+  const wrongCode = code === '000000' ? '000001' : '000000';
+  return Promise.all(
+    Array.from({ length: attemptCount }, () => verifyCode(rider, wrongCode)),
+  );
+}
+
 test('a pasted address and code sign in, and neither is logged or stored as a secret in clear', async () => {
   const { context, logLines } = fixture.server;
   const rider = createRiderClient(fixture.server, "o'neill+bus@example.org");
@@ -61,10 +68,7 @@ test.each([
   async (attemptCount, status) => {
     const rider = createRiderClient(fixture.server);
     const code = await rider.requestSignInCode();
-    const wrongCode = code === '000000' ? '000001' : '000000';
-    await Promise.all(
-      Array.from({ length: attemptCount }, () => verifyCode(rider, wrongCode)),
-    );
+    await sendWrongCodes(rider, code, attemptCount);
     expect((await verifyCode(rider, code)).status).toBe(status);
   },
 );
@@ -77,6 +81,25 @@ test('a code is valid for its address only, and for 10 minutes', async () => {
   );
   fixture.advanceMinutes(10);
   expect(await verifyCode(rider, code)).toMatchObject(CODE_INVALID);
+});
+
+test('a new code replaces the previous one and has its own attempts', async () => {
+  const rider = createRiderClient(fixture.server);
+  const previousCode = await rider.requestSignInCode();
+  await sendWrongCodes(rider, previousCode, 4);
+  const code = await rider.requestSignInCode();
+
+  expect(await verifyCode(rider, previousCode)).toMatchObject(CODE_INVALID);
+  expect((await verifyCode(rider, code)).status).toBe(200);
+});
+
+test('a code that SMTP did not accept is deleted, so an outage allows no further guesses', async () => {
+  const { context, mail } = fixture.server;
+  const codeCount = await context.models.SignInCode.count();
+  mail.setAvailability(false);
+  await requestCode(createRiderClient(fixture.server));
+
+  expect(await context.models.SignInCode.count()).toBe(codeCount);
 });
 
 test('an address gets 5 codes in 15 minutes, and an SMTP outage uses up none', async () => {
