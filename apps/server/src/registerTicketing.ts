@@ -8,9 +8,11 @@ import { createOrderContext } from './orders/createOrderContext';
 import { createTicketingJobs } from './orders/createTicketingJobs';
 import type { OrderContext } from './orders/OrderContext';
 import { registerOrderMetrics } from './orders/registerOrderMetrics';
+import { registerAccountDeletionRoute } from './orders/routes/registerAccountDeletionRoute';
 import { registerCheckoutRoute } from './orders/routes/registerCheckoutRoute';
 import { registerOrderRoutes } from './orders/routes/registerOrderRoutes';
 import { registerRedirectRoutes } from './orders/routes/registerRedirectRoutes';
+import { registerRefundRoute } from './orders/routes/registerRefundRoute';
 import { registerWebhookRoute } from './orders/routes/registerWebhookRoute';
 import type { ServerContext } from './ServerContext';
 import { registerShopRoutes } from './shop/registerShopRoutes';
@@ -34,6 +36,8 @@ export function registerTicketingRoutes(
     registerProfileRoutes(scope, context);
     registerCheckoutRoute(scope, context);
     registerOrderRoutes(scope, context);
+    registerRefundRoute(scope, context);
+    registerAccountDeletionRoute(scope, context);
     registerTicketRoutes(scope, context);
   });
 }
