@@ -149,7 +149,7 @@ test('a pending payment survives a restart and is announced when it is confirmed
   await expect(getButton(page, 'Cart')).toBeVisible();
 });
 
-test('Buy anyway supersedes a pending payment, whose refund is then reported', async ({
+test('"Buy anyway" supersedes a pending payment, whose refund is then reported', async ({
   backend,
   page,
   phone,

@@ -39,7 +39,7 @@ test('acceptance check 3: with location denied, Departures shows a stop search p
   await expect(page.getByText('Next departure · Tomorrow')).toBeVisible();
 });
 
-test('the nearest stop lists 20 live departures that filter by line and open their trip', async ({
+test('the nearest stop lists 20 departures that show realtime changes, filter by line and open their trip', async ({
   backend,
   page,
   phone,

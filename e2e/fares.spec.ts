@@ -68,7 +68,7 @@ test('a ticket is planned, bought in 4 taps and shown by roles and labels alone,
   await expect(getButton(page, /Your ticket/)).toHaveCount(0);
 });
 
-test('a connection says how long before its arrival the ticket ends', async ({
+test('a journey shows how long before its arrival the ticket ends', async ({
   backend,
   page,
   phone,

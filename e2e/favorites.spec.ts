@@ -68,7 +68,7 @@ test('acceptance check 1: without an account, Favorites starts empty with hints 
   });
 });
 
-test('stations are reordered, renamed, swiped away, restored and offered in Place search', async ({
+test('stations are reordered, renamed, deleted by a swipe, restored and offered in Place search', async ({
   page,
   phone,
 }) => {
@@ -115,7 +115,7 @@ test('stations are reordered, renamed, swiped away, restored and offered in Plac
   await expect(getButton(page, /^To\b/)).toContainText('Harbor');
 });
 
-test('a starred connection refuses a duplicate, shows its next departure and runs again from the new position', async ({
+test('a favorite journey rejects a duplicate, shows its next departure and runs again from the new position', async ({
   backend,
   page,
   phone,

@@ -44,7 +44,7 @@ test('a tap on a stop opens its departures and station plan, and a long press pl
   await expect(getButton(page, /^To\b.*Point on the map/)).toBeVisible();
 });
 
-test("a connection shows its route, the platforms of its transfer and a trip's vehicle on a map", async ({
+test("a journey shows its route, the platforms of its transfer and a trip's vehicle on a map", async ({
   page,
   phone,
   backend,

@@ -61,7 +61,7 @@ test('an upcoming ticket is refunded at its share, and a refund on a second devi
     .toMatchObject([{ amountCents: 329 }, { amountCents: 329 }]);
 });
 
-test('Buy again repeats an order from the history and a ticket from its view, and a voucher above the total needs no payment page', async ({
+test('"Buy again" repeats an order from the history and a ticket from its view, and a voucher above the total needs no payment page', async ({
   backend,
   page,
   phone,

@@ -2,7 +2,7 @@ import { expectAccessible } from './support/expectAccessible';
 import { expect, test } from './support/fixtures';
 import { getButton, getHeading, getVisibleText } from './support/locators';
 import {
-  choosePlace,
+  selectPlace,
   closeSheet,
   getJourneyCards,
   submitSearch,
@@ -21,7 +21,7 @@ test('acceptance check 2: with location allowed, a search from "Current location
 }) => {
   await phone.launchApp({ locationPermission: 'granted' });
   await expect(getButton(page, 'From: Current location')).toBeVisible();
-  await choosePlace(page, 'To', 'Hospital Gate');
+  await selectPlace(page, 'To', 'Hospital Gate');
   await expectAccessible(page);
   await submitSearch(page);
   const cards = getJourneyCards(page);
@@ -62,7 +62,7 @@ test('with location denied, typed places, recents and an arrival time plan a jou
     { type: 'openSettings' },
   ]);
 
-  await choosePlace(page, 'From', 'University Hospital', 'univrsity hosp');
+  await selectPlace(page, 'From', 'University Hospital', 'univrsity hosp');
   await getButton(page, /^To: /).click();
   await expectAccessible(page);
   await getButton(page, /^University Hospital, /).click();
@@ -70,7 +70,7 @@ test('with location denied, typed places, recents and an arrival time plan a jou
     'Start and destination are the same',
   );
 
-  await choosePlace(page, 'To', 'Mill Street 12');
+  await selectPlace(page, 'To', 'Mill Street 12');
   await getButton(page, 'Swap start and destination').click();
   await page.getByRole('radio', { name: 'Arrive' }).click();
   await getButton(page, /^Time: /).click();
@@ -98,12 +98,12 @@ test('with location denied, typed places, recents and an arrival time plan a jou
   ).toBeVisible();
 });
 
-test('the time picker offers the last connection of the service day', async ({
+test('the time picker offers the last journey of the service day', async ({
   page,
   phone,
 }) => {
   await phone.launchApp({ locationPermission: 'undetermined' });
-  await choosePlace(page, 'To', 'Marlow');
+  await selectPlace(page, 'To', 'Marlow');
   await getButton(page, 'Time: Now').click();
   await page.getByRole('switch', { name: 'Last connection' }).click();
   await closeSheet(page);
@@ -128,7 +128,7 @@ test('routing options change the results and survive a restart', async ({
   phone,
 }) => {
   await phone.launchApp({ link: 'taktline://search?from=stop:old-town' });
-  await choosePlace(page, 'To', 'Hospital Gate');
+  await selectPlace(page, 'To', 'Hospital Gate');
   await page.getByRole('checkbox', { name: 'Suburban' }).click();
   await getButton(page, 'Options').click();
   for (const name of ['Slow', '5 minutes', 'Direct']) {
@@ -165,7 +165,7 @@ test('routing options change the results and survive a restart', async ({
   await expect(getJourneyCards(page).first()).toContainText('1 change');
 });
 
-test('a shared connection opens from its link on another phone', async ({
+test('a shared journey opens from its link on another phone', async ({
   page,
   phone,
 }) => {
@@ -197,7 +197,7 @@ test('a shared connection opens from its link on another phone', async ({
   await expect(getButton(page, 'Try again')).toBeHidden();
 });
 
-test("a connection shared from the current location links to its first stop, not to the rider's position", async ({
+test("a journey shared from the current location links to its first stop, not to the rider's position", async ({
   backend,
   page,
   phone,

@@ -65,7 +65,7 @@ test('results and detail show realtime changes while visible and on foreground',
   ).toBeVisible();
 });
 
-test('a followed journey has reminders that move with delays, works offline after a restart, and offers alternatives', async ({
+test('a tracked journey has reminders that move with delays, works offline after a restart, and offers alternatives', async ({
   backend,
   page,
   phone,

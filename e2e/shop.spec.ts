@@ -78,7 +78,7 @@ test('acceptance check 6: a redeemed voucher shows "Code not valid" and keeps th
   await expect(getButton(page, 'Pay · €4.50')).toBeDisabled();
 });
 
-test('after midnight the Shop and the cart say how little of the day is left and offer the coming day, and a double tap adds one ticket', async ({
+test('after midnight the Shop and the cart show the remaining validity of a day ticket and offer the next service day, and a double tap adds one ticket', async ({
   backend,
   page,
   phone,
@@ -86,18 +86,18 @@ test('after midnight the Shop and the cart say how little of the day is left and
   await backend.callFakes('/clock', { time: '2027-01-08T01:10:00+01:00' });
   await phone.launchApp({ link: 'taktline://product/day-1-adult' });
   const warning = getButton(page, /^Only 1 h \d+ min left.*coming day/);
-  const comingDay = getVisibleText(
+  const nextServiceDayText = getVisibleText(
     page,
     'Valid from today, 03:00 until tomorrow, 03:00',
   );
   await warning.click();
-  await expect(comingDay).toBeVisible();
+  await expect(nextServiceDayText).toBeVisible();
 
   await getRadio(page, 'Now').click();
   await expect(warning).toBeVisible();
   await getButton(page, /^Buy now/).dblclick();
   await expect(page.getByRole('dialog')).toBeHidden();
   await warning.click();
-  await expect(comingDay).toBeVisible();
+  await expect(nextServiceDayText).toBeVisible();
   await expect(getGroup(page, 'Total: €6.58')).toBeVisible();
 });

@@ -7,7 +7,7 @@ import {
 import { STORAGE_PREFIXES } from './storagePrefixes';
 
 const REGION_KEY = 'region';
-const PREFIX = STORAGE_PREFIXES.phoneState;
+const PHONE_STATE_PREFIX = STORAGE_PREFIXES.phoneState;
 
 /**
  * A phone store that the preview page and the app's iframe share through
@@ -22,9 +22,12 @@ export function createSharedPhoneStore(region: Region): PhoneStore {
 
   const store = createPhoneStore(region);
   function readField(key: string | null): void {
-    const json = key?.startsWith(PREFIX) && localStorage.getItem(key);
+    const json =
+      key?.startsWith(PHONE_STATE_PREFIX) && localStorage.getItem(key);
     if (key && json) {
-      store.setState({ [key.slice(PREFIX.length)]: JSON.parse(json) });
+      store.setState({
+        [key.slice(PHONE_STATE_PREFIX.length)]: JSON.parse(json),
+      });
     }
   }
   Object.keys(localStorage).forEach(readField);
@@ -33,7 +36,10 @@ export function createSharedPhoneStore(region: Region): PhoneStore {
   store.subscribe((state, previousState) => {
     for (const field of Object.keys(state) as (keyof PhoneState)[]) {
       if (state[field] !== previousState[field]) {
-        localStorage.setItem(PREFIX + field, JSON.stringify(state[field]));
+        localStorage.setItem(
+          PHONE_STATE_PREFIX + field,
+          JSON.stringify(state[field]),
+        );
       }
     }
   });

@@ -3,7 +3,7 @@ import { getButton } from './locators';
 
 export const getJourneyCards = (page: Page) => getButton(page, /^Departs /);
 
-export async function choosePlace(
+export async function selectPlace(
   page: Page,
   field: 'From' | 'To',
   name: string,

@@ -10,7 +10,7 @@ import { renderOnPhone } from './renderOnPhone';
 
 const SOURCE_DIRECTORY = join(__dirname, '../src');
 /** An untranslated key, an unfilled placeholder or a failed computation. */
-const DEFECTIVE_TEXT = new RegExp(
+const INVALID_TEXT_PATTERN = new RegExp(
   `^(${Object.keys(englishTexts).join('|')})\\.[\\w.]+$|{{|\\bundefined\\b|\\bNaN\\b`,
 );
 
@@ -32,7 +32,9 @@ describe.each(storyPaths)('%s', storyPath => {
       </StoryProviders>,
     );
     expect(
-      screen.queryAllByText(DEFECTIVE_TEXT).map(text => text.props.children),
+      screen
+        .queryAllByText(INVALID_TEXT_PATTERN)
+        .map(text => text.props.children),
     ).toEqual([]);
   });
 });

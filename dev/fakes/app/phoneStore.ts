@@ -4,7 +4,7 @@ import type { PermissionStatus } from '../../../apps/mobile/src/platform/deviceS
 import type { LocalNotification } from '../../../apps/mobile/src/platform/notificationService';
 import type { WidgetEntry } from '../../../apps/mobile/src/platform/widgetService';
 
-/** What the rider sets outside the app. */
+/** System settings and sensor values. */
 interface PhoneSettings {
   /** Null when the phone gets no fix. */
   position: Coordinates | null;
@@ -28,7 +28,7 @@ export interface SystemRequest {
   value: string;
 }
 
-/** What the app hands to the operating system. */
+/** The effects of the app's calls to the operating system. */
 interface PhoneOutputs {
   /** Delivered and scheduled. */
   notifications: LocalNotification[];

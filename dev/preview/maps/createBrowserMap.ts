@@ -13,7 +13,7 @@ import {
   type MapViewProps,
 } from '../../../apps/mobile/src/platform/mapServices';
 
-const HIT_RADIUS = 22;
+const HIT_RADIUS_PIXELS = 22;
 const LONG_PRESS_MS = 500;
 
 setWorkerUrl(workerUrl);
@@ -47,8 +47,8 @@ function handlePresses(map: MapLibreMap, getProps: () => MapViewProps): void {
     for (const { layers, onPress } of isLongPress ? [] : getProps().overlays) {
       const features = map.queryRenderedFeatures(
         [
-          [x - HIT_RADIUS, y - HIT_RADIUS],
-          [x + HIT_RADIUS, y + HIT_RADIUS],
+          [x - HIT_RADIUS_PIXELS, y - HIT_RADIUS_PIXELS],
+          [x + HIT_RADIUS_PIXELS, y + HIT_RADIUS_PIXELS],
         ],
         { layers: layers.map(({ id }) => id) },
       );

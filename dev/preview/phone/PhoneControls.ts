@@ -1,6 +1,6 @@
 import type { PhoneState } from '../../fakes/app/phoneStore';
 
-/** What the operating system does to a running app. The preview page and browser tests call it. */
+/** The operating system's events for a running app. The preview page and browser tests call it. */
 export interface PhoneControls {
   getState(): PhoneState;
   openLink(url: string): void;

@@ -54,7 +54,7 @@ export interface TripReference {
 }
 
 export function createTransitApi(client: ApiClient) {
-  const get = <Output>(
+  const getResource = <Output>(
     schema: v.GenericSchema<unknown, Output>,
     url: string,
     params?: object,
@@ -62,14 +62,16 @@ export function createTransitApi(client: ApiClient) {
   ) => client.request(schema, { url, params, signal });
 
   return {
-    getRegion: () => get(RegionSchema, '/region'),
+    getRegion: () => getResource(RegionSchema, '/region'),
     findPlaces: async (parameters: PlaceParameters, signal?: AbortSignal) =>
-      (await get(PlacesResponseSchema, '/places', parameters, signal)).places,
+      (await getResource(PlacesResponseSchema, '/places', parameters, signal))
+        .places,
     findNearestStops: async ({ lat, lon }: Coordinates, signal?: AbortSignal) =>
-      (await get(StopsResponseSchema, '/stops', { lat, lon }, signal)).stops,
+      (await getResource(StopsResponseSchema, '/stops', { lat, lon }, signal))
+        .stops,
     findStopsInBounds: async (bounds: Bounds, signal?: AbortSignal) =>
       (
-        await get(
+        await getResource(
           StopsResponseSchema,
           '/stops',
           { bbox: bounds.join() },
@@ -77,11 +79,15 @@ export function createTransitApi(client: ApiClient) {
         )
       ).stops,
     getStop: async (stopId: string) =>
-      (await get(StopResponseSchema, `/stops/${encodeURIComponent(stopId)}`))
-        .stop,
+      (
+        await getResource(
+          StopResponseSchema,
+          `/stops/${encodeURIComponent(stopId)}`,
+        )
+      ).stop,
     getStationPlan: async (stopId: string) =>
       (
-        await get(
+        await getResource(
           StationPlanResponseSchema,
           `/stops/${encodeURIComponent(stopId)}/plan`,
         )
@@ -90,7 +96,7 @@ export function createTransitApi(client: ApiClient) {
       { modes, ...parameters }: JourneyParameters,
       signal?: AbortSignal,
     ) =>
-      get(
+      getResource(
         JourneysResponseSchema,
         '/journeys',
         { ...parameters, modes: modes?.join() },
@@ -98,14 +104,14 @@ export function createTransitApi(client: ApiClient) {
       ),
     getJourney: async (journeyId: string, parameters?: { trim: string }) =>
       (
-        await get(
+        await getResource(
           JourneyResponseSchema,
           `/journeys/${encodeURIComponent(journeyId)}`,
           parameters,
         )
       ).journey,
     getDepartures: (parameters: DepartureParameters, signal?: AbortSignal) =>
-      get(DeparturesResponseSchema, '/departures', parameters, signal),
+      getResource(DeparturesResponseSchema, '/departures', parameters, signal),
     getTrip: async ({
       tripId,
       serviceDate,
@@ -113,13 +119,18 @@ export function createTransitApi(client: ApiClient) {
       plannedDeparture,
     }: TripReference) =>
       (
-        await get(TripResponseSchema, `/trips/${encodeURIComponent(tripId)}`, {
-          serviceDate,
-          stop: fromStopId,
-          planned: plannedDeparture,
-        })
+        await getResource(
+          TripResponseSchema,
+          `/trips/${encodeURIComponent(tripId)}`,
+          {
+            serviceDate,
+            stop: fromStopId,
+            planned: plannedDeparture,
+          },
+        )
       ).trip,
-    getAlerts: async () => (await get(AlertsResponseSchema, '/alerts')).alerts,
+    getAlerts: async () =>
+      (await getResource(AlertsResponseSchema, '/alerts')).alerts,
   };
 }
 

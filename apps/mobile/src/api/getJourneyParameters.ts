@@ -3,8 +3,8 @@ import type { TimeSelection } from '../utils/journeySearch';
 import { getEnabledModes, type RoutingOptions } from '../utils/routingOptions';
 import type { JourneyParameters } from './createTransitApi';
 
-/** Meters per second; `normal` is the server's default. */
-const WALK_SPEED_VALUES = { slow: 0.9, normal: undefined, fast: 1.6 };
+/** `normal` is the server's default. */
+const WALK_METERS_PER_SECOND = { slow: 0.9, normal: undefined, fast: 1.6 };
 
 export type SearchParameters = Omit<
   JourneyParameters,
@@ -24,7 +24,7 @@ export function getJourneyParameters(
     lastConnection: time.type === 'last' || undefined,
     modes:
       modes.length > 0 && modes.length < regionModes.length ? modes : undefined,
-    walkSpeed: WALK_SPEED_VALUES[options.walkSpeed],
+    walkSpeed: WALK_METERS_PER_SECOND[options.walkSpeed],
     extraTransferSeconds: options.extraTransferMinutes * 60 || undefined,
     maxChanges: options.maxTransfers ?? undefined,
     stepFree: options.isStepFree || undefined,

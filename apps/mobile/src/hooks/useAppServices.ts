@@ -1,6 +1,6 @@
 import { createContext } from 'react';
 import type { AppServices } from '../services/createAppServices';
-import { useRequiredContext } from '../utils/useRequiredContext';
+import { useRequiredContext } from './useRequiredContext';
 
 export const AppServicesContext = createContext<AppServices | null>(null);
 

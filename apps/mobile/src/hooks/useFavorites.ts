@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { showToast } from '../components/modals';
 import {
-  getRefusalReason,
+  getRejectionReason,
   insertFavorite,
   MAX_FAVORITE_COUNT,
   removeFavorite,
@@ -17,7 +17,7 @@ export function useFavorites() {
   const store = useAppServices().stores.favorites;
 
   function addFavorite(favorite: Favorite) {
-    const reason = getRefusalReason(store.getState(), favorite);
+    const reason = getRejectionReason(store.getState(), favorite);
     if (reason) {
       showToast(
         t(`favorites.${favorite.kind}.${reason}`, {

@@ -1,6 +1,6 @@
 import type { Region } from '@taktline/core';
 import { createContext } from 'react';
-import { useRequiredContext } from '../utils/useRequiredContext';
+import { useRequiredContext } from './useRequiredContext';
 
 export const RegionContext = createContext<Region | null>(null);
 

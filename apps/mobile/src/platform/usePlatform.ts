@@ -1,5 +1,5 @@
 import { createContext } from 'react';
-import { useRequiredContext } from '../utils/useRequiredContext';
+import { useRequiredContext } from '../hooks/useRequiredContext';
 import type { PlatformServices } from './PlatformServices';
 
 export const PlatformContext = createContext<PlatformServices | null>(null);

@@ -6,7 +6,7 @@ import type {
 } from '../platform/deviceServices';
 import { createPersistedStore } from '../store/createPersistedStore';
 
-/** Bounds both the write rate and the time that a restart can forget. */
+/** Bounds both the write rate and the progress of `latestTimeMs` that a restart loses. */
 const WRITE_INTERVAL_MS = 5 * SECOND_MS;
 /** Smaller offset changes are network latency. */
 const MIN_OFFSET_JUMP_MS = 2 * SECOND_MS;
@@ -14,7 +14,7 @@ const ROLLBACK_TOLERANCE_MS = MINUTE_MS;
 
 /**
  * Estimates the server's time from the device clock. Between server responses
- * it never decreases, so setting the device clock back revives no ticket.
+ * it never decreases, so setting the device clock back makes no expired ticket valid.
  */
 export function createServerClock(
   storage: KeyValueStorage,
@@ -47,8 +47,8 @@ export function createServerClock(
   return {
     hydrate: store.hydrate,
     getTimeMs,
-    /** True while the device clock is behind a time that it has already shown. */
-    isDoubtful: () => getTimeMs() - estimateTimeMs() > ROLLBACK_TOLERANCE_MS,
+    /** True while the device clock is more than `ROLLBACK_TOLERANCE_MS` behind `latestTimeMs`. */
+    isRolledBack: () => getTimeMs() - estimateTimeMs() > ROLLBACK_TOLERANCE_MS,
     recordServerTime(serverTimeMs: number) {
       const offsetMs = serverTimeMs - device.getTimeMs();
       latestTimeMs = serverTimeMs;

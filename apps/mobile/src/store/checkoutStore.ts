@@ -20,7 +20,7 @@ const StoredCheckoutSchema = v.object({
 });
 type StoredCheckout = v.InferOutput<typeof StoredCheckoutSchema>;
 
-/** What the server makes of an order when it accepts the order that supersedes it. */
+/** The fields that the server sets on an order when it accepts the order that supersedes it. */
 const SUPERSEDED_FIELDS = {
   status: 'cancelled',
   failureReason: 'superseded',
@@ -37,7 +37,7 @@ export function createCheckoutStore(secureStorage: KeyValueStorage) {
   });
 }
 
-function isAttemptOver(
+function isAttemptFinished(
   { orderId, supersededOrderId }: CheckoutAttempt,
   { id, status }: Order,
 ): boolean {
@@ -62,7 +62,7 @@ export function applyOrder(
         : other,
     );
   return {
-    attempt: attempt && isAttemptOver(attempt, order) ? null : attempt,
+    attempt: attempt && isAttemptFinished(attempt, order) ? null : attempt,
     trackedOrders:
       isOutcomeOpen(order) || findAutomaticRefund(order)
         ? [...otherOrders, order]

@@ -3,12 +3,12 @@ import type { Favorite, FavoriteKind, Favorites } from './favoritesStore';
 
 export const MAX_FAVORITE_COUNT = 50;
 
-export function findFavoriteConnection(
+export function findFavoriteJourney(
   favorites: Favorites,
   from: JourneyEndpoint,
   to: JourneyEndpoint,
 ) {
-  return favorites.connections.find(
+  return favorites.journeys.find(
     ({ fromPlace, toPlace }) =>
       getEndpointKey(fromPlace) === getEndpointKey(from) &&
       getEndpointKey(toPlace) === getEndpointKey(to),
@@ -23,10 +23,10 @@ export function findFavoriteStation(
 }
 
 /** Why `favorite` cannot be added; null when it can. */
-export function getRefusalReason(favorites: Favorites, favorite: Favorite) {
+export function getRejectionReason(favorites: Favorites, favorite: Favorite) {
   const duplicate =
-    favorite.kind === 'connections'
-      ? findFavoriteConnection(favorites, favorite.fromPlace, favorite.toPlace)
+    favorite.kind === 'journeys'
+      ? findFavoriteJourney(favorites, favorite.fromPlace, favorite.toPlace)
       : findFavoriteStation(favorites, favorite.stopId);
   if (duplicate) {
     return 'duplicate';
@@ -47,9 +47,9 @@ function replaceList(
   };
 }
 
-/** Inserts at `favorite.sortIndex`, so it also undoes a removal. A refused favorite changes nothing. */
+/** Inserts at `favorite.sortIndex`, so it also undoes a removal. A rejected favorite changes nothing. */
 export function insertFavorite(favorites: Favorites, favorite: Favorite) {
-  if (getRefusalReason(favorites, favorite)) {
+  if (getRejectionReason(favorites, favorite)) {
     return favorites;
   }
   const list = [...favorites[favorite.kind]];

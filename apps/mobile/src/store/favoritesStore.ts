@@ -19,9 +19,9 @@ const SHARED_ENTRIES = {
   servedLines: v.array(ServedLineSchema),
 };
 
-const FavoriteConnectionSchema = v.object({
+const FavoriteJourneySchema = v.object({
   ...SHARED_ENTRIES,
-  kind: v.literal('connections'),
+  kind: v.literal('journeys'),
   fromPlace: JourneyEndpointSchema,
   toPlace: JourneyEndpointSchema,
   createdAt: InstantSchema,
@@ -49,13 +49,13 @@ function createLenientListSchema<Item>(itemSchema: v.GenericSchema<Item>) {
 }
 
 const FavoritesSchema = v.object({
-  connections: createLenientListSchema(FavoriteConnectionSchema),
+  journeys: createLenientListSchema(FavoriteJourneySchema),
   stations: createLenientListSchema(FavoriteStationSchema),
 });
 
-export type FavoriteConnection = v.InferOutput<typeof FavoriteConnectionSchema>;
+export type FavoriteJourney = v.InferOutput<typeof FavoriteJourneySchema>;
 export type FavoriteStation = v.InferOutput<typeof FavoriteStationSchema>;
-export type Favorite = FavoriteConnection | FavoriteStation;
+export type Favorite = FavoriteJourney | FavoriteStation;
 export type FavoriteKind = Favorite['kind'];
 export type Favorites = v.InferOutput<typeof FavoritesSchema>;
 
@@ -65,7 +65,7 @@ export function createFavoritesStore(storage: KeyValueStorage) {
     key: 'favorites',
     version: 1,
     schema: FavoritesSchema,
-    initialState: { connections: [], stations: [] },
+    initialState: { journeys: [], stations: [] },
   });
 }
 

@@ -9,7 +9,7 @@ import type { KeyValueStorage } from '../platform/deviceServices';
 import { createPersistedStore } from './createPersistedStore';
 
 /** Bounds the size of the keychain item. */
-const MAX_ENDED_TICKETS = 50;
+const MAX_ENDED_TICKET_COUNT = 50;
 
 const StoredTicketsSchema = v.object({
   /** The account that owns the tickets. */
@@ -51,8 +51,10 @@ export function mergeTickets(
   }
   [...ticketsById.values()]
     .filter(ticket => Date.parse(ticket.validTo) < nowMs)
-    .sort((a, b) => Date.parse(b.validTo) - Date.parse(a.validTo))
-    .slice(MAX_ENDED_TICKETS)
+    .sort(
+      (first, second) => Date.parse(second.validTo) - Date.parse(first.validTo),
+    )
+    .slice(MAX_ENDED_TICKET_COUNT)
     .forEach(ticket => ticketsById.delete(ticket.id));
   const directionEntries = Object.entries({
     ...receivedDirections,

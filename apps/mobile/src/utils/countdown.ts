@@ -10,10 +10,10 @@ export interface Countdown {
   /** Null when the clock time is shown instead. */
   minutes: number | null;
   /** The time is a prediction and is not cached. */
-  isLive: boolean;
+  isRealtime: boolean;
 }
 
-/** `nowMs` is null for cached data, on which a countdown would claim knowledge that the app lacks. */
+/** `nowMs` is null for cached data, which is too old for a countdown. */
 export function getCountdown(
   planned: string,
   realtime: string | null,
@@ -29,7 +29,7 @@ export function getCountdown(
   return {
     time: getDepartureTime(planned, realtime),
     minutes: minutes <= MAX_COUNTDOWN_MINUTES ? minutes : null,
-    isLive: realtime !== null && nowMs !== null,
+    isRealtime: realtime !== null && nowMs !== null,
   };
 }
 

@@ -1,4 +1,4 @@
-/** How far a view can trust the data that it shows. */
+/** The freshness and error state of a query's data. */
 export interface DataStatus {
   /** Why the latest request failed or cannot start; null otherwise. */
   errorCode: string | null;

@@ -38,12 +38,12 @@ function createEventTime(
   };
 }
 
-/** Rounds down, so that a rider who is there at the displayed time catches the vehicle. */
+/** Rounds down, so that the displayed time is never after the exact departure. */
 export function getDepartureTime(planned: string, realtime: string | null) {
   return createEventTime(planned, realtime, Math.floor);
 }
 
-/** Rounds up, so that the displayed time never promises an earlier arrival. */
+/** Rounds up, so that the displayed time is never before the exact arrival. */
 export function getArrivalTime(planned: string, realtime: string | null) {
   return createEventTime(planned, realtime, Math.ceil);
 }

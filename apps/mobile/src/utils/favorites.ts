@@ -27,9 +27,9 @@ export function getFavoriteDetail(t: TFunction, favorite: Favorite) {
 
 export function affectsFavorites(
   alert: Alert,
-  { connections, stations }: Favorites,
+  { journeys, stations }: Favorites,
 ) {
-  return [...connections, ...stations].some(favorite =>
+  return [...journeys, ...stations].some(favorite =>
     affectsServedLines(alert, favorite.servedLines),
   );
 }

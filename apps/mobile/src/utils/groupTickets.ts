@@ -15,9 +15,10 @@ export function groupTickets(
     tickets
       .filter(ticket => getTicketState(ticket, nowMs) === state)
       .sort(
-        (a, b) =>
-          getSortKey(a) - getSortKey(b) ||
-          Number(a.passenger === 'child') - Number(b.passenger === 'child'),
+        (first, second) =>
+          getSortKey(first) - getSortKey(second) ||
+          Number(first.passenger === 'child') -
+            Number(second.passenger === 'child'),
       );
   return {
     valid: selectTickets('valid', ticket => Date.parse(ticket.validTo)),

@@ -10,7 +10,7 @@ import { getTransitLegs } from './transitLeg';
 export type NextDeparture = Line & Pick<Departure, 'planned' | 'realtime'>;
 
 /** A departure reads "now" for the rest of its minute. */
-const hasLeft = (instant: string, nowMs: number) =>
+const hasDeparted = (instant: string, nowMs: number) =>
   Math.floor(Date.parse(instant) / MINUTE_MS) < Math.floor(nowMs / MINUTE_MS);
 
 export function findStationDeparture(
@@ -19,19 +19,19 @@ export function findStationDeparture(
 ): NextDeparture | undefined {
   return (nextDeparture ? [nextDeparture] : departures).find(
     ({ cancelled, planned, realtime }) =>
-      !cancelled && !hasLeft(realtime ?? planned, nowMs),
+      !cancelled && !hasDeparted(realtime ?? planned, nowMs),
   );
 }
 
-/** The first vehicle of the first journey that runs and that the rider can still set out for. */
-export function findConnectionDeparture(
+/** The first transit leg of the first journey that has neither departed nor a cancelled leg. */
+export function findJourneyDeparture(
   journeys: Journey[],
   nowMs: number,
 ): NextDeparture | undefined {
   const [leg] = journeys
     .filter(
       ({ departPlanned, departRealtime, legs }) =>
-        !hasLeft(departRealtime ?? departPlanned, nowMs) &&
+        !hasDeparted(departRealtime ?? departPlanned, nowMs) &&
         !legs.some(({ cancelled }) => cancelled),
     )
     .flatMap(getTransitLegs);

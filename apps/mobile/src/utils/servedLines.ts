@@ -2,8 +2,8 @@ import type { Alert, Journey, Line } from '@taktline/core';
 import * as v from 'valibot';
 import { getTransitLegs } from './transitLeg';
 
-/** Bounds a connection from the current location, whose lines change with every search. */
-const MAX_CONNECTION_LINE_COUNT = 12;
+/** Bounds a favorite journey from the current location, whose lines change with every search. */
+const MAX_JOURNEY_LINE_COUNT = 12;
 
 /** A line that a favorite uses, with the stops at which it uses it. */
 export const ServedLineSchema = v.object({
@@ -17,7 +17,7 @@ export function listStationLines(stopId: string, lines: Line[]): ServedLine[] {
 }
 
 /** Puts the lines of `journeys` first and keeps earlier ones, since a search at night finds other lines than one by day. */
-export function mergeConnectionLines(
+export function mergeJourneyLines(
   knownLines: ServedLine[],
   journeys: Journey[],
 ): ServedLine[] {
@@ -32,7 +32,7 @@ export function mergeConnectionLines(
   return [
     ...Array.from(stopIdsByLine, ([lineId, stopIds]) => ({ lineId, stopIds })),
     ...knownLines.filter(({ lineId }) => !stopIdsByLine.has(lineId)),
-  ].slice(0, MAX_CONNECTION_LINE_COUNT);
+  ].slice(0, MAX_JOURNEY_LINE_COUNT);
 }
 
 export function affectsServedLines(alert: Alert, servedLines: ServedLine[]) {

@@ -14,7 +14,7 @@ type NamedProduct = { zones: number; passenger: Passenger } & (
 );
 
 export function createTicketLabels(t: TFunction, formatter: Formatter) {
-  const getName = (product: NamedProduct) =>
+  const getProductName = (product: NamedProduct) =>
     ('names' in product ? product.names : product.productNames)[
       formatter.language
     ];
@@ -26,7 +26,7 @@ export function createTicketLabels(t: TFunction, formatter: Formatter) {
 
   /** `Day ticket · 2 zones`, with ` · Child` for a child's ticket. */
   function describeProduct(product: NamedProduct) {
-    const title = `${getName(product)} · ${describeZones(product.zones)}`;
+    const title = `${getProductName(product)} · ${describeZones(product.zones)}`;
     return product.passenger === 'child'
       ? `${title} · ${t('fares.passengers.child')}`
       : title;
@@ -39,7 +39,7 @@ export function createTicketLabels(t: TFunction, formatter: Formatter) {
   }
 
   return {
-    getName,
+    getProductName,
     describeZones,
     describeProduct,
     formatDayAndTime,

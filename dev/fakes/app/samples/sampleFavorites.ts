@@ -1,6 +1,6 @@
 import type { Stop } from '@taktline/core';
 import type {
-  FavoriteConnection,
+  FavoriteJourney,
   FavoriteStation,
 } from '../../../../apps/mobile/src/store/favoritesStore';
 import type { JourneyEndpoint } from '../../../../apps/mobile/src/utils/journeyEndpoint';
@@ -8,14 +8,14 @@ import { listStationLines } from '../../../../apps/mobile/src/utils/servedLines'
 import { SAMPLE_LINES } from './sampleLines';
 import { getSampleInstant } from './sampleTime';
 
-export function createSampleConnection(
+export function createSampleFavoriteJourney(
   fromPlace: JourneyEndpoint,
   toPlace: JourneyEndpoint,
   sortIndex = 0,
-): FavoriteConnection {
+): FavoriteJourney {
   return {
-    kind: 'connections',
-    id: `connection-${sortIndex}`,
+    kind: 'journeys',
+    id: `journey-${sortIndex}`,
     label: '',
     fromPlace,
     toPlace,
@@ -26,7 +26,7 @@ export function createSampleConnection(
 }
 
 /** The station is served by tram T4. */
-export function createSampleStation(
+export function createSampleFavoriteStation(
   { id, name, lat, lon }: Stop,
   sortIndex = 0,
 ): FavoriteStation {

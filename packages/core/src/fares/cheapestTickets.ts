@@ -39,7 +39,7 @@ function sumPrices(
 }
 
 /** The first of equally priced alternatives wins. */
-function selectCheapest(
+function selectCheapestLines(
   alternatives: (TicketCombinationLine[] | null)[],
 ): TicketCombinationLine[] | null {
   return alternatives.reduce(
@@ -62,7 +62,7 @@ function findPassengerLines(
     scope: TicketCombinationLine['scope'],
     period: TravelPeriod,
   ) =>
-    selectCheapest(
+    selectCheapestLines(
       products.map(product => {
         const isSingle = product.kind === 'single';
         const offer = createTicketOffer(product, period, search);
@@ -79,7 +79,7 @@ function findPassengerLines(
     return outboundLines;
   }
   const returnLines = findLine('return', returnPeriod);
-  return selectCheapest([
+  return selectCheapestLines([
     findLine('both', { ...outboundPeriod, endMs: returnPeriod.endMs }),
     outboundLines && returnLines && [...outboundLines, ...returnLines],
   ]);

@@ -48,7 +48,10 @@ function findContinuousCoverage(
     return null;
   }
   const coveredUntilMs = [...tickets]
-    .sort((a, b) => Date.parse(a.validFrom) - Date.parse(b.validFrom))
+    .sort(
+      (first, second) =>
+        Date.parse(first.validFrom) - Date.parse(second.validFrom),
+    )
     .reduce(
       (untilMs, { validFrom, validTo }) =>
         Date.parse(validFrom) <= untilMs

@@ -34,22 +34,22 @@ export function getStartForPeriod(
   if (product.kind === 'single') {
     return null;
   }
-  const calculateFrom = (requestedStartMs: number) =>
+  const calculateValidityFrom = (requestedStartMs: number) =>
     calculateValidity(product, { ...purchaseTime, requestedStartMs });
   const { nowMs } = purchaseTime;
   if (
     period.startMs - nowMs <= IMMEDIATE_START_MS &&
-    calculateFrom(nowMs).validToMs >= period.endMs
+    calculateValidityFrom(nowMs).validToMs >= period.endMs
   ) {
     return null;
   }
-  const withLead = calculateFrom(
+  const validityWithLead = calculateValidityFrom(
     period.startMs - (period.startMs % MINUTE_MS) - START_LEAD_MS,
   );
   const { validFromMs } =
-    withLead.validToMs >= period.endMs
-      ? withLead
-      : calculateFrom(period.startMs);
+    validityWithLead.validToMs >= period.endMs
+      ? validityWithLead
+      : calculateValidityFrom(period.startMs);
   return validFromMs > nowMs ? validFromMs : null;
 }
 
@@ -61,13 +61,13 @@ export function createTicketOffer(
 ): TicketOffer | null {
   const requestedStartMs = getStartForPeriod(product, period, purchaseTime);
   const request = { ...purchaseTime, requestedStartMs };
-  const coversWhenBoughtAt = (nowMs: number) =>
+  const coversPeriodIfBoughtAt = (nowMs: number) =>
     calculateValidity(product, { ...request, nowMs }).validToMs >= period.endMs;
-  if (!coversWhenBoughtAt(Math.max(period.startMs, purchaseTime.nowMs))) {
+  if (!coversPeriodIfBoughtAt(Math.max(period.startMs, purchaseTime.nowMs))) {
     return null;
   }
   const isDeferred =
-    !coversWhenBoughtAt(purchaseTime.nowMs) ||
+    !coversPeriodIfBoughtAt(purchaseTime.nowMs) ||
     findValidityStartError(product, request) !== null;
   return { product, requestedStartMs, isDeferred };
 }

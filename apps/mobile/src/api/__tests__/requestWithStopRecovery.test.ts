@@ -1,5 +1,5 @@
 import { createFakeApp } from '../../../../../dev/fakes/app/createFakeApp';
-import { createSampleStation } from '../../../../../dev/fakes/app/samples/sampleFavorites';
+import { createSampleFavoriteStation } from '../../../../../dev/fakes/app/samples/sampleFavorites';
 import { SAMPLE_STOPS } from '../../../../../dev/fakes/app/samples/samplePlaces';
 import { ApiError } from '../ApiError';
 import { requestWithStopRecovery } from '../requestWithStopRecovery';
@@ -20,7 +20,7 @@ async function requestFavorite(stops) {
   });
   const { favorites } = services.stores;
   await favorites.updateState(() => ({
-    stations: [createSampleStation(SAMPLE_STOPS.central)],
+    stations: [createSampleFavoriteStation(SAMPLE_STOPS.central)],
   }));
   const result = await requestWithStopRecovery(
     services,

@@ -52,7 +52,7 @@ export function ConfirmedAction({
         isLoading={isRunning}
         error={errorCode && getErrorMessage(t, errorCode)}
         onConfirm={runAction}
-        // A sent request cannot be taken back.
+        // A running `onConfirm` cannot be cancelled.
         onCancel={() => setIsOpen(isRunning)}
       />
     </>

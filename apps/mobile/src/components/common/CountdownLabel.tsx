@@ -16,7 +16,7 @@ export function CountdownLabel({ countdown, size }: CountdownLabelProps) {
   const color = REALTIME_TEXT_COLORS[countdown.time.status];
   return (
     <Row gap="xs">
-      {countdown.isLive && (
+      {countdown.isRealtime && (
         <Icon icon={Radio} size={14} color={color} isActive />
       )}
       <Text size={size} weight="bold" color={color} isTabular>

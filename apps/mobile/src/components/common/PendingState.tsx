@@ -5,7 +5,7 @@ interface PendingStateProps {
   onRetry(): void;
 }
 
-/** Stands in for data that has not arrived: a skeleton, or the reason why it cannot load. */
+/** Renders a skeleton while `errorCode` is null, and otherwise the error state. */
 export function PendingState({ errorCode, onRetry }: PendingStateProps) {
   return errorCode === null ? (
     <Skeleton />

@@ -30,7 +30,7 @@ interface TimelineRowProps extends TimelineRailProps {
   point: TimelinePoint;
   /** Leaves the focus to the enclosing button, which TalkBack would otherwise read without a label. */
   isInsideButton?: boolean;
-  /** Describes the way to the next row, and sets the distance to it. */
+  /** The segment to the next row; its height sets the row spacing. */
   children?: ReactNode;
 }
 

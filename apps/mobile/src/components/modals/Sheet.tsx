@@ -20,8 +20,8 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRequiredContext } from '../../hooks/useRequiredContext';
 import { useStyles, useTheme, type Theme } from '../../theme';
-import { useRequiredContext } from '../../utils/useRequiredContext';
 import { IconButton, InputComponentContext, Row, Text } from '../ui';
 import { SheetRegistrationContext } from './SheetHost';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './sheetParts';

@@ -6,8 +6,8 @@ import { createDeepLink } from '../../utils/createDeepLink';
 import { groupTickets } from '../../utils/groupTickets';
 import { createTicketLabels } from '../../utils/ticketLabels';
 
-const MAX_TICKETS = 2;
-const MAX_PRODUCTS = 3;
+const MAX_TICKET_COUNT = 2;
+const MAX_PRODUCT_COUNT = 3;
 
 interface WidgetInput {
   tickets: readonly Ticket[];
@@ -29,7 +29,7 @@ function createTicketContent(
   return {
     kind: 'tickets',
     heading: t('widget.validTickets', { count: validTickets.length }),
-    items: validTickets.slice(0, MAX_TICKETS).map(ticket => ({
+    items: validTickets.slice(0, MAX_TICKET_COUNT).map(ticket => ({
       title: labels.describeProduct(ticket),
       subtitle: t('widget.until', {
         time: labels.formatDateAndTime(ticket.validTo),
@@ -47,8 +47,11 @@ function createProductContent({
   const labels = createTicketLabels(t, formatter);
   const topSellers = products
     .filter(product => product.topSellerRank !== null)
-    .sort((a, b) => Number(a.topSellerRank) - Number(b.topSellerRank))
-    .slice(0, MAX_PRODUCTS);
+    .sort(
+      (first, second) =>
+        Number(first.topSellerRank) - Number(second.topSellerRank),
+    )
+    .slice(0, MAX_PRODUCT_COUNT);
   return {
     kind: 'products',
     heading: t(
@@ -73,7 +76,7 @@ export function createWidgetTimeline(input: WidgetInput): WidgetEntry[] {
       Date.parse(ticket.validTo) + 1,
     ])
     .filter(timeMs => timeMs > serverTimeMs)
-    .sort((a, b) => a - b);
+    .sort((first, second) => first - second);
   return [serverTimeMs, ...new Set(changeTimesMs)].map(timeMs => {
     const { valid } = groupTickets(tickets, timeMs);
     return {

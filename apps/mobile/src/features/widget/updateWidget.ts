@@ -11,7 +11,7 @@ export async function updateWidget({
   queryClient,
   stores,
 }: AppServices) {
-  // An unreadable keychain must not take the tickets off the widget.
+  // An unreadable keychain must not remove the tickets from the widget.
   if (!(await stores.tickets.hydrate())) {
     return;
   }

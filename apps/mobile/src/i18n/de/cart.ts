@@ -8,7 +8,7 @@ export const cart = {
   remove: '{{name}} entfernen',
   startNow: 'Stattdessen jetzt beginnen',
   unknownProduct: 'Ticket nicht mehr im Verkauf',
-  problems: {
+  errors: {
     product_not_found: 'Entfernen Sie dieses Ticket, um zu bezahlen.',
     valid_from_invalid: 'Das Startdatum ist nicht mehr möglich.',
   },

@@ -39,9 +39,9 @@ export const checkout = {
   backToCart: 'Zurück zum Warenkorb',
   cartRemainder_one: '{{count}} Ticket im Warenkorb ist noch nicht bezahlt',
   cartRemainder_other: '{{count}} Tickets im Warenkorb sind noch nicht bezahlt',
-  buyAnyway: 'Trotzdem kaufen',
-  buyAnywayQuestion: 'Ein zweites Mal bezahlen?',
-  buyAnywayHint:
+  supersede: 'Trotzdem kaufen',
+  supersedeQuestion: 'Ein zweites Mal bezahlen?',
+  supersedeHint:
     'PayPal bearbeitet Ihre erste Zahlung noch. Geht auch sie durch, wird sie automatisch erstattet.',
   enableReminder: 'Vor Ablauf erinnern',
   enableNotice: 'Bei Bestätigung benachrichtigen',

@@ -19,5 +19,5 @@ export const fares = {
   showTicket: 'Ticket zeigen',
   cheapestTitle: 'Günstigste Tickets',
   cheapestHint: 'Für Gruppen oder Hin- und Rückfahrt',
-  buyAgain: 'Erneut kaufen',
+  repeatOrder: 'Erneut kaufen',
 };

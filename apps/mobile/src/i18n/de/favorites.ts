@@ -2,7 +2,7 @@ export const favorites = {
   title: 'Favoriten',
   all: 'Alle',
   showAll: 'Alle Favoriten',
-  connections: {
+  journeys: {
     title: 'Verbindungen',
     emptyTitle: 'Noch keine Verbindungen',
     emptyHint:

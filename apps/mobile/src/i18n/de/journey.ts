@@ -18,8 +18,8 @@ export const journey = {
   openTripHint: 'Zeigt alle Halte dieser Fahrt',
   walk: '{{distance}} zu Fuß',
   spokenWalk: '{{duration}} zu Fuß',
-  changeHere: 'Hier umsteigen',
-  stayOnBoard: 'Im Fahrzeug bleiben',
+  samePlatformTransfer: 'Hier umsteigen',
+  inSeatTransfer: 'Im Fahrzeug bleiben',
   skippedStops: 'Kein Halt: {{stops}}',
   showAlternatives: 'Alternativen anzeigen',
   notes: {

@@ -5,7 +5,7 @@ export const planner = {
   swap: 'Start und Ziel tauschen',
   equalEndpoints: 'Start und Ziel sind gleich. Ändern Sie eines von beiden.',
   modes: 'Verkehrsmittel',
-  lastMode: 'Mindestens ein Verkehrsmittel muss gewählt bleiben.',
+  lastModeRequired: 'Mindestens ein Verkehrsmittel muss gewählt bleiben.',
   search: 'Suchen',
   time: {
     direction: 'Abfahrt oder Ankunft',
@@ -77,8 +77,8 @@ export const placeSearch = {
 export const results = {
   title: 'Verbindungen',
   spokenRoute: 'Von {{from}} nach {{to}}',
-  earlier: 'Früher',
-  later: 'Später',
+  previousPage: 'Früher',
+  nextPage: 'Später',
   empty: 'Keine Verbindung gefunden',
   emptyHint:
     'Versuchen Sie einen anderen Tag oder eine Haltestelle in der Nähe.',

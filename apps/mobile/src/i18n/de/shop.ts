@@ -12,7 +12,7 @@ export const shop = {
     time: 'Beliebige Richtung',
   },
   dayEndsSoon: 'Nur noch {{duration}}, bis 03:00 Uhr',
-  chooseComingDay: 'Stattdessen für den kommenden Tag kaufen',
+  selectNextServiceDay: 'Stattdessen für den kommenden Tag kaufen',
   regularPrice: 'statt {{price}}',
   spokenDiscount: '{{percent}} Prozent günstiger',
   offlineHint:
@@ -76,7 +76,7 @@ export const shop = {
       regular: 'Sie sparen {{price}} gegenüber dem Normalpreis',
     },
     saveForLater: 'Für später vormerken',
-    problems: {
+    errors: {
       no_passengers: 'Fügen Sie mindestens einen Fahrgast hinzu.',
       return_too_early: 'Wählen Sie eine Rückfahrt nach Ihrer Ankunft.',
       no_combination:

@@ -8,7 +8,7 @@ export const cart = {
   remove: 'Remove {{name}}',
   startNow: 'Start now instead',
   unknownProduct: 'Ticket no longer on sale',
-  problems: {
+  errors: {
     product_not_found: 'Remove this ticket to pay.',
     valid_from_invalid: 'The start date is no longer possible.',
   },

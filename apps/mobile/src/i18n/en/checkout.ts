@@ -38,9 +38,9 @@ export const checkout = {
   backToCart: 'Back to cart',
   cartRemainder_one: '{{count}} ticket in your cart is not paid yet',
   cartRemainder_other: '{{count}} tickets in your cart are not paid yet',
-  buyAnyway: 'Buy anyway',
-  buyAnywayQuestion: 'Pay a second time?',
-  buyAnywayHint:
+  supersede: 'Buy anyway',
+  supersedeQuestion: 'Pay a second time?',
+  supersedeHint:
     'PayPal is still processing your first payment. If it goes through as well, it is refunded automatically.',
   enableReminder: 'Remind me before it ends',
   enableNotice: 'Notify me when it is confirmed',

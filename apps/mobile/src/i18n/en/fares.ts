@@ -19,5 +19,5 @@ export const fares = {
   showTicket: 'Show ticket',
   cheapestTitle: 'Cheapest tickets',
   cheapestHint: 'For a group or a return trip',
-  buyAgain: 'Buy again',
+  repeatOrder: 'Buy again',
 };

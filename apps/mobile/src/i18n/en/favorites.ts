@@ -2,7 +2,7 @@ export const favorites = {
   title: 'Favorites',
   all: 'All',
   showAll: 'All favorites',
-  connections: {
+  journeys: {
     title: 'Connections',
     emptyTitle: 'No favorite connections yet',
     emptyHint: 'Search for a connection and tap the star to keep it here.',

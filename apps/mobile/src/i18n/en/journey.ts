@@ -18,8 +18,8 @@ export const journey = {
   openTripHint: 'Shows all stops of this trip',
   walk: 'Walk {{distance}}',
   spokenWalk: 'walk {{duration}}',
-  changeHere: 'Change here',
-  stayOnBoard: 'Stay on board',
+  samePlatformTransfer: 'Change here',
+  inSeatTransfer: 'Stay on board',
   skippedStops: 'Does not stop at {{stops}}',
   showAlternatives: 'Show alternatives',
   notes: {

@@ -5,7 +5,7 @@ export const planner = {
   swap: 'Swap start and destination',
   equalEndpoints: 'Start and destination are the same. Change one of them.',
   modes: 'Means of transport',
-  lastMode: 'Keep at least one means of transport.',
+  lastModeRequired: 'Keep at least one means of transport.',
   search: 'Search',
   time: {
     direction: 'Depart or arrive',
@@ -73,8 +73,8 @@ export const placeSearch = {
 export const results = {
   title: 'Connections',
   spokenRoute: 'From {{from}} to {{to}}',
-  earlier: 'Earlier',
-  later: 'Later',
+  previousPage: 'Earlier',
+  nextPage: 'Later',
   empty: 'No connections found',
   emptyHint: 'Try another day or a stop nearby.',
   emptyStepFreeHint:

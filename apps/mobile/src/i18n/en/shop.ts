@@ -12,7 +12,7 @@ export const shop = {
     time: 'Any direction',
   },
   dayEndsSoon: 'Only {{duration}} left, until 03:00',
-  chooseComingDay: 'Buy for the coming day instead',
+  selectNextServiceDay: 'Buy for the coming day instead',
   regularPrice: 'instead of {{price}}',
   spokenDiscount: '{{percent}} percent off',
   offlineHint:
@@ -76,7 +76,7 @@ export const shop = {
       regular: 'You save {{price}} on the regular price',
     },
     saveForLater: 'Save for later',
-    problems: {
+    errors: {
       no_passengers: 'Add at least one passenger.',
       return_too_early: 'Choose a return time after your arrival.',
       no_combination:

@@ -26,7 +26,7 @@ test('the offset corrects the device clock, also after a restart', async () => {
   deviceTimeMs += MINUTE_MS;
   await startClock();
   expect(clock.getTimeMs()).toBe(SERVER_TIME_MS + MINUTE_MS);
-  expect(clock.isDoubtful()).toBe(false);
+  expect(clock.isRolledBack()).toBe(false);
 });
 
 test('setting the device clock back never decreases the time, also after a restart', async () => {
@@ -37,7 +37,7 @@ test('setting the device clock back never decreases the time, also after a resta
 
   await startClock();
   expect(clock.getTimeMs()).toBe(SERVER_TIME_MS + HOUR_MS);
-  expect(clock.isDoubtful()).toBe(true);
+  expect(clock.isRolledBack()).toBe(true);
 });
 
 test('a server response replaces a latest time that is in the future', () => {
@@ -45,7 +45,7 @@ test('a server response replaces a latest time that is in the future', () => {
   clock.getTimeMs();
   clock.recordServerTime(SERVER_TIME_MS);
   expect(clock.getTimeMs()).toBe(SERVER_TIME_MS);
-  expect(clock.isDoubtful()).toBe(false);
+  expect(clock.isRolledBack()).toBe(false);
 });
 
 test('a jump notifies listeners, and latency does not', () => {

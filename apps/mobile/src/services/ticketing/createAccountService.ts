@@ -9,7 +9,7 @@ export function createAccountService(
   tracker: OrderTracker,
 ) {
   async function clearAccountData(unrevokedToken: string | null) {
-    // Their success would go unseen, and the next Pay would order the same units again.
+    // These orders are no longer tracked, so the next checkout would order their units again.
     const capturingOrders = stores.checkout
       .getState()
       .trackedOrders.filter(

@@ -25,7 +25,7 @@ function createRetryRequest({ order }: OrderResponse): OrderRequest {
   };
 }
 
-/** Each operation resolves to the order that the rider has to see next, which can be an earlier one. */
+/** Each operation resolves to the order to display next, which can be an earlier one. */
 export function createCheckout(
   { api, clock, stores }: TicketingContext,
   tracker: OrderTracker,

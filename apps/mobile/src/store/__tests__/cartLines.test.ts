@@ -23,7 +23,7 @@ test('a line with units for two directions has no direction', () => {
   ).toBeNull();
 });
 
-test('more than 9 units or 20 lines are refused', () => {
+test('more than 9 units or 20 lines are rejected', () => {
   const lines = Array.from({ length: 20 }, (_line, index) => ({
     ...LINE,
     productId: String(index),

@@ -1,7 +1,7 @@
 import { createMemoryStorage } from '../../../../../dev/fakes/app/createMemoryStorage';
 import {
-  createSampleConnection,
-  createSampleStation,
+  createSampleFavoriteJourney,
+  createSampleFavoriteStation,
 } from '../../../../../dev/fakes/app/samples/sampleFavorites';
 import {
   SAMPLE_POI,
@@ -9,7 +9,7 @@ import {
 } from '../../../../../dev/fakes/app/samples/samplePlaces';
 import { CURRENT_LOCATION } from '../../utils/journeyEndpoint';
 import {
-  getRefusalReason,
+  getRejectionReason,
   insertFavorite,
   moveFavorite,
   removeFavorite,
@@ -17,9 +17,12 @@ import {
 import { createFavoritesStore } from '../favoritesStore';
 
 const createStation = index =>
-  createSampleStation({ ...SAMPLE_STOPS.central, id: `s${index}` }, index);
+  createSampleFavoriteStation(
+    { ...SAMPLE_STOPS.central, id: `s${index}` },
+    index,
+  );
 const createFavorites = stationCount => ({
-  connections: [createSampleConnection(CURRENT_LOCATION, SAMPLE_POI)],
+  journeys: [createSampleFavoriteJourney(CURRENT_LOCATION, SAMPLE_POI)],
   stations: Array.from({ length: stationCount }, (_item, index) =>
     createStation(index),
   ),
@@ -27,32 +30,32 @@ const createFavorites = stationCount => ({
 const formatOrder = ({ stations }) =>
   stations.map(({ id, sortIndex }) => `${sortIndex}:${id}`).join(' ');
 
-test('a duplicate pair is refused, and its reverse is not a duplicate', () => {
+test('a duplicate pair is rejected, and its reverse is not a duplicate', () => {
   const favorites = createFavorites(0);
   expect(
-    getRefusalReason(
+    getRejectionReason(
       favorites,
-      createSampleConnection(CURRENT_LOCATION, SAMPLE_POI, 1),
+      createSampleFavoriteJourney(CURRENT_LOCATION, SAMPLE_POI, 1),
     ),
   ).toBe('duplicate');
   expect(
-    getRefusalReason(
+    getRejectionReason(
       favorites,
-      createSampleConnection(SAMPLE_POI, CURRENT_LOCATION, 1),
+      createSampleFavoriteJourney(SAMPLE_POI, CURRENT_LOCATION, 1),
     ),
   ).toBeNull();
 });
 
 test('the limit of 50 applies to each kind separately', () => {
   const favorites = insertFavorite(createFavorites(49), createStation(49));
-  expect(getRefusalReason(favorites, createStation(50))).toBe('limitReached');
+  expect(getRejectionReason(favorites, createStation(50))).toBe('limitReached');
   expect(insertFavorite(favorites, createStation(50)).stations).toHaveLength(
     50,
   );
   expect(
-    getRefusalReason(
+    getRejectionReason(
       favorites,
-      createSampleConnection(SAMPLE_POI, CURRENT_LOCATION, 1),
+      createSampleFavoriteJourney(SAMPLE_POI, CURRENT_LOCATION, 1),
     ),
   ).toBeNull();
 });
@@ -81,5 +84,5 @@ test('one corrupt stored favorite leaves the others', async () => {
   );
   await store.hydrate();
   expect(formatOrder(store.getState())).toBe('0:s1 1:s2');
-  expect(store.getState().connections).toEqual(state.connections);
+  expect(store.getState().journeys).toEqual(state.journeys);
 });

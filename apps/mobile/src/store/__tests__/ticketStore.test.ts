@@ -17,7 +17,7 @@ test('an empty sync removes no ticket', () => {
   expect(mergeLists([TICKET], [])).toEqual([TICKET]);
 });
 
-test('a revocation wins in either order of arrival', () => {
+test('a revocation is kept in either order of arrival', () => {
   expect(mergeLists([TICKET], [REVOKED_TICKET])).toEqual([REVOKED_TICKET]);
   expect(mergeLists([REVOKED_TICKET], [TICKET])).toEqual([REVOKED_TICKET]);
 });

@@ -8,7 +8,7 @@ test.each([
   ['rounds down', 3.9, 3],
   ['never goes below zero', -0.5, 0],
   ['runs up to 59 minutes', 59.9, 59],
-  ['gives way to the clock time from one hour', 60, null],
+  ['is null from 60 minutes', 60, null],
 ])(
   'a countdown to the predicted time %s',
   (_rule, realtimeMinutes, expectedMinutes) => {

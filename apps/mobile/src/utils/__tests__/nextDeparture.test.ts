@@ -4,10 +4,7 @@ import {
   getSampleInstant,
   SAMPLE_TIME_MS,
 } from '../../../../../dev/fakes/app/samples/sampleTime';
-import {
-  findConnectionDeparture,
-  findStationDeparture,
-} from '../nextDeparture';
+import { findJourneyDeparture, findStationDeparture } from '../nextDeparture';
 
 test('the next departure of a station goes by predicted time and is never cancelled', () => {
   const findLine = minutes =>
@@ -18,7 +15,7 @@ test('the next departure of a station goes by predicted time and is never cancel
   expect([0.5, 2, 4, 20].map(findLine)).toEqual(['T4', '12', 'S1', undefined]);
 });
 
-test('the next departure of a connection leaves time for the access leg and is never cancelled', () => {
+test('the next departure of a favorite journey leaves time for the access leg and is never cancelled', () => {
   const createJourney = (line, minutes, cancelled) => ({
     departPlanned: getSampleInstant(minutes - 5),
     legs: [
@@ -36,7 +33,7 @@ test('the next departure of a connection leaves time for the access leg and is n
     createJourney('T2', 6, true),
     createJourney('T3', 9, false),
   ];
-  expect(findConnectionDeparture(journeys, SAMPLE_TIME_MS)).toMatchObject({
+  expect(findJourneyDeparture(journeys, SAMPLE_TIME_MS)).toMatchObject({
     line: 'T3',
     planned: getSampleInstant(9),
   });

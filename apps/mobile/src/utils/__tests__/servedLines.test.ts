@@ -1,4 +1,4 @@
-import { affectsServedLines, mergeConnectionLines } from '../servedLines';
+import { affectsServedLines, mergeJourneyLines } from '../servedLines';
 
 const createJourney = (lineId, stopIds) => ({
   legs: [
@@ -6,7 +6,7 @@ const createJourney = (lineId, stopIds) => ({
     { mode: 'tram', lineId, stopTimes: stopIds.map(stopId => ({ stopId })) },
   ],
 });
-const SERVED_LINES = mergeConnectionLines(
+const SERVED_LINES = mergeJourneyLines(
   [],
   [createJourney('T4', ['a', 'b']), createJourney('31', ['c', 'd'])],
 );
@@ -31,8 +31,6 @@ test.each([
 );
 
 test('a search at night keeps the lines found by day', () => {
-  const lines = mergeConnectionLines(SERVED_LINES, [
-    createJourney('N1', ['a']),
-  ]);
+  const lines = mergeJourneyLines(SERVED_LINES, [createJourney('N1', ['a'])]);
   expect(lines.map(line => line.lineId)).toEqual(['N1', 'T4', '31']);
 });

@@ -24,7 +24,7 @@ const createPeriod = (startMinutes, durationMinutes, originMs = NOW_MS) => ({
   endMs: originMs + (startMinutes + durationMinutes) * MINUTE_MS,
 });
 
-function describeCheapest(overrides) {
+function describeCheapestTickets(overrides) {
   const { lines, totalCents, saving } = findCheapestTickets({
     products: [
       createProduct('single', 300),
@@ -79,7 +79,7 @@ test.each([
     '2 adult single + 2 adult single later + 3 child day = 1950, 150 below singles',
   ],
 ])('%s', (_rule, overrides, expected) => {
-  expect(describeCheapest(overrides)).toBe(expected);
+  expect(describeCheapestTickets(overrides)).toBe(expected);
 });
 
 test.each([
@@ -138,7 +138,7 @@ const searchArbitrary = fc
   });
 
 /** Tries every set of one or two tickets per passenger, each issued at the start of any trip. */
-function searchExhaustively(search) {
+function findMinimumTotalCents(search) {
   const periods = [search.outboundPeriod, search.returnPeriod].filter(Boolean);
   const isCovering = (ticket, period) =>
     !period ||
@@ -181,7 +181,7 @@ test('the total equals that of an exhaustive search', () => {
   fc.assert(
     fc.property(searchArbitrary, search => {
       expect(findCheapestTickets(search)?.totalCents ?? Infinity).toBe(
-        searchExhaustively(search),
+        findMinimumTotalCents(search),
       );
     }),
     { seed: 7, numRuns: 1000 },

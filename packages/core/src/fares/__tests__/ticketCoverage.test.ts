@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { findTicketCoverage, getFareTrip } from '..';
 
-const toInstant = time => `2027-01-08T${time}:00Z`;
+const createInstant = time => `2027-01-08T${time}:00Z`;
 const HOME_TO_WORK = {
   originIds: ['home', 'A'],
   destinationIds: ['work', 'B'],
@@ -13,22 +13,22 @@ const WORK_TO_HOME = {
 const HOME_TO_GYM = { originIds: ['home', 'A'], destinationIds: ['gym', 'C'] };
 const WALK = {
   mode: 'walk',
-  plannedStart: toInstant('07:55'),
-  plannedEnd: toInstant('08:00'),
+  plannedStart: createInstant('07:55'),
+  plannedEnd: createInstant('08:00'),
 };
 const TRAM = {
   mode: 'tram',
   fromStopId: 'A',
   toStopId: 'B',
-  plannedStart: toInstant('08:00'),
-  plannedEnd: toInstant('08:30'),
+  plannedStart: createInstant('08:00'),
+  plannedEnd: createInstant('08:30'),
 };
 
 const createJourney = overrides => ({
   from: { id: 'home' },
   to: { id: 'work' },
   zones: 2,
-  legs: [WALK, TRAM, { ...WALK, plannedEnd: toInstant('08:45') }],
+  legs: [WALK, TRAM, { ...WALK, plannedEnd: createInstant('08:45') }],
   ...overrides,
 });
 
@@ -37,8 +37,8 @@ const createTicket = (start, end, overrides) => ({
   kind: 'time',
   passenger: 'adult',
   zones: 2,
-  validFrom: toInstant(start),
-  validTo: toInstant(end),
+  validFrom: createInstant(start),
+  validTo: createInstant(end),
   revokedAt: null,
   ...overrides,
 });
@@ -48,7 +48,7 @@ const findCoverage = (tickets, { direction, journey } = {}) =>
     trip: getFareTrip(createJourney(journey)),
     tickets,
     directions: { ticket: direction },
-    nowMs: Date.parse(toInstant('07:50')),
+    nowMs: Date.parse(createInstant('07:50')),
   });
 
 test.each([
@@ -85,7 +85,7 @@ test.each([
   ],
   [
     'a revoked ticket does not cover',
-    [createTicket('07:00', '09:00', { revokedAt: toInstant('06:00') })],
+    [createTicket('07:00', '09:00', { revokedAt: createInstant('06:00') })],
     undefined,
   ],
 ])('08:00 to 08:30 in 2 zones: %s', (_rule, tickets, expectedMinutes) => {
@@ -108,7 +108,7 @@ test.each([
 });
 
 test('a delay can move the arrival past the end of validity', () => {
-  const journey = { legs: [{ ...TRAM, realtimeEnd: toInstant('08:37') }] };
+  const journey = { legs: [{ ...TRAM, realtimeEnd: createInstant('08:37') }] };
   expect(
     findCoverage([createTicket('07:00', '08:32')], { journey })
       .uncoveredMinutes,
@@ -116,12 +116,12 @@ test('a delay can move the arrival past the end of validity', () => {
 });
 
 test('only a network ticket covers an unknown zone count', () => {
-  const findWithZones = zones =>
+  const findCoverageWithZones = zones =>
     findCoverage([createTicket('07:00', '09:00', { zones })], {
       journey: { zones: null },
     });
-  expect(findWithZones(5)).toBeNull();
-  expect(findWithZones(6).uncoveredMinutes).toBe(0);
+  expect(findCoverageWithZones(5)).toBeNull();
+  expect(findCoverageWithZones(6).uncoveredMinutes).toBe(0);
 });
 
 test('a walk has no fare trip', () => {

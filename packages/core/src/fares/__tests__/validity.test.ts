@@ -82,11 +82,14 @@ test.each([
     '08T14:00',
   ],
 ])('%s', (_rule, product, start, expectedStart, expectedEnd) => {
-  const toInstant = time => time && `2027-01-${time}+01:00`;
-  const request = createRequest(toInstant('08T10:00'), toInstant(start));
+  const createInstant = time => time && `2027-01-${time}+01:00`;
+  const request = createRequest(
+    createInstant('08T10:00'),
+    createInstant(start),
+  );
   expect(calculateValidity(product, request)).toEqual({
-    validFromMs: Date.parse(toInstant(expectedStart)),
-    validToMs: Date.parse(toInstant(expectedEnd)),
+    validFromMs: Date.parse(createInstant(expectedStart)),
+    validToMs: Date.parse(createInstant(expectedEnd)),
   });
 });
 

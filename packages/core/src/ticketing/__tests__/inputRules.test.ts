@@ -24,7 +24,7 @@ test.each([
   'A\u0000B',
   'A\ud800B',
   '\u200b\u200b',
-])('the name %j is refused', name => {
+])('the name %j is rejected', name => {
   expect(v.is(HolderNameSchema, name)).toBe(false);
 });
 
@@ -33,7 +33,7 @@ test.each([
   'rider',
   'a@example.org, b@example.org',
   'a@example.org\r\nBcc: b@example.org',
-])('the address %j is refused', email => {
+])('the address %j is rejected', email => {
   expect(v.is(EmailSchema, email)).toBe(false);
 });
 

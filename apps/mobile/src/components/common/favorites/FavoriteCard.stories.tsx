@@ -1,7 +1,7 @@
 import type { Meta, StoryObj } from '@storybook/react-vite';
 import { SAMPLE_STATUSES } from '../../../../../../dev/fakes/app/samples/sampleDataStatus';
 import { createSampleDeparture } from '../../../../../../dev/fakes/app/samples/sampleDepartures';
-import { createSampleConnection } from '../../../../../../dev/fakes/app/samples/sampleFavorites';
+import { createSampleFavoriteJourney } from '../../../../../../dev/fakes/app/samples/sampleFavorites';
 import { SAMPLE_LINES } from '../../../../../../dev/fakes/app/samples/sampleLines';
 import {
   SAMPLE_ADDRESS,
@@ -15,7 +15,7 @@ const meta = {
   component: FavoriteCardView,
   args: {
     favorite: {
-      ...createSampleConnection(SAMPLE_ADDRESS, SAMPLE_POI),
+      ...createSampleFavoriteJourney(SAMPLE_ADDRESS, SAMPLE_POI),
       label: 'Work',
     },
     departure: createSampleDeparture(SAMPLE_LINES.tram4, 'North Park', 6, 0),
@@ -28,7 +28,7 @@ export default meta;
 
 type Story = StoryObj<typeof meta>;
 
-export const Live: Story = {};
+export const Realtime: Story = {};
 export const Tomorrow: Story = {
   args: {
     departure: createSampleDeparture(SAMPLE_LINES.bus12, 'Airport', 1320, null),

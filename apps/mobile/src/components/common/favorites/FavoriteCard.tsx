@@ -12,16 +12,16 @@ import { useServedLinesUpdate } from '../../../hooks/useServedLinesUpdate';
 import { useServerTime } from '../../../hooks/useServerTime';
 import type {
   Favorite,
-  FavoriteConnection,
+  FavoriteJourney,
   FavoriteStation,
 } from '../../../store/favoritesStore';
 import {
-  findConnectionDeparture,
+  findJourneyDeparture,
   findStationDeparture,
 } from '../../../utils/nextDeparture';
 import {
   listStationLines,
-  mergeConnectionLines,
+  mergeJourneyLines,
 } from '../../../utils/servedLines';
 import { FavoriteCardView } from './FavoriteCard.view';
 
@@ -31,22 +31,22 @@ interface CardProps<Item> {
   onPress(): void;
 }
 
-function ConnectionCard(props: CardProps<FavoriteConnection>) {
+function FavoriteJourneyCard(props: CardProps<FavoriteJourney>) {
   const { favorite, nowMs } = props;
   const query = useJourneys(
     useJourneySearchQuery({ from: favorite.fromPlace, to: favorite.toPlace }),
   );
-  useServedLinesUpdate(favorite, query.data, mergeConnectionLines);
+  useServedLinesUpdate(favorite, query.data, mergeJourneyLines);
   return (
     <FavoriteCardView
       {...props}
-      departure={query.data && findConnectionDeparture(query.data, nowMs)}
+      departure={query.data && findJourneyDeparture(query.data, nowMs)}
       status={useDataStatus(query)}
     />
   );
 }
 
-function StationCard(props: CardProps<FavoriteStation>) {
+function FavoriteStationCard(props: CardProps<FavoriteStation>) {
   const { favorite, nowMs } = props;
   const query = useQuery({
     ...getDeparturesQuery(useAppServices(), favorite.stopId),
@@ -70,9 +70,9 @@ export function FavoriteCard({ favorite }: { favorite: Favorite }) {
     nowMs: useServerTime(),
     onPress: () => openFavorite(favorite),
   };
-  return favorite.kind === 'connections' ? (
-    <ConnectionCard {...cardProps} favorite={favorite} />
+  return favorite.kind === 'journeys' ? (
+    <FavoriteJourneyCard {...cardProps} favorite={favorite} />
   ) : (
-    <StationCard {...cardProps} favorite={favorite} />
+    <FavoriteStationCard {...cardProps} favorite={favorite} />
   );
 }

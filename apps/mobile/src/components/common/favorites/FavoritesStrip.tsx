@@ -26,7 +26,7 @@ export const FavoritesStrip = memo(function FavoritesStripContent() {
     affectsFavorites(alert, favorites),
   );
   const alertBanner = useAlertBanner(alerts?.map(alert => alert.id));
-  const items = [...favorites.connections, ...favorites.stations];
+  const items = [...favorites.journeys, ...favorites.stations];
   if (items.length === 0) {
     return (
       <Text

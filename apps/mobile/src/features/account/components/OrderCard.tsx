@@ -68,9 +68,9 @@ export function OrderCard({
         </Text>
         {order.status === 'paid' && (
           <Button
-            label={t('fares.buyAgain')}
+            label={t('fares.repeatOrder')}
             accessibilityLabel={joinLabels([
-              t('fares.buyAgain'),
+              t('fares.repeatOrder'),
               ...itemLabels,
             ])}
             icon={RotateCw}

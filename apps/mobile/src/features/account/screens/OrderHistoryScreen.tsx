@@ -24,10 +24,10 @@ export function OrderHistoryScreen({
     <OrderHistoryView
       orders={query.data?.pages.flatMap(page => page.orders)}
       errorCode={getQueryErrorCode(query)}
-      hasOlderOrders={query.hasNextPage}
-      isLoadingOlder={query.isFetchingNextPage}
+      hasNextPage={query.hasNextPage}
+      isLoadingNextPage={query.isFetchingNextPage}
       onBack={navigation.goBack}
-      onLoadOlder={() => query.fetchNextPage()}
+      onLoadNextPage={() => query.fetchNextPage()}
       onRepeatOrder={order => repeatOrder(order.items)}
       onRetry={() => query.refetch()}
     />

@@ -9,10 +9,10 @@ import { OrderCard } from '../components/OrderCard';
 interface OrderHistoryViewProps {
   orders: Order[] | undefined;
   errorCode: string | null;
-  hasOlderOrders: boolean;
-  isLoadingOlder: boolean;
+  hasNextPage: boolean;
+  isLoadingNextPage: boolean;
   onBack(): void;
-  onLoadOlder(): void;
+  onLoadNextPage(): void;
   onRepeatOrder(order: Order): void;
   onRetry(): void;
 }
@@ -20,9 +20,9 @@ interface OrderHistoryViewProps {
 function OrderList({
   orders,
   errorCode,
-  hasOlderOrders,
-  isLoadingOlder,
-  onLoadOlder,
+  hasNextPage,
+  isLoadingNextPage,
+  onLoadNextPage,
   onRepeatOrder,
   onRetry,
 }: OrderHistoryViewProps) {
@@ -49,13 +49,13 @@ function OrderList({
         />
       ))}
       <ErrorBanner errorCode={errorCode} />
-      {hasOlderOrders && (
+      {hasNextPage && (
         <Button
           label={t('account.olderOrders')}
           variant="tinted"
           isCompact
-          isLoading={isLoadingOlder}
-          onPress={onLoadOlder}
+          isLoading={isLoadingNextPage}
+          onPress={onLoadNextPage}
         />
       )}
     </>

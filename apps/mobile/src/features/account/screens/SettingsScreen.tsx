@@ -5,7 +5,7 @@ import { showToast } from '../../../components/modals';
 import { useAlertNotificationSetting } from '../../../hooks/useAlertNotificationSetting';
 import { useAppServices } from '../../../hooks/useAppServices';
 import { useOpenUrl } from '../../../hooks/useOpenUrl';
-import { useTicketNotifications } from '../../../hooks/useTicketNotifications';
+import { useTicketNotificationSetting } from '../../../hooks/useTicketNotificationSetting';
 import type { ScreenProps } from '../../../navigation/types';
 import { SettingsView } from './SettingsScreen.view';
 
@@ -14,7 +14,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { queryPersistence, stores } = useAppServices();
   const appearance = useStore(stores.settings);
   const alertNotifications = useAlertNotificationSetting();
-  const ticketNotifications = useTicketNotifications();
+  const ticketNotifications = useTicketNotificationSetting();
   const openUrl = useOpenUrl();
 
   async function clearHistory() {

@@ -6,14 +6,14 @@ import {
 } from '../../../../../../dev/fakes/app/samples/sampleTime';
 import { findNextStopIndex, findSectionIndexes } from '../utils/tripProgress';
 
-const RING = [...'abcabc'].map((stopId, index) => ({
+const LOOP_STOP_TIMES = [...'abcabc'].map((stopId, index) => ({
   stopId,
   plannedDeparture: getSampleInstant(index),
 }));
 
 test('the planned time selects the visit of a stop that a trip calls at twice', () => {
   expect(
-    findSectionIndexes(RING, {
+    findSectionIndexes(LOOP_STOP_TIMES, {
       fromStopId: 'a',
       plannedDeparture: getSampleInstant(3),
       toStopId: 'b',
@@ -23,7 +23,7 @@ test('the planned time selects the visit of a stop that a trip calls at twice', 
 
 test('the boarding stop is found after a platform change', () => {
   expect(
-    findSectionIndexes(RING, {
+    findSectionIndexes(LOOP_STOP_TIMES, {
       fromStopId: 'old',
       plannedDeparture: getSampleInstant(2),
     }),

@@ -66,7 +66,7 @@ function StationDepartures({ stop }: { stop: Stop }) {
 interface StopDeparturesProps {
   /** The id of a station or of one of its platforms. */
   stopId: string;
-  /** Saves waiting for the request that resolves `stopId`. */
+  /** Rendered until the request that resolves `stopId` completes. */
   knownStop?: Stop;
 }
 

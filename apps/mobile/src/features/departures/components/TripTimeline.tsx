@@ -11,7 +11,7 @@ interface TripTimelineProps {
   trip: Trip;
   fromIndex: number;
   toIndex: number;
-  /** Marks `toIndex` as the stop at which the rider gets off. */
+  /** Marks `toIndex` as the alighting stop. */
   hasDestination: boolean;
   nextStopIndex: number | null;
   onOpenStop(stopId: string): void;

@@ -13,13 +13,13 @@ export function DeparturesScreen({
   route,
 }: ScreenProps<'Departures'>) {
   const { platform, queryClient } = useAppServices();
-  const chosenStopId = route.params?.stopId;
+  const selectedStopId = route.params?.stopId;
   const { stops, errorCode, isLocationDenied, refreshStops } =
-    useNearestStops(!chosenStopId);
+    useNearestStops(!selectedStopId);
   const isOffline = !useIsOnline() || errorCode === NO_CONNECTION;
   // Offline, the nearest stop may have no cached departures, but the last one viewed has.
   const stopId =
-    chosenStopId ??
+    selectedStopId ??
     (isOffline ? findLatestStopId(queryClient) : undefined) ??
     stops?.[0]?.id;
 

@@ -1,9 +1,9 @@
 import type { StopTime } from '@taktline/core';
 
-/** The part of a trip that the rider is looking at. */
+/** The highlighted section of a trip. */
 export interface TripSection {
   fromStopId?: string;
-  /** Tells the visits apart when the trip calls at `fromStopId` twice. */
+  /** Selects the stop time when the trip calls at `fromStopId` twice. */
   plannedDeparture?: string;
   toStopId?: string;
 }

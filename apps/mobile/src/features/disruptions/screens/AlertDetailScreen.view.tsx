@@ -40,8 +40,8 @@ export function AlertDetailView({
         <EmptyState
           icon={CircleCheck}
           tone="success"
-          title={t('disruptions.goneTitle')}
-          message={t('disruptions.goneHint')}
+          title={t('disruptions.endedTitle')}
+          message={t('disruptions.endedHint')}
           action={{ label: t('disruptions.showAll'), onPress: onShowAll }}
         />
       )}

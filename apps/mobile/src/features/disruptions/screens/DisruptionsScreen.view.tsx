@@ -45,7 +45,7 @@ export function DisruptionsView({
 }: DisruptionsViewProps) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const [chosenLineId, setChosenLineId] = useState<string | null>(null);
+  const [selectedLineId, setSelectedLineId] = useState<string | null>(null);
   const screenProps = { title: t('disruptions.title'), onBack };
   if (!alerts) {
     return (
@@ -56,9 +56,9 @@ export function DisruptionsView({
   }
 
   const lines = listAffectedLines(alerts);
-  // The chosen line leaves the filter when its last alert ends.
+  // The filter resets when the last alert of `selectedLineId` ends.
   const lineId =
-    lines.find(line => line.lineId === chosenLineId)?.lineId ?? null;
+    lines.find(line => line.lineId === selectedLineId)?.lineId ?? null;
   const renderItem = ({ item }: { item: AlertListItem }) =>
     typeof item === 'string' ? (
       <Text role="heading" weight="bold" style={styles.heading}>
@@ -81,7 +81,7 @@ export function DisruptionsView({
           <LineFilter
             lines={lines}
             lineId={lineId}
-            onChange={setChosenLineId}
+            onChange={setSelectedLineId}
           />
         )
       }

@@ -1,7 +1,7 @@
 import { createFakeApp } from '../../../../../../dev/fakes/app/createFakeApp';
 import { createMemoryStorage } from '../../../../../../dev/fakes/app/createMemoryStorage';
 import { SAMPLE_ALERTS } from '../../../../../../dev/fakes/app/samples/sampleAlerts';
-import { createSampleStation } from '../../../../../../dev/fakes/app/samples/sampleFavorites';
+import { createSampleFavoriteStation } from '../../../../../../dev/fakes/app/samples/sampleFavorites';
 import { SAMPLE_STOPS } from '../../../../../../dev/fakes/app/samples/samplePlaces';
 import { runBackgroundFetch } from '../../../runBackgroundFetch';
 
@@ -11,14 +11,14 @@ async function createStorageWithFavorite(setting) {
   const storage = createMemoryStorage();
   const { stores } = createFakeApp({ storage }).services;
   await stores.favorites.updateState(() => ({
-    stations: [createSampleStation(SAMPLE_STOPS.marketSquare)],
+    stations: [createSampleFavoriteStation(SAMPLE_STOPS.marketSquare)],
   }));
   await stores.alertNotifications.updateState(() => setting);
   return storage;
 }
 
 /** Runs two overlapping wake-ups in a new process and returns the URLs of the notifications. */
-async function wakeUp(storage, alerts) {
+async function runOverlappingFetches(storage, alerts) {
   const { services } = createFakeApp({
     storage,
     responses: { '/alerts': alerts && { alerts } },
@@ -39,22 +39,24 @@ test('a new alert on a favorite notifies once, across restarts and feed outages'
     isEnabled: true,
     knownAlertIds: [],
   });
-  expect(await wakeUp(storage, undefined)).toEqual([]);
-  expect(await wakeUp(storage, [favoriteAlert, otherAlert])).toEqual([
-    'taktline://alert/market',
-  ]);
-  expect(await wakeUp(storage, [{ ...otherAlert, id: 'new' }])).toEqual([]);
-  expect(await wakeUp(storage, [favoriteAlert])).toEqual([]);
+  expect(await runOverlappingFetches(storage, undefined)).toEqual([]);
+  expect(
+    await runOverlappingFetches(storage, [favoriteAlert, otherAlert]),
+  ).toEqual(['taktline://alert/market']);
+  expect(
+    await runOverlappingFetches(storage, [{ ...otherAlert, id: 'new' }]),
+  ).toEqual([]);
+  expect(await runOverlappingFetches(storage, [favoriteAlert])).toEqual([]);
 });
 
 test('nothing notifies without the opt-in', async () => {
   const storage = await createStorageWithFavorite({ knownAlertIds: [] });
-  expect(await wakeUp(storage, [favoriteAlert])).toEqual([]);
+  expect(await runOverlappingFetches(storage, [favoriteAlert])).toEqual([]);
 });
 
 test('alerts that exist at the opt-in are not new', async () => {
   const storage = await createStorageWithFavorite({ isEnabled: true });
-  expect(await wakeUp(storage, [favoriteAlert])).toEqual([]);
+  expect(await runOverlappingFetches(storage, [favoriteAlert])).toEqual([]);
 });
 
 test('an alert stays new while the favorites cannot be read', async () => {
@@ -66,6 +68,8 @@ test('an alert stays new while the favorites cannot be read', async () => {
     key === 'favorites'
       ? Promise.reject(new Error('Read failed'))
       : storage.getItem(key);
-  expect(await wakeUp({ ...storage, getItem }, [favoriteAlert])).toEqual([]);
-  expect(await wakeUp(storage, [favoriteAlert])).toHaveLength(1);
+  expect(
+    await runOverlappingFetches({ ...storage, getItem }, [favoriteAlert]),
+  ).toEqual([]);
+  expect(await runOverlappingFetches(storage, [favoriteAlert])).toHaveLength(1);
 });

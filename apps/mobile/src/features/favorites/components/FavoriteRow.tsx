@@ -10,8 +10,7 @@ import type { Favorite } from '../../../store/favoritesStore';
 import { useStyles, type Theme } from '../../../theme';
 import { getFavoriteDetail, getFavoriteName } from '../../../utils/favorites';
 
-/** Points that a swipe must cover to delete. */
-const DELETE_DISTANCE = 110;
+const DELETE_DISTANCE_POINTS = 110;
 
 interface FavoriteRowProps {
   favorite: Favorite;
@@ -41,7 +40,7 @@ export function FavoriteRow({
   return (
     <Swipeable
       renderRightActions={renderDeleteAction}
-      rightThreshold={DELETE_DISTANCE}
+      rightThreshold={DELETE_DISTANCE_POINTS}
       onSwipeableOpen={() => onDelete()}
       containerStyle={styles.container}
     >

@@ -14,9 +14,9 @@ export function FavoritesScreen({ navigation }: ScreenProps<'Favorites'>) {
   const { favorites, deleteFavorite } = useFavorites();
   const notificationSetting = useAlertNotificationSetting();
   const hasOnlyStations =
-    favorites.connections.length === 0 && favorites.stations.length > 0;
+    favorites.journeys.length === 0 && favorites.stations.length > 0;
   const [kind, setKind] = useState<FavoriteKind>(
-    hasOnlyStations ? 'stations' : 'connections',
+    hasOnlyStations ? 'stations' : 'journeys',
   );
 
   return (

@@ -13,7 +13,7 @@ import type { Favorite, FavoriteKind } from '../../../store/favoritesStore';
 import { FavoriteList } from '../components/FavoriteList';
 import { FavoriteMenu } from '../components/FavoriteMenu';
 
-const KINDS: FavoriteKind[] = ['connections', 'stations'];
+const FAVORITE_KINDS: FavoriteKind[] = ['journeys', 'stations'];
 
 interface FavoritesViewProps {
   kind: FavoriteKind;
@@ -54,7 +54,7 @@ export function FavoritesView({
       header={
         <SegmentedControl
           label={t('favorites.title')}
-          options={KINDS.map(value => ({
+          options={FAVORITE_KINDS.map(value => ({
             value,
             label: t(`favorites.${value}.title`),
           }))}

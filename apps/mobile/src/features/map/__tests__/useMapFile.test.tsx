@@ -9,7 +9,7 @@ import { AppProviders } from '../../../services/AppProviders';
 import { CachedMapDocument } from '../components/CachedMapDocument';
 
 const CURRENT_URL = '/maps/day.2.pdf';
-const DAMAGED_TEXT = /missing or damaged/;
+const CORRUPT_FILE_TEXT = /missing or damaged/;
 
 async function renderDocument(fileCache, isAirplaneMode = false) {
   const { services, phone } = createFakeApp({
@@ -58,7 +58,7 @@ test('a failed download keeps the earlier version', async () => {
 });
 
 test.each([
-  [false, DAMAGED_TEXT],
+  [false, CORRUPT_FILE_TEXT],
   [true, 'No connection'],
 ])(
   'without any version the cause is named (airplane mode: %s)',
@@ -76,7 +76,7 @@ test('a corrupt file gives a message, and a retry downloads it again', async () 
   const fileCache = createMemoryFileCache({ serverFiles });
   await renderDocument(fileCache);
   fireEvent(screen.getByTestId('pdf'), 'error');
-  expect(screen.getByText(DAMAGED_TEXT)).toBeVisible();
+  expect(screen.getByText(CORRUPT_FILE_TEXT)).toBeVisible();
 
   serverFiles[CURRENT_URL] = 'intact';
   fireEvent.press(screen.getByRole('button', { name: 'Try again' }));

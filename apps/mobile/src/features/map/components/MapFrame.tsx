@@ -6,12 +6,12 @@ import { MAX_BAR_FONT_SCALE, Text } from '../../../components/ui';
 import { useStyles, useTheme, type Theme } from '../../../theme';
 
 interface MapFrameProps {
-  /** What a screen reader says for the picture. */
+  /** Accessibility label of the map. */
   label: string;
   /** The map or document; null while it loads. */
   children: ReactNode;
   notice?: ReactNode;
-  /** Floating buttons, stacked in the corner that the thumb reaches. */
+  /** Floating buttons, stacked in the bottom right corner. */
   controls?: ReactNode;
   attribution?: string;
 }

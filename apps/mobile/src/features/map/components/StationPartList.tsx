@@ -30,7 +30,7 @@ export function StationPartList({
   const getPriority = (stopId: string) =>
     [transfer.departureStopId, transfer.arrivalStopId].indexOf(stopId);
   const platforms = [...plan.platforms].sort(
-    (left, right) => getPriority(right.stopId) - getPriority(left.stopId),
+    (first, second) => getPriority(second.stopId) - getPriority(first.stopId),
   );
   return (
     <ScrollView>

@@ -44,7 +44,7 @@ export function StopList({
       stop,
       meters: position ? getDistanceBetween(position, stop) : 0,
     }))
-    .sort((left, right) => left.meters - right.meters);
+    .sort((first, second) => first.meters - second.meters);
   const renderHint = (text: string) => (
     <Text size="label" color="textSecondary" style={styles.hint}>
       {text}

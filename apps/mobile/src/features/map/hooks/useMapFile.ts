@@ -37,7 +37,7 @@ export function useMapFile(url: string): MapFileState {
     : null;
 
   async function retryFile() {
-    // Offline, the stored file is the only one that the rider can get.
+    // Offline, a removed file could not be downloaded again.
     if (isCorrupt && onlineManager.isOnline()) {
       await fileCache.removeFile(storedFile.fileName);
     }

@@ -4,7 +4,7 @@ import { useAppServices } from '../../../hooks/useAppServices';
 import { useRegion } from '../../../hooks/useRegion';
 import { getFileDownloadQuery } from '../utils/mapFileQueries';
 
-/** Downloads changed map files while there is a connection, so that they are current without one. */
+/** Downloads changed map files while online, so that they are current offline. */
 export function useMapFileUpdates() {
   const services = useAppServices();
   const urls = listMapFileUrls(useRegion());

@@ -16,7 +16,7 @@ function filterStops(stops: Stop[], bounds: Bounds): Stop[] {
     .slice(0, MAX_STORED_STOP_COUNT);
 }
 
-/** Asks the server, and reads the stored file of all stops while that fails. */
+/** Queries the server, and reads the stored file of all stops while that fails. */
 export function useStopsInBounds(bounds: Bounds | null) {
   const { api, platform } = useAppServices();
   const { file } = useMapFile(useRegion().stopsUrl);

@@ -4,7 +4,7 @@ import { useCallback, useState } from 'react';
 import { useLocationPermission } from '../../../hooks/useLocationPermission';
 import { usePlatform } from '../../../platform/usePlatform';
 
-/** Follows the device while the screen is visible. It never requests the permission. */
+/** Watches the position while the screen is visible. It never requests the permission. */
 export function useWatchedPosition(): Coordinates | null {
   const { location } = usePlatform();
   const isGranted = useLocationPermission().status === 'granted';

@@ -58,9 +58,9 @@ export function createStopOverlay(
           features.some(({ properties }) => properties?.stopId === stop.id),
         )
         .sort(
-          (left, right) =>
-            getDistanceBetween(left, position) -
-            getDistanceBetween(right, position),
+          (first, second) =>
+            getDistanceBetween(first, position) -
+            getDistanceBetween(second, position),
         );
       if (nearestStop) {
         onStopPress(nearestStop);

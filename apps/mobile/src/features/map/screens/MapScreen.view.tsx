@@ -56,14 +56,14 @@ export function MapScreenView({
   const { t } = useTranslation();
   const theme = useTheme();
   const styles = useStyles(createStyles);
-  const [chosenPoint, setChosenPoint] = useState<Coordinates | null>(null);
+  const [selectedPoint, setSelectedPoint] = useState<Coordinates | null>(null);
   const { stops, position, onOpenDepartures } = listProps;
   const stopOverlay = useMemo(
     () => createStopOverlay(theme, stops ?? [], onOpenDepartures),
     [theme, stops, onOpenDepartures],
   );
   const planJourney = (field: 'from' | 'to') =>
-    chosenPoint && onPlanJourney(field, chosenPoint);
+    selectedPoint && onPlanJourney(field, selectedPoint);
 
   return (
     <Screen title={t('map.title')} actions={actions} isScrollable={false}>
@@ -84,10 +84,10 @@ export function MapScreenView({
         overlays={[
           stopOverlay,
           createPositionOverlay(theme, position),
-          createMarkerOverlay(theme, chosenPoint, 'pin'),
+          createMarkerOverlay(theme, selectedPoint, 'pin'),
         ]}
         onBoundsChange={onBoundsChange}
-        onLongPress={setChosenPoint}
+        onLongPress={setSelectedPoint}
         controls={
           <Row style={styles.controls}>
             {onOpenNetworkMap && (
@@ -114,7 +114,7 @@ export function MapScreenView({
         <StopList {...listProps} />
       </MapPanel>
       <ActionMenu
-        isOpen={chosenPoint !== null}
+        isOpen={selectedPoint !== null}
         title={t('transit.mapPoint')}
         actions={[
           {
@@ -128,7 +128,7 @@ export function MapScreenView({
             onPress: () => planJourney('to'),
           },
         ]}
-        onClose={() => setChosenPoint(null)}
+        onClose={() => setSelectedPoint(null)}
       />
     </Screen>
   );

@@ -9,7 +9,7 @@ import { createLabelPaint, matchClass } from './expressions';
 import { MAP_COLORS } from './mapColors';
 
 /** tilemaker writes only `name:latin`. */
-const NAME: ExpressionSpecification = [
+const NAME_EXPRESSION: ExpressionSpecification = [
   'coalesce',
   ['get', 'name'],
   ['get', 'name:latin'],
@@ -43,7 +43,7 @@ export function createLabelLayers(theme: Theme): SymbolLayerSpecification[] {
     source: TILES_SOURCE,
     'source-layer': sourceLayer,
     layout: {
-      'text-field': NAME,
+      'text-field': NAME_EXPRESSION,
       'text-font': [MAP_FONT_NAME],
       'text-size': 11,
       'text-max-width': 8,

@@ -1,6 +1,6 @@
 import type { TransitMode } from '@taktline/core';
 
-const MODES_BY_PROMINENCE: TransitMode[] = [
+const MODES_BY_PRIORITY: TransitMode[] = [
   'regional',
   'suburban',
   'metro',
@@ -11,5 +11,5 @@ const MODES_BY_PROMINENCE: TransitMode[] = [
 
 /** The mode whose icon stands for a stop that several modes serve. */
 export function getPrimaryMode(modes: TransitMode[]): TransitMode {
-  return MODES_BY_PROMINENCE.find(mode => modes.includes(mode)) ?? 'bus';
+  return MODES_BY_PRIORITY.find(mode => modes.includes(mode)) ?? 'bus';
 }

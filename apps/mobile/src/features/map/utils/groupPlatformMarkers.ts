@@ -2,7 +2,7 @@ import type { Coordinates, StationPlatform } from '@taktline/core';
 
 const MAX_LABEL_PART_COUNT = 3;
 
-/** A platform without a code is labelled with its lines: an invented letter would contradict the signs. */
+/** A platform without a code is labeled with its lines, because a generated code would not match the signage. */
 function formatLabel(platforms: StationPlatform[]): string {
   const parts = [
     ...new Set(

@@ -60,7 +60,7 @@ test('typing after Enter cancels the selection', async () => {
   expect(screen.getByRole('heading', { name: 'Destination' })).toBeTruthy();
 });
 
-test('"Later" reports a missing connection beside the banner', async () => {
+test('loading the next page offline shows a toast in addition to the banner', async () => {
   const { phone } = await launchApp(SEARCH_LINK);
   await screen.findByText('Later');
   await act(async () => phone.setState({ isAirplaneMode: true }));
@@ -81,7 +81,7 @@ test('a double tap on Back closes one screen', async () => {
   expect(screen.getByRole('heading', { name: 'Connections' })).toBeTruthy();
 });
 
-test('tracking that begins under 5 minutes before leaving reminds 1 minute before', async () => {
+test('tracking that begins under 5 minutes before the access leg reminds 1 minute before', async () => {
   const { phone, services } = await launchApp(SEARCH_LINK, {
     clockOffsetMinutes: 4.5,
   });

@@ -1,5 +1,5 @@
 import type { Journey } from '@taktline/core';
-import isDeepEqual from 'fast-deep-equal';
+import isEqual from 'fast-deep-equal';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -112,7 +112,7 @@ export const JourneyCard = memo(function JourneyCardContent({
       </Row>
     </Card>
   );
-}, isDeepEqual);
+}, isEqual);
 
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({ card: { gap: spacing.sm, paddingVertical: 14 } });

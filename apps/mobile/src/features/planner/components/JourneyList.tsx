@@ -56,7 +56,7 @@ export function JourneyList({
       {previousPage && (
         <Button
           {...previousPage}
-          label={t('results.earlier')}
+          label={t('results.previousPage')}
           variant="tinted"
           isCompact
         />
@@ -82,7 +82,7 @@ export function JourneyList({
       {nextPage && (
         <Button
           {...nextPage}
-          label={t('results.later')}
+          label={t('results.nextPage')}
           variant="tinted"
           isCompact
         />

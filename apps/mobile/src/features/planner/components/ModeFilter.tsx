@@ -22,7 +22,7 @@ export function ModeFilter({ excludedModes, onChange }: ModeFilterProps) {
       mode => excludedModes.includes(mode) !== (mode === toggledMode),
     );
     if (nextExcludedModes.length === modes.length) {
-      showToast(t('planner.lastMode'));
+      showToast(t('planner.lastModeRequired'));
     } else {
       onChange(nextExcludedModes);
     }

@@ -22,7 +22,7 @@ export function TransferPlanLink({
   const styles = useStyles(createStyles);
   const navigation = useAppNavigation();
   const stopId = nextLeg.fromStopId;
-  // A station often has no reception, so the plan is loaded ahead.
+  // A station often has no reception, so the plan is prefetched.
   usePrefetchQuery(getStationPlanQuery(useAppServices().api.transit, stopId));
   const transitLegs = getTransitLegs(journey);
   const arrivalStopId = transitLegs[transitLegs.indexOf(nextLeg) - 1]?.toStopId;

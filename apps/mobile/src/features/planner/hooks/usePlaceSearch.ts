@@ -29,7 +29,7 @@ export function usePlaceSearch(
     lon: roundCoordinate(position.lon),
   };
   const query = useQuery({
-    // The key omits the position, so that a new fix never reorders the list under the rider's finger.
+    // The key omits the position, so that a new fix never reorders the visible list.
     queryKey: ['places', queryText, type],
     queryFn: ({ signal }) =>
       api.transit.findPlaces({ q: queryText, type, ...coarsePosition }, signal),

@@ -21,17 +21,19 @@ import {
 /** A missing field takes its default; null is an empty field. */
 type EndpointInputs = Partial<Record<EndpointField, JourneyEndpoint | null>>;
 
-/** Each new `chosenEndpoints` object is merged into the form. */
+/** Each new `selectedEndpoints` object is merged into the form. */
 export function useSearchForm(
-  chosenEndpoints: Partial<JourneyEndpoints> | undefined,
+  selectedEndpoints: Partial<JourneyEndpoints> | undefined,
 ): SearchFormProps {
   const { stores } = useAppServices();
   const navigation = useAppNavigation();
   const { timeZone } = useRegion();
   const nowMs = useServerTime();
   const permission = useLocationPermission();
-  const [inputs, setInputs] = useState<EndpointInputs>({ ...chosenEndpoints });
-  const [mergedEndpoints, setMergedEndpoints] = useState(chosenEndpoints);
+  const [inputs, setInputs] = useState<EndpointInputs>({
+    ...selectedEndpoints,
+  });
+  const [mergedEndpoints, setMergedEndpoints] = useState(selectedEndpoints);
   const [timeChange, setTimeChange] = useState({
     input: DEPART_NOW,
     changedAtMs: nowMs,
@@ -42,9 +44,9 @@ export function useSearchForm(
     nowMs,
   );
 
-  if (chosenEndpoints !== mergedEndpoints) {
-    setMergedEndpoints(chosenEndpoints);
-    setInputs({ ...inputs, ...chosenEndpoints });
+  if (selectedEndpoints !== mergedEndpoints) {
+    setMergedEndpoints(selectedEndpoints);
+    setInputs({ ...inputs, ...selectedEndpoints });
   }
 
   const canStartAtCurrentLocation =

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { AlertBanner } from '../../../components/common/AlertBanner';
 import { CachedDataBanner } from '../../../components/common/CachedDataBanner';
-import { ConnectionStar } from '../../../components/common/favorites/ConnectionStar';
+import { JourneyStar } from '../../../components/common/favorites/JourneyStar';
 import { MapButton } from '../../../components/common/MapButton';
 import { PendingView } from '../../../components/common/PendingScreen.view';
 import { useAlertBanner } from '../../../hooks/useAlertBanner';
@@ -84,7 +84,7 @@ export function JourneyDetailScreen({
       isStepFree={isStepFree}
       isTracked={isTracked}
       trackedDestination={tracked ? getEndpointName(t, tracked.to) : undefined}
-      favoriteButton={<ConnectionStar {...endpoints} journeys={[journey]} />}
+      favoriteButton={<JourneyStar {...endpoints} journeys={[journey]} />}
       notices={
         <>
           <CachedDataBanner status={status} />

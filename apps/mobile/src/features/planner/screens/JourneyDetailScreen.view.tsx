@@ -18,7 +18,7 @@ interface JourneyDetailViewProps extends JourneyTimelineProps {
   trackedDestination?: string;
   /** Follows the share button in the top bar. */
   favoriteButton?: ReactNode;
-  /** Precedes the follow button in the header. */
+  /** Precedes the `TrackingChip` in the header. */
   mapButton?: ReactNode;
   /** Banners above the timeline: the age of cached data, and alerts. */
   notices?: ReactNode;

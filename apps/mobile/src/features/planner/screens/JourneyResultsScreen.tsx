@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { getQueryErrorCode } from '../../../api/getQueryErrorCode';
 import { getJourneyQuery } from '../../../api/journeyQueries';
 import { CachedDataBanner } from '../../../components/common/CachedDataBanner';
-import { ConnectionStar } from '../../../components/common/favorites/ConnectionStar';
+import { JourneyStar } from '../../../components/common/favorites/JourneyStar';
 import { showToast } from '../../../components/modals';
 import { NO_CONNECTION } from '../../../constants/errorCodes';
 import { useAppServices } from '../../../hooks/useAppServices';
@@ -76,7 +76,7 @@ export function JourneyResultsScreen({
       options={useStore(stores.routingOptions)}
       journeys={journeys}
       errorCode={errorCode}
-      actions={<ConnectionStar from={from} to={to} journeys={journeys} />}
+      actions={<JourneyStar from={from} to={to} journeys={journeys} />}
       cacheNotice={<CachedDataBanner status={status} />}
       nowMs={useServerTime()}
       lastJourneyId={lastJourney?.id}

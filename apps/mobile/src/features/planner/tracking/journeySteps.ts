@@ -12,7 +12,7 @@ import {
   getLegStartMs,
 } from '../utils/journeyTimes';
 
-/** Something that the rider has to do. */
+/** One action of the rider during a tracked journey. */
 export interface JourneyStep {
   type: 'leave' | 'board' | 'transfer' | 'alight' | 'walk';
   time: EventTime;

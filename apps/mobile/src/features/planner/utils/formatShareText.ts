@@ -36,8 +36,8 @@ function describeSegment(
   }
   return t(
     segment.type === 'transfer' && segment.nextLeg.inSeatTransfer
-      ? 'journey.stayOnBoard'
-      : 'journey.changeHere',
+      ? 'journey.inSeatTransfer'
+      : 'journey.samePlatformTransfer',
   );
 }
 

@@ -2,7 +2,7 @@ import { SECOND_MS, type Leg } from '@taktline/core';
 
 const TIGHT_SLACK_SECONDS = 180;
 
-/** Feeds drop the prediction of a stop that the vehicle has left; the arrival's delay then stands in for it. */
+/** Feeds drop the prediction of a stop that the vehicle has left; the arrival's delay is then the estimate. */
 function estimateMissingDelaySeconds({
   realtimeStart,
   realtimeEnd,

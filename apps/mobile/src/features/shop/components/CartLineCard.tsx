@@ -42,7 +42,7 @@ export function CartLineCard({
   const { line, product } = pricedLine;
   const name = product ? describeProduct(product) : t('cart.unknownProduct');
   const isDayTicketFromNow =
-    pricedLine.problem === null &&
+    pricedLine.errorCode === null &&
     pricedLine.product.kind === 'day' &&
     pricedLine.validity.validFromMs <= nowMs;
   return (
@@ -50,9 +50,9 @@ export function CartLineCard({
       <Row>
         <View accessible style={styles.texts}>
           <Text weight="bold">{name}</Text>
-          {pricedLine.problem ? (
+          {pricedLine.errorCode ? (
             <Text size="label" color="danger">
-              {t(`cart.problems.${pricedLine.problem}`)}
+              {t(`cart.errors.${pricedLine.errorCode}`)}
             </Text>
           ) : (
             <ValidityText validity={pricedLine.validity} nowMs={nowMs} />
@@ -67,7 +67,7 @@ export function CartLineCard({
           />
         </View>
       </Row>
-      {pricedLine.problem === 'valid_from_invalid' && (
+      {pricedLine.errorCode === 'valid_from_invalid' && (
         <Button
           label={t('cart.startNow')}
           variant="tinted"

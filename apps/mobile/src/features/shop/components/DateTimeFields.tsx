@@ -44,10 +44,10 @@ export function DateTimeFields({
           { date: getLastStartDate(nowMs, timeZone), hours: 23, minutes: 59 },
           timeZone,
         )}
-        onChange={pickedMs =>
+        onChange={selectedMs =>
           changeLocalTime({
             ...localTime,
-            date: getLocalTime(pickedMs, timeZone).date,
+            date: getLocalTime(selectedMs, timeZone).date,
           })
         }
       />
@@ -56,9 +56,9 @@ export function DateTimeFields({
           {...pickerProps}
           mode="time"
           label={timeLabel}
-          onChange={pickedMs =>
+          onChange={selectedMs =>
             changeLocalTime({
-              ...getLocalTime(pickedMs, timeZone),
+              ...getLocalTime(selectedMs, timeZone),
               date: localTime.date,
             })
           }

@@ -23,7 +23,7 @@ export function DayEndBanner({
     <Banner
       icon={Moon}
       title={t('shop.dayEndsSoon', { duration: formatDuration(minutes) })}
-      message={t('shop.chooseComingDay')}
+      message={t('shop.selectNextServiceDay')}
       onPress={() => onChangeStart(getServiceDayEndMs(nowMs, timeZone))}
     />
   );

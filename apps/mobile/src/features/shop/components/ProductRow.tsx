@@ -27,7 +27,7 @@ export function ProductRow({
   const { t } = useTranslation();
   const { formatDuration, formatPrice } = useFormatter();
   const styles = useStyles(createStyles);
-  const name = useTicketLabels().getName(product);
+  const name = useTicketLabels().getProductName(product);
   const nightMinutes =
     product.kind === 'day' ? getRemainingNightMinutes(purchaseTime) : null;
   const terms =

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { TimeZoneNote } from '../../../components/common/TimeZoneNote';
 import { Card, SegmentedControl, Text } from '../../../components/ui';
 import { useStyles } from '../../../theme';
-import type { TravelParty } from '../utils/ticketAdvice';
+import type { TravelParty } from '../utils/ticketRecommendation';
 import { DateTimeFields } from './DateTimeFields';
 import { LabeledStepper } from './LabeledStepper';
 import { createStyles } from './shopCard.styles';

@@ -119,7 +119,7 @@ export function CartView(props: CartViewProps) {
       <ErrorBanner errorCode={isOnline ? checkoutErrorCode : NO_CONNECTION} />
       <Button
         label={`${t('cart.pay')} · ${formatPrice(cart.totalCents)}`}
-        isDisabled={!isOnline || cart.lines.some(({ problem }) => problem)}
+        isDisabled={!isOnline || cart.lines.some(({ errorCode }) => errorCode)}
         isLoading={isSubmitting}
         onPress={onPay}
       />

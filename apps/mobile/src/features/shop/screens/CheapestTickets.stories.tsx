@@ -6,14 +6,14 @@ import {
   SAMPLE_PURCHASE_TIME,
 } from '../../../../../../dev/fakes/app/samples/sampleTicketing';
 import { SAMPLE_TIME_MS } from '../../../../../../dev/fakes/app/samples/sampleTime';
-import { getTicketAdvice } from '../utils/ticketAdvice';
+import { getTicketRecommendation } from '../utils/ticketRecommendation';
 import { CheapestTicketsView } from './CheapestTicketsScreen.view';
 
 function createPartyArgs(returnStartMs: number | null) {
   const party = { passengerCounts: { adult: 2, child: 1 }, returnStartMs };
   return {
     party,
-    advice: getTicketAdvice(
+    recommendation: getTicketRecommendation(
       SAMPLE_FARE_TRIP,
       party,
       SAMPLE_PRODUCTS,
@@ -55,10 +55,10 @@ export const ReturnTooEarly: Story = {
   args: { ...createPartyArgs(SAMPLE_TIME_MS) },
 };
 
-export const Loading: Story = { args: { advice: undefined } };
+export const Loading: Story = { args: { recommendation: undefined } };
 
 export const ServerError: Story = {
-  args: { advice: undefined, errorCode: 'unexpected_error' },
+  args: { recommendation: undefined, errorCode: 'unexpected_error' },
 };
 
 export const Offline: Story = { args: { isOnline: false } };

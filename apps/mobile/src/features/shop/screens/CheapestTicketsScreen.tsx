@@ -8,12 +8,12 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useProducts } from '../../../hooks/useProducts';
 import type { ScreenProps } from '../../../navigation/types';
 import { usePurchaseTime } from '../hooks/usePurchaseTime';
-import { isStillOffered } from '../utils/deferredOffers';
+import { isOfferActive } from '../utils/deferredOffers';
 import {
-  getTicketAdvice,
+  getTicketRecommendation,
   type PurchasePlan,
   type TravelParty,
-} from '../utils/ticketAdvice';
+} from '../utils/ticketRecommendation';
 import { CheapestTicketsView } from './CheapestTicketsScreen.view';
 
 export function CheapestTicketsScreen({
@@ -41,7 +41,7 @@ export function CheapestTicketsScreen({
       deferredPurchases: cart.deferredPurchases
         .filter(
           purchase =>
-            isStillOffered(purchase, purchaseTime.nowMs) &&
+            isOfferActive(purchase, purchaseTime.nowMs) &&
             !replacedStarts.includes(purchase.startMs),
         )
         .concat(deferredPurchases),
@@ -58,9 +58,9 @@ export function CheapestTicketsScreen({
     <CheapestTicketsView
       trip={trip}
       party={party}
-      advice={
+      recommendation={
         productsQuery.data &&
-        getTicketAdvice(trip, party, productsQuery.data, purchaseTime)
+        getTicketRecommendation(trip, party, productsQuery.data, purchaseTime)
       }
       errorCode={getQueryErrorCode(productsQuery)}
       isOnline={isOnline}

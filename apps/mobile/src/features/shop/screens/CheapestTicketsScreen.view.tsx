@@ -12,15 +12,15 @@ import { TravelPartyCard } from '../components/TravelPartyCard';
 import { useTripPeriodLabel } from '../hooks/useTripPeriodLabel';
 import type {
   PurchasePlan,
-  TicketAdvice,
+  TicketRecommendation,
   TravelParty,
-} from '../utils/ticketAdvice';
+} from '../utils/ticketRecommendation';
 
 interface CheapestTicketsViewProps {
   trip: FareTrip;
   party: TravelParty;
   /** Undefined until the products are loaded. */
-  advice: TicketAdvice | undefined;
+  recommendation: TicketRecommendation | undefined;
   errorCode: string | null;
   isOnline: boolean;
   purchaseTime: PurchaseTime;
@@ -30,19 +30,19 @@ interface CheapestTicketsViewProps {
   onRetry(): void;
 }
 
-function AdviceContent({
-  advice,
+function RecommendationContent({
+  recommendation,
   errorCode,
   onRetry,
 }: CheapestTicketsViewProps) {
   const { t } = useTranslation();
-  if (!advice) {
+  if (!recommendation) {
     return <PendingState errorCode={errorCode} onRetry={onRetry} />;
   }
-  return advice.problem ? (
-    <Banner title={t(`shop.cheapest.problems.${advice.problem}`)} />
+  return recommendation.errorCode ? (
+    <Banner title={t(`shop.cheapest.errors.${recommendation.errorCode}`)} />
   ) : (
-    <TicketCombinationCard combination={advice.combination} />
+    <TicketCombinationCard combination={recommendation.combination} />
   );
 }
 
@@ -53,7 +53,7 @@ export function CheapestTicketsView(props: CheapestTicketsViewProps) {
   const {
     trip,
     party,
-    advice,
+    recommendation,
     isOnline,
     purchaseTime,
     onAccept,
@@ -69,17 +69,17 @@ export function CheapestTicketsView(props: CheapestTicketsViewProps) {
       </Text>
     </View>
   );
-  const footer = advice?.problem === null && (
+  const footer = recommendation?.errorCode === null && (
     <>
       <ErrorBanner errorCode={isOnline ? null : NO_CONNECTION} />
       <Button
         label={
-          advice.cartLines.length > 0
-            ? `${t('shop.addToCart')} · ${formatPrice(advice.cartTotalCents)}`
+          recommendation.cartLines.length > 0
+            ? `${t('shop.addToCart')} · ${formatPrice(recommendation.cartTotalCents)}`
             : t('shop.cheapest.saveForLater')
         }
         isDisabled={!isOnline}
-        onPress={() => onAccept(advice)}
+        onPress={() => onAccept(recommendation)}
       />
     </>
   );
@@ -96,7 +96,7 @@ export function CheapestTicketsView(props: CheapestTicketsViewProps) {
         purchaseTime={purchaseTime}
         onChange={onChangeParty}
       />
-      <AdviceContent {...props} />
+      <RecommendationContent {...props} />
     </Screen>
   );
 }

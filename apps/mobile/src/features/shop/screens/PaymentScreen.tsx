@@ -12,7 +12,7 @@ export function PaymentScreen({ navigation, route }: ScreenProps<'Payment'>) {
   const openUrl = useOpenUrl();
   const [hasPageError, setHasPageError] = useState(false);
   const isFinishedRef = useRef(false);
-  const isApprovalOver = useStore(
+  const isApprovalFinished = useStore(
     orderTracker.progress,
     ({ responses }) => responses[orderId]?.approvalUrl === null,
   );
@@ -37,10 +37,10 @@ export function PaymentScreen({ navigation, route }: ScreenProps<'Payment'>) {
     openResult({ isAborted: false }),
   );
   useEffect(() => {
-    if (isApprovalOver) {
+    if (isApprovalFinished) {
       handleApprovalEnd();
     }
-  }, [isApprovalOver]);
+  }, [isApprovalFinished]);
 
   const handleSystemBack = useEffectEvent(
     () => !isFinishedRef.current && abortPayment(),

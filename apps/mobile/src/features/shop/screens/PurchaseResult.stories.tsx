@@ -16,10 +16,10 @@ const meta = {
     cartUnitCount: 1,
     errorCode: null,
     isRetrying: false,
-    canBuyAnyway: false,
+    canSupersedeOrder: false,
     canEnableNotifications: true,
     nowMs: SAMPLE_TIME_MS,
-    onBuyAnyway() {},
+    onSupersedeOrder() {},
     onClose() {},
     onEnableNotifications() {},
     onOpenCart() {},
@@ -64,7 +64,7 @@ export const Unapproved: Story = { args: { phase: 'unapproved' } };
 export const Unconfirmed: Story = {
   args: {
     phase: 'unconfirmed',
-    canBuyAnyway: true,
+    canSupersedeOrder: true,
   },
 };
 

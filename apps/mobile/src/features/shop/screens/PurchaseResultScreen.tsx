@@ -6,7 +6,7 @@ import { useAppServices } from '../../../hooks/useAppServices';
 import { useExclusiveMutation } from '../../../hooks/useExclusiveMutation';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useTicketGroups } from '../../../hooks/useTicketGroups';
-import { useTicketNotifications } from '../../../hooks/useTicketNotifications';
+import { useTicketNotificationSetting } from '../../../hooks/useTicketNotificationSetting';
 import { openTab } from '../../../navigation/openTab';
 import type { ScreenProps } from '../../../navigation/types';
 import { countUnits } from '../../../store/cartLines';
@@ -22,10 +22,10 @@ export function PurchaseResultScreen({
   const { checkout } = ticketing;
   const isOnline = useIsOnline();
   const cartUnitCount = useStore(stores.cart, cart => countUnits(cart.lines));
-  const notifications = useTicketNotifications();
+  const notifications = useTicketNotificationSetting();
   const { groups, nowMs } = useTicketGroups();
   const { order, phase } = usePurchaseOutcome(orderId);
-  // A capture that has only just started is normal, so it blocks nobody until Pay is tapped again.
+  // A running capture counts as blocking only after the polling timeout or when it has blocked a new `request`.
   const isBlocking =
     phase === 'unconfirmed' ||
     (phase === 'confirming' && request !== undefined);
@@ -35,7 +35,7 @@ export function PurchaseResultScreen({
       operation(orderId, request),
   });
 
-  function openNextStep({ order: { id }, approvalUrl }: OrderResponse) {
+  function openOrderScreen({ order: { id }, approvalUrl }: OrderResponse) {
     if (approvalUrl) {
       navigation.replace('Payment', { orderId: id, approvalUrl });
     } else {
@@ -53,11 +53,11 @@ export function PurchaseResultScreen({
       cartUnitCount={cartUnitCount}
       errorCode={isOnline ? getQueryErrorCode(retry) : NO_CONNECTION}
       isRetrying={retry.isPending}
-      canBuyAnyway={isBlocking && order?.paymentInProgress === true}
+      canSupersedeOrder={isBlocking && order?.paymentInProgress === true}
       canEnableNotifications={notifications.permission === 'undetermined'}
       nowMs={nowMs}
-      onBuyAnyway={() =>
-        retry.mutate(checkout.supersedeOrder, { onSuccess: openNextStep })
+      onSupersedeOrder={() =>
+        retry.mutate(checkout.supersedeOrder, { onSuccess: openOrderScreen })
       }
       onClose={() =>
         phase === 'paid' ? openTab(navigation, 'Tickets') : navigation.goBack()
@@ -69,7 +69,7 @@ export function PurchaseResultScreen({
         navigation.navigate('Ticket', { ticketId: ticket.id });
       }}
       onRetry={() =>
-        retry.mutate(checkout.retryOrder, { onSuccess: openNextStep })
+        retry.mutate(checkout.retryOrder, { onSuccess: openOrderScreen })
       }
     />
   );

@@ -18,10 +18,10 @@ interface PurchaseResultViewProps {
   cartUnitCount: number;
   errorCode: string | null;
   isRetrying: boolean;
-  canBuyAnyway: boolean;
+  canSupersedeOrder: boolean;
   canEnableNotifications: boolean;
   nowMs: number;
-  onBuyAnyway(): void;
+  onSupersedeOrder(): void;
   onClose(): void;
   onEnableNotifications(): void;
   onOpenCart(): void;
@@ -31,7 +31,7 @@ interface PurchaseResultViewProps {
 
 function RecoveryActions({
   phase,
-  canBuyAnyway,
+  canSupersedeOrder,
   cartUnitCount,
   errorCode,
   isRetrying,
@@ -52,16 +52,16 @@ function RecoveryActions({
           onPress={handlers.onRetry}
         />
       )}
-      {canBuyAnyway && (
+      {canSupersedeOrder && (
         <ConfirmedAction
-          title={t('checkout.buyAnywayQuestion')}
-          message={t('checkout.buyAnywayHint')}
-          confirmLabel={t('checkout.buyAnyway')}
-          onConfirm={handlers.onBuyAnyway}
+          title={t('checkout.supersedeQuestion')}
+          message={t('checkout.supersedeHint')}
+          confirmLabel={t('checkout.supersede')}
+          onConfirm={handlers.onSupersedeOrder}
         >
           {onPress => (
             <Button
-              label={t('checkout.buyAnyway')}
+              label={t('checkout.supersede')}
               variant="tinted"
               isDisabled={isRetrying}
               onPress={onPress}

@@ -9,7 +9,7 @@ export interface DeferredOffer {
   items: (Product & { quantity: number })[];
 }
 
-export function isStillOffered(
+export function isOfferActive(
   { startMs }: DeferredPurchase,
   nowMs: number,
 ): boolean {
@@ -22,7 +22,7 @@ export function getDeferredOffers(
   nowMs: number,
 ): DeferredOffer[] {
   return purchases
-    .filter(purchase => isStillOffered(purchase, nowMs))
+    .filter(purchase => isOfferActive(purchase, nowMs))
     .map(purchase => ({
       purchase,
       items: purchase.lines.flatMap(({ productId, quantity }) =>

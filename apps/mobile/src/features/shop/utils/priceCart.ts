@@ -10,9 +10,9 @@ import {
 import type { CartLine, StoredCart } from '../../../store/cartStore';
 
 export type PricedLine = { line: CartLine } & (
-  | { problem: 'product_not_found'; product: null }
-  | { problem: 'valid_from_invalid'; product: Product }
-  | { problem: null; product: Product; validity: ValidityPeriod }
+  | { errorCode: 'product_not_found'; product: null }
+  | { errorCode: 'valid_from_invalid'; product: Product }
+  | { errorCode: null; product: Product; validity: ValidityPeriod }
 );
 
 export interface PricedCart extends CartTotals {
@@ -27,18 +27,18 @@ function priceLine(
 ): PricedLine {
   const product = products.find(({ id }) => id === line.productId);
   if (!product) {
-    return { line, product: null, problem: 'product_not_found' };
+    return { line, product: null, errorCode: 'product_not_found' };
   }
   const request = {
     ...purchaseTime,
     requestedStartMs: line.validFrom ? Date.parse(line.validFrom) : null,
   };
   return findValidityStartError(product, request)
-    ? { line, product, problem: 'valid_from_invalid' }
+    ? { line, product, errorCode: 'valid_from_invalid' }
     : {
         line,
         product,
-        problem: null,
+        errorCode: null,
         validity: calculateValidity(product, request),
       };
 }

@@ -10,7 +10,7 @@ import { getTicketAgeSeconds } from '../utils/getTicketAgeSeconds';
 import { MovingStripes } from './MovingStripes';
 import { createStyles } from './ticketBand.styles';
 
-/** Movement, running seconds and a color change on touch tell a live ticket from a screenshot or a recording. */
+/** Movement, running seconds and a color change on touch distinguish the running app from a screenshot or a recording. */
 export function SecurityBand({
   ticket,
   nowMs,

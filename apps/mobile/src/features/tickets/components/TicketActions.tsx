@@ -34,7 +34,7 @@ export function TicketActions({
         </Row>
       )}
       <Button
-        label={t('fares.buyAgain')}
+        label={t('fares.repeatOrder')}
         icon={RotateCw}
         variant="tinted"
         isCompact

@@ -16,14 +16,14 @@ const MAX_LARGE_NAME_LENGTH = 24;
 interface TicketCardProps {
   ticket: Ticket;
   nowMs: number;
-  isClockDoubtful: boolean;
+  isClockRolledBack: boolean;
 }
 
 /** Only a revocation hides the barcode: the device's clock can be wrong, and the scanner has its own. */
 export function TicketCard({
   ticket,
   nowMs,
-  isClockDoubtful,
+  isClockRolledBack,
 }: TicketCardProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -31,7 +31,7 @@ export function TicketCard({
   const state = getTicketState(ticket, nowMs);
   return (
     <View style={styles.stack}>
-      {isClockDoubtful && (
+      {isClockRolledBack && (
         <Banner
           icon={Clock}
           title={t('tickets.clockWarning')}

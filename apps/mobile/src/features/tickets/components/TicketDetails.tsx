@@ -10,10 +10,10 @@ import { useStyles, type Theme } from '../../../theme';
 export function TicketDetails({ ticket }: { ticket: Ticket }) {
   const { t } = useTranslation();
   const { formatPrice } = useFormatter();
-  const { formatDateAndTime, getName } = useTicketLabels();
+  const { formatDateAndTime, getProductName } = useTicketLabels();
   const isLargeText = useIsLargeText();
   const styles = useStyles(createStyles);
-  const name = getName(ticket);
+  const name = getProductName(ticket);
   const fields = [
     [
       t('tickets.ticket'),

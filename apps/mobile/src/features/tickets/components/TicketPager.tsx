@@ -7,7 +7,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { IconButton, Row, Text } from '../../../components/ui';
 
-const SWIPE_DISTANCE = 32;
+const SWIPE_DISTANCE_POINTS = 32;
 
 interface TicketPagerProps {
   ticket: Ticket;
@@ -33,7 +33,7 @@ export function TicketPager({
       passenger: t(`fares.passengers.${passenger}`),
     });
 
-  function turnPage(step: number) {
+  function changePage(step: number) {
     const page = pages[index + step];
     if (page) {
       AccessibilityInfo.announceForAccessibility(
@@ -45,10 +45,10 @@ export function TicketPager({
 
   const swipe = Gesture.Pan()
     .enabled(hasPages)
-    .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
-    .failOffsetY([-SWIPE_DISTANCE, SWIPE_DISTANCE])
+    .activeOffsetX([-SWIPE_DISTANCE_POINTS, SWIPE_DISTANCE_POINTS])
+    .failOffsetY([-SWIPE_DISTANCE_POINTS, SWIPE_DISTANCE_POINTS])
     .runOnJS(true)
-    .onEnd(({ translationX }) => turnPage(-Math.sign(translationX)));
+    .onEnd(({ translationX }) => changePage(-Math.sign(translationX)));
 
   return (
     <>
@@ -58,7 +58,7 @@ export function TicketPager({
             icon={ChevronLeft}
             label={t('tickets.previous')}
             isDisabled={index === 0}
-            onPress={() => turnPage(-1)}
+            onPress={() => changePage(-1)}
           />
           <Text weight="bold" align="center" aria-live="polite">
             {describePage(ticket, index)}
@@ -67,7 +67,7 @@ export function TicketPager({
             icon={ChevronRight}
             label={t('tickets.next')}
             isDisabled={index === pages.length - 1}
-            onPress={() => turnPage(1)}
+            onPress={() => changePage(1)}
           />
         </Row>
       )}

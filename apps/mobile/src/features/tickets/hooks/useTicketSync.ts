@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useAppServices } from '../../../hooks/useAppServices';
 import { useSession } from '../../../hooks/useSession';
 import { useTicketDataEffect } from '../../../hooks/useTicketDataEffect';
-import { useTicketNotifications } from '../../../hooks/useTicketNotifications';
+import { useTicketNotificationSetting } from '../../../hooks/useTicketNotificationSetting';
 import { isOutcomeOpen } from '../../../utils/orderOutcome';
 import { getAccountSyncQuery } from '../sync/getAccountSyncQuery';
 import { syncTicketReminders } from '../sync/ticketNotifications';
@@ -15,7 +15,7 @@ const OPEN_ORDER_INTERVAL_MS = 10 * SECOND_MS;
 export function useTicketSync() {
   const services = useAppServices();
   const { status, profile } = useSession();
-  const { isEnabled } = useTicketNotifications();
+  const { isEnabled } = useTicketNotificationSetting();
   const hasOpenOrder = useStore(services.stores.checkout, state =>
     state.trackedOrders.some(isOutcomeOpen),
   );

@@ -12,7 +12,7 @@ const meta = {
     tickets: [ticket],
     openTicket: undefined,
     nowMs: SAMPLE_TIME_MS,
-    isClockDoubtful: false,
+    isClockRolledBack: false,
     onRetry() {},
     onSelectTicket() {},
   },

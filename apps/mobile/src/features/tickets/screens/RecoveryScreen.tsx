@@ -18,7 +18,7 @@ export function RecoveryScreen({ resetErrorBoundary }: FallbackProps) {
       tickets={[...groups.valid, ...groups.upcoming]}
       openTicket={tickets.find(({ id }) => id === openTicketId)}
       nowMs={nowMs}
-      isClockDoubtful={clock.isDoubtful()}
+      isClockRolledBack={clock.isRolledBack()}
       onRetry={() => {
         // A cached result that breaks rendering would fail again.
         void queryPersistence.clearSearches();

@@ -14,7 +14,7 @@ interface RecoveryViewProps {
   tickets: Ticket[];
   openTicket: Ticket | undefined;
   nowMs: number;
-  isClockDoubtful: boolean;
+  isClockRolledBack: boolean;
   onRetry(): void;
   /** Null closes the ticket. */
   onSelectTicket(ticketId: string | null): void;
@@ -24,7 +24,7 @@ export function RecoveryView({
   tickets,
   openTicket,
   nowMs,
-  isClockDoubtful,
+  isClockRolledBack,
   onRetry,
   onSelectTicket,
 }: RecoveryViewProps) {
@@ -35,7 +35,7 @@ export function RecoveryView({
         <TicketCard
           ticket={openTicket}
           nowMs={nowMs}
-          isClockDoubtful={isClockDoubtful}
+          isClockRolledBack={isClockRolledBack}
         />
       </Screen>
     );

@@ -15,7 +15,7 @@ const meta = {
     ticket,
     validTickets: [ticket],
     nowMs: SAMPLE_TIME_MS,
-    isClockDoubtful: false,
+    isClockRolledBack: false,
     onBack() {},
     onOpenTickets() {},
     async onRefund() {},
@@ -57,6 +57,6 @@ export const Refunded: Story = {
   },
 };
 
-export const DoubtfulClock: Story = { args: { isClockDoubtful: true } };
+export const ClockRolledBack: Story = { args: { isClockRolledBack: true } };
 
 export const Missing: Story = { args: { ticket: undefined } };

@@ -21,7 +21,7 @@ export function TicketScreen({ navigation, route }: ScreenProps<'Ticket'>) {
       ticket={ticket}
       validTickets={groups.valid}
       nowMs={nowMs}
-      isClockDoubtful={clock.isDoubtful()}
+      isClockRolledBack={clock.isRolledBack()}
       onBack={navigation.goBack}
       onOpenTickets={() => openTab(navigation, 'Tickets')}
       onRefund={() => ticketing.tickets.refundTicket(ticketId)}

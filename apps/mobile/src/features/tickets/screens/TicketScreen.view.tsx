@@ -10,7 +10,7 @@ interface TicketViewProps {
   ticket: Ticket | undefined;
   validTickets: Ticket[];
   nowMs: number;
-  isClockDoubtful: boolean;
+  isClockRolledBack: boolean;
   onBack(): void;
   onOpenTickets(): void;
   onRefund(): Promise<void>;
@@ -22,7 +22,7 @@ export function TicketView({
   ticket,
   validTickets,
   nowMs,
-  isClockDoubtful,
+  isClockRolledBack,
   ...handlers
 }: TicketViewProps) {
   const { t } = useTranslation();
@@ -38,7 +38,7 @@ export function TicketView({
             <TicketCard
               ticket={ticket}
               nowMs={nowMs}
-              isClockDoubtful={isClockDoubtful}
+              isClockRolledBack={isClockRolledBack}
             />
           </TicketPager>
           <TicketActions

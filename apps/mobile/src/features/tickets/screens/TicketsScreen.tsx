@@ -30,7 +30,7 @@ export function TicketsScreen({ navigation }: ScreenProps<'Tickets'>) {
     enabled: refreshOptions.enabled && status === 'active',
   });
 
-  // A ticket that has just been bought or become valid must not hide behind another segment.
+  // Selects the segment of a ticket that has just been bought or become valid.
   const leadingState = groups.valid.length > 0 ? 'valid' : 'upcoming';
   const leadingTicketIds = groups[leadingState].map(({ id }) => id).join();
   useEffect(() => {

@@ -2,7 +2,7 @@ import { SECOND_MS, type Ticket } from '@taktline/core';
 
 const MAX_DISPLAYED_AGE_SECONDS = 120;
 
-/** Tells an inspector that the ticket was bought just now; null after two minutes. */
+/** Seconds since `issuedAt`, which reveal a purchase during an inspection; null from `MAX_DISPLAYED_AGE_SECONDS`. */
 export function getTicketAgeSeconds(
   ticket: Ticket,
   nowMs: number,

@@ -17,7 +17,7 @@ function runOnTrackedOrder(app, operation) {
 const ACTIONS = {
   pay: app => app.getCartLines().length > 0 && app.submitCart(),
   retry: app => runOnTrackedOrder(app, 'retryOrder'),
-  buyAnyway: app => runOnTrackedOrder(app, 'supersedeOrder'),
+  supersede: app => runOnTrackedOrder(app, 'supersedeOrder'),
   abort: app => runOnTrackedOrder(app, 'abortPayment'),
   foreground: app => app.tickets.resolveOpenOrders(),
   startCapture: app => updatePendingOrder(app, { paymentInProgress: true }),

@@ -51,10 +51,10 @@ test('a changed cart cancels the unapproved order and orders with a new key', as
 });
 
 test.each([
-  ['Pay', () => app.submitCart()],
-  ['Retry', () => app.checkout.retryOrder('order-1')],
-  ['Buy anyway', () => app.checkout.supersedeOrder('order-1')],
-  ['closing the payment page', () => app.checkout.abortPayment('order-1')],
+  ['submitOrder', () => app.submitCart()],
+  ['retryOrder', () => app.checkout.retryOrder('order-1')],
+  ['supersedeOrder', () => app.checkout.supersedeOrder('order-1')],
+  ['abortPayment', () => app.checkout.abortPayment('order-1')],
 ])(
   '%s after an unseen success delivers the ticket without a second order',
   async (_action, runAction) => {
@@ -67,7 +67,7 @@ test.each([
   },
 );
 
-test('Pay tapped while the closed payment page is being checked does not order a paid cart again', async () => {
+test('submitOrder queued behind abortPayment does not order a paid cart again', async () => {
   await app.submitCart();
   app.server.updateOrder('order-1', { status: 'paid' });
   await Promise.all([app.checkout.abortPayment('order-1'), app.submitCart()]);
@@ -83,7 +83,7 @@ test('an unseen success whose ticket has expired does not block a new purchase',
   expect(app.getCartLines()).toEqual([SINGLE_LINE]);
 });
 
-test('Retry after a refusal orders again and keeps the cart', async () => {
+test('retryOrder after a failed payment orders again and keeps the cart', async () => {
   await app.submitCart();
   app.server.updateOrder('order-1', { status: 'failed' });
   expect((await app.checkout.retryOrder('order-1')).approvalUrl).toContain(
@@ -92,7 +92,7 @@ test('Retry after a refusal orders again and keeps the cart', async () => {
   expect(app.getCartLines()).toEqual([SINGLE_LINE]);
 });
 
-test('Retry orders nothing while the first order is unreadable or being captured', async () => {
+test('retryOrder orders nothing while the first order is unreadable or being captured', async () => {
   await app.submitCart();
   app.server.updateOrder('order-1', { paymentInProgress: true });
   app.faults.nextRequest = 'request_lost';
@@ -114,7 +114,7 @@ test("payment_in_progress resumes another device's order", async () => {
   ]);
 });
 
-test('Buy anyway repeated after a lost response creates one new order', async () => {
+test('supersedeOrder repeated after a lost response creates one new order', async () => {
   await app.submitCart();
   app.server.updateOrder('order-1', { paymentInProgress: true });
   const unsubscribe = app.orderTracker.progress.subscribe(() => {

@@ -12,7 +12,7 @@ beforeEach(async () => {
 const countChecks = () =>
   app.sentRequests.filter(({ name }) => name === 'getOrder').length;
 
-test('polling checks every 2 s, outlasts a failed check and ends after 60 s', async () => {
+test('polling checks every 2 s, continues after a failed check and ends after 60 s', async () => {
   await app.submitCart();
   app.faults.nextRequest = 'request_lost';
   app.orderTracker.startPolling('order-1');

@@ -44,8 +44,8 @@ export function WalkSegment({
       : [
           t(
             transferStatus === 'inSeat'
-              ? 'journey.stayOnBoard'
-              : 'journey.changeHere',
+              ? 'journey.inSeatTransfer'
+              : 'journey.samePlatformTransfer',
           ),
         ];
 

@@ -8,7 +8,7 @@ let app;
 let responses;
 
 /** Returns the notifications as `<trigger time> <title>`. */
-async function refreshAt(elapsedMinutes, journeyOptions?) {
+async function refreshJourneyAt(elapsedMinutes, journeyOptions?) {
   const journey = createTransferJourney(journeyOptions);
   responses[`/journeys/${journey.id}`] = { journey };
   app.phone.setState({ clockOffsetMinutes: elapsedMinutes });
@@ -45,8 +45,8 @@ beforeEach(async () => {
   }));
 });
 
-test('reminders precede leaving by 5 minutes, and changing and alighting by 2', async () => {
-  expect(await refreshAt(-10)).toEqual([
+test('reminders precede the access leg by 5 minutes, and a transfer and alighting by 2', async () => {
+  expect(await refreshJourneyAt(-10)).toEqual([
     '08:01 Leave at 08:06 for Mill Bridge',
     '08:17 Change at Central at 08:19',
     '08:29 Get off at Hospital Gate at 08:31',
@@ -57,8 +57,8 @@ test('reminders precede leaving by 5 minutes, and changing and alighting by 2', 
 });
 
 test('a delay moves the reminders', async () => {
-  await refreshAt(-10);
-  expect(await refreshAt(-5, { tramDelayMinutes: 3 })).toEqual([
+  await refreshJourneyAt(-10);
+  expect(await refreshJourneyAt(-5, { tramDelayMinutes: 3 })).toEqual([
     '08:04 Leave at 08:09 for Mill Bridge',
     '08:20 Change at Central at 08:22',
     '08:29 Get off at Hospital Gate at 08:31',
@@ -66,25 +66,29 @@ test('a delay moves the reminders', async () => {
 });
 
 test('a reminder that a shrinking delay moves into the past is shown at once', async () => {
-  await refreshAt(0, { tramDelayMinutes: 4 });
-  expect(await refreshAt(2)).toContain('now Leave at 08:06 for Mill Bridge');
+  await refreshJourneyAt(0, { tramDelayMinutes: 4 });
+  expect(await refreshJourneyAt(2)).toContain(
+    'now Leave at 08:06 for Mill Bridge',
+  );
 });
 
 test('a delivered reminder is not repeated after a small delay', async () => {
-  await refreshAt(-10);
-  expect(await refreshAt(1.5, { tramDelayMinutes: 1 })).toContain(
+  await refreshJourneyAt(-10);
+  expect(await refreshJourneyAt(1.5, { tramDelayMinutes: 1 })).toContain(
     '08:01 Leave at 08:06 for Mill Bridge',
   );
 });
 
 test('trigger times are converted to the device clock', async () => {
   app.services.clock.recordServerTime(SAMPLE_TIME_MS - HOUR_MS);
-  expect(await refreshAt(0)).toContain('09:01 Leave at 08:06 for Mill Bridge');
+  expect(await refreshJourneyAt(0)).toContain(
+    '09:01 Leave at 08:06 for Mill Bridge',
+  );
 });
 
 test('an in-seat transfer has no reminder', async () => {
   expect(
-    await refreshAt(12, {
+    await refreshJourneyAt(12, {
       changeBus: leg => ({ ...leg, inSeatTransfer: true }),
     }),
   ).toEqual(['08:29 Get off at Hospital Gate at 08:31']);
@@ -92,26 +96,26 @@ test('an in-seat transfer has no reminder', async () => {
 
 test('a missed transfer is announced once and cancels the reminders after it', async () => {
   const alightingReminder = '08:25 Get off at Central at 08:27';
-  await refreshAt(12);
-  expect(await refreshAt(19, { tramDelayMinutes: 8 })).toEqual([
+  await refreshJourneyAt(12);
+  expect(await refreshJourneyAt(19, { tramDelayMinutes: 8 })).toEqual([
     alightingReminder,
     'now You will probably miss Bus 31 at Central',
   ]);
   app.phone.setState({ notifications: [] });
-  expect(await refreshAt(20, { tramDelayMinutes: 8 })).toEqual([
+  expect(await refreshJourneyAt(20, { tramDelayMinutes: 8 })).toEqual([
     alightingReminder,
   ]);
 });
 
 test('offline, the journey stays until 20 minutes after its arrival', async () => {
   app.phone.setState({ isAirplaneMode: true });
-  await refreshAt(53);
+  await refreshJourneyAt(53);
   expect(getTracked().updatedAtMs).toBe(SAMPLE_TIME_MS);
-  await refreshAt(54);
+  await refreshJourneyAt(54);
   expect(getTracked()).toBeNull();
 });
 
 test('a journey with a missed transfer stays while its delayed leg runs', async () => {
-  await refreshAt(55, { tramDelayMinutes: 40 });
+  await refreshJourneyAt(55, { tramDelayMinutes: 40 });
   expect(getTracked()).not.toBeNull();
 });

@@ -64,8 +64,12 @@ test('a delay after a departure on time is attributed to the arrival', () => {
 test('the last journey is neither cancelled, a walk, nor in the next service day', () => {
   const { scheduled, cancelled, walk, nextDay } = SAMPLE_JOURNEYS;
   const afterMidnight = createDirectJourney(SAMPLE_LINES.bus12, 18 * 60);
-  const findLast = journeys =>
+  const findLastOfServiceDay = journeys =>
     findLastJourney(journeys, SAMPLE_TIME_MS, 'Europe/Berlin');
-  expect(findLast([scheduled, cancelled, walk, nextDay])).toBe(scheduled);
-  expect(findLast([scheduled, afterMidnight, nextDay])).toBe(afterMidnight);
+  expect(findLastOfServiceDay([scheduled, cancelled, walk, nextDay])).toBe(
+    scheduled,
+  );
+  expect(findLastOfServiceDay([scheduled, afterMidnight, nextDay])).toBe(
+    afterMidnight,
+  );
 });

@@ -14,7 +14,7 @@ import {
   findTripMismatch,
   getRemainingNightMinutes,
 } from '../purchaseDraft';
-import { getTicketAdvice } from '../ticketAdvice';
+import { getTicketRecommendation } from '../ticketRecommendation';
 
 const DAY_TICKET = SAMPLE_PRODUCTS.find(({ id }) => id === 'day-adult');
 
@@ -75,7 +75,7 @@ test('the cart marks a withdrawn product and a passed start date', () => {
     SAMPLE_PRODUCTS,
     SAMPLE_PURCHASE_TIME,
   );
-  expect(cart.lines.map(({ problem }) => problem)).toEqual([
+  expect(cart.lines.map(({ errorCode }) => errorCode)).toEqual([
     null,
     'product_not_found',
     'valid_from_invalid',
@@ -86,7 +86,7 @@ test('a return single is deferred with the reverse direction', () => {
   const returnStartMs = SAMPLE_TIME_MS + 9 * HOUR_MS;
   const party = { passengerCounts: { adult: 2, child: 0 }, returnStartMs };
   expect(
-    getTicketAdvice(
+    getTicketRecommendation(
       SAMPLE_FARE_TRIP,
       party,
       SAMPLE_PRODUCTS,

@@ -17,16 +17,16 @@ export interface TravelParty {
 }
 
 export interface PurchasePlan {
-  problem: null;
+  errorCode: null;
   combination: TicketCombination;
   cartLines: CartLine[];
   cartTotalCents: number;
   deferredPurchases: DeferredPurchase[];
 }
 
-export type TicketAdvice =
+export type TicketRecommendation =
   | PurchasePlan
-  | { problem: 'no_passengers' | 'return_too_early' | 'no_combination' };
+  | { errorCode: 'no_passengers' | 'return_too_early' | 'no_combination' };
 
 function createPurchasePlan(
   combination: TicketCombination,
@@ -49,7 +49,7 @@ function createPurchasePlan(
   const immediateLines = combination.lines.filter(line => !line.isDeferred);
   const deferredLines = combination.lines.filter(line => line.isDeferred);
   return {
-    problem: null,
+    errorCode: null,
     combination,
     cartLines: immediateLines.map(convertLine),
     cartTotalCents: immediateLines.reduce(
@@ -68,17 +68,17 @@ function createPurchasePlan(
 }
 
 /** Assumes that the return trip takes as long as `trip` and crosses as many zones. */
-export function getTicketAdvice(
+export function getTicketRecommendation(
   trip: FareTrip,
   { passengerCounts, returnStartMs }: TravelParty,
   products: readonly Product[],
   purchaseTime: PurchaseTime,
-): TicketAdvice {
+): TicketRecommendation {
   if (passengerCounts.adult + passengerCounts.child === 0) {
-    return { problem: 'no_passengers' };
+    return { errorCode: 'no_passengers' };
   }
   if (returnStartMs !== null && returnStartMs < trip.endMs) {
-    return { problem: 'return_too_early' };
+    return { errorCode: 'return_too_early' };
   }
   const combination = findCheapestTickets({
     ...purchaseTime,
@@ -96,5 +96,5 @@ export function getTicketAdvice(
   });
   return combination
     ? createPurchasePlan(combination, trip, returnStartMs, purchaseTime)
-    : { problem: 'no_combination' };
+    : { errorCode: 'no_combination' };
 }

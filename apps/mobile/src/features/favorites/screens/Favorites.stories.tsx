@@ -1,7 +1,7 @@
 import type { Meta, StoryObj } from '@storybook/react-vite';
 import {
-  createSampleConnection,
-  createSampleStation,
+  createSampleFavoriteJourney,
+  createSampleFavoriteStation,
 } from '../../../../../../dev/fakes/app/samples/sampleFavorites';
 import {
   SAMPLE_ADDRESS,
@@ -15,7 +15,7 @@ const meta = {
   title: 'Favorites/Favorites',
   component: FavoritesView,
   args: {
-    kind: 'connections',
+    kind: 'journeys',
     favorites: [],
     isNotifying: false,
     onChangeKind() {},
@@ -32,20 +32,23 @@ export default meta;
 
 type Story = StoryObj<typeof meta>;
 
-export const Connections: Story = {
+export const Journeys: Story = {
   args: {
     favorites: [
-      { ...createSampleConnection(SAMPLE_ADDRESS, SAMPLE_POI), label: 'Work' },
-      createSampleConnection(CURRENT_LOCATION, SAMPLE_ADDRESS, 1),
+      {
+        ...createSampleFavoriteJourney(SAMPLE_ADDRESS, SAMPLE_POI),
+        label: 'Work',
+      },
+      createSampleFavoriteJourney(CURRENT_LOCATION, SAMPLE_ADDRESS, 1),
     ],
   },
 };
 export const Stations: Story = {
   args: {
     kind: 'stations',
-    favorites: Object.values(SAMPLE_STOPS).map(createSampleStation),
+    favorites: Object.values(SAMPLE_STOPS).map(createSampleFavoriteStation),
     isNotifying: true,
   },
 };
-export const NoConnections: Story = {};
+export const NoJourneys: Story = {};
 export const NoStations: Story = { args: { kind: 'stations' } };

@@ -67,7 +67,7 @@ const createStory = (props: Partial<StopDeparturesViewProps>): Story => ({
 });
 const NO_STOP = { nearestStops: undefined, stopId: undefined };
 
-export const Live: Story = {};
+export const Realtime: Story = {};
 export const WithAlert = createStory({
   alertBanner: { alerts: [SAMPLE_ALERTS.current], onPress: ignoreEvent },
 });

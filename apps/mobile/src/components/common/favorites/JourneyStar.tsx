@@ -3,44 +3,44 @@ import { useTranslation } from 'react-i18next';
 import { useAppServices } from '../../../hooks/useAppServices';
 import { useFavorites } from '../../../hooks/useFavorites';
 import { useServedLinesUpdate } from '../../../hooks/useServedLinesUpdate';
-import { findFavoriteConnection } from '../../../store/favoriteActions';
+import { findFavoriteJourney } from '../../../store/favoriteActions';
 import { createUuid } from '../../../utils/createUuid';
 import type { JourneyEndpoint } from '../../../utils/journeyEndpoint';
-import { mergeConnectionLines } from '../../../utils/servedLines';
+import { mergeJourneyLines } from '../../../utils/servedLines';
 import { showToast } from '../../modals';
 import { FavoriteStar } from './FavoriteStar';
 
-interface ConnectionStarProps {
+interface JourneyStarProps {
   from: JourneyEndpoint;
   to: JourneyEndpoint;
   /** The journeys on screen, whose lines decide which alerts concern the favorite. */
   journeys: Journey[] | undefined;
 }
 
-export function ConnectionStar({ from, to, journeys }: ConnectionStarProps) {
+export function JourneyStar({ from, to, journeys }: JourneyStarProps) {
   const { t } = useTranslation();
   const { clock } = useAppServices();
   const { favorites, addFavorite, deleteFavorite } = useFavorites();
-  const favorite = findFavoriteConnection(favorites, from, to);
-  useServedLinesUpdate(favorite, journeys, mergeConnectionLines);
+  const favorite = findFavoriteJourney(favorites, from, to);
+  useServedLinesUpdate(favorite, journeys, mergeJourneyLines);
 
-  function starConnection() {
+  function saveFavorite() {
     if (favorite) {
-      showToast(t('favorites.connections.duplicate'), {
+      showToast(t('favorites.journeys.duplicate'), {
         label: t('favorites.delete'),
         onPress: () => deleteFavorite(favorite),
       });
       return;
     }
     addFavorite({
-      kind: 'connections',
+      kind: 'journeys',
       id: createUuid(),
       label: '',
       fromPlace: from,
       toPlace: to,
-      sortIndex: favorites.connections.length,
+      sortIndex: favorites.journeys.length,
       createdAt: formatInstant(clock.getTimeMs()),
-      servedLines: mergeConnectionLines([], journeys ?? []),
+      servedLines: mergeJourneyLines([], journeys ?? []),
     });
   }
 
@@ -48,7 +48,7 @@ export function ConnectionStar({ from, to, journeys }: ConnectionStarProps) {
     <FavoriteStar
       isFavorite={Boolean(favorite)}
       label={t(favorite ? 'favorites.saved' : 'favorites.add')}
-      onPress={starConnection}
+      onPress={saveFavorite}
     />
   );
 }

@@ -3,7 +3,7 @@ import { useAppServices } from './useAppServices';
 import { useNotificationPermission } from './useNotificationPermission';
 
 /** The setting for ticket reminders and payment notices. It reads as off until the system allows them. */
-export function useTicketNotifications() {
+export function useTicketNotificationSetting() {
   const { settings } = useAppServices().stores;
   const hasOptedIn = useStore(settings, state => state.hasTicketNotifications);
   const { permission, requestPermission } = useNotificationPermission();
