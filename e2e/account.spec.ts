@@ -5,13 +5,14 @@ import {
   getHeading,
   getRadio,
   getVisibleText,
+  submitDialog,
 } from './support/locators';
+import { selectPlace } from './support/plannerActions';
 import {
   createItem,
   createSignedInRider,
   readSessionToken,
   REDUCED_MOTION,
-  submitDialog,
 } from './support/ticketing';
 
 test.use(REDUCED_MOTION);
@@ -74,10 +75,9 @@ test('the profile form validates and keeps typed text, signing out warns and cle
   await getButton(page, 'Send code').click();
   await getButton(page, 'Send a new code').click();
   await expect(getVisibleText(page, 'A new code is on its way')).toBeVisible();
-  const email = (await backend.getEmails(rider.email)).find(({ subject }) =>
-    /code/i.test(subject),
-  );
-  await page.getByLabel('6-digit code').fill(/\d{6}/.exec(email.text)[0]);
+  await page
+    .getByLabel('6-digit code')
+    .fill(await backend.getSignInCode(rider.email));
   await expect(getRadio(page, 'Valid (1)')).toBeVisible();
 
   await getButton(page, 'Account').click();
@@ -95,14 +95,7 @@ test('a guest clears the history and changes settings, which survive a restart',
   phone,
 }) => {
   await phone.launchApp();
-  await getButton(page, /^To\b/).click();
-  await page
-    .getByRole('searchbox')
-    .or(page.getByRole('textbox'))
-    .fill('Lakeside');
-  await getButton(page, /Lakeside/)
-    .first()
-    .click();
+  await selectPlace(page, 'To', 'Lakeside');
   const readStorageText = async () =>
     JSON.stringify(await phone.readStorage('storage'));
   await expect.poll(readStorageText).toContain('Lakeside');

@@ -8,6 +8,7 @@ import {
   getRadio,
   getVisibleText,
   openTab,
+  submitDialog,
 } from './support/locators';
 import {
   createSignedInRider,
@@ -15,7 +16,6 @@ import {
   launchWithCart,
   payCart,
   REDUCED_MOTION,
-  submitDialog,
 } from './support/ticketing';
 
 test.use(REDUCED_MOTION);
@@ -37,7 +37,7 @@ test('acceptance check 7: Pay asks a guest to sign in and then continues to the 
   await getButton(page, 'Send code').click();
 
   await expect(getHeading(page, 'Check your email')).toBeVisible();
-  const [code] = /\d{6}/.exec((await backend.getEmails(email))[0].text);
+  const code = await backend.getSignInCode(email);
   await page
     .getByLabel('6-digit code')
     .fill(code === '000000' ? '111111' : '000000');
@@ -82,9 +82,11 @@ test('acceptance check 8: a paid ticket is under Valid and on the widget, and th
   await expect(getHeading(page, 'Your cart is empty')).toBeVisible();
 
   await phone.changeClock({ advanceMinutes: 81 });
-  expect(await phone.getDeliveredNotifications()).toMatchObject([
-    { title: expect.stringMatching(/^Your ticket ends today, 09:3\d/) },
-  ]);
+  await expect
+    .poll(() => phone.getDeliveredNotifications())
+    .toMatchObject([
+      { title: expect.stringMatching(/^Your ticket ends today, 09:3\d/) },
+    ]);
 });
 
 test('acceptance check 9: a refused payment fails the order, keeps the cart and offers a retry', async ({

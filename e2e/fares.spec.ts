@@ -2,17 +2,18 @@ import { expectAccessible } from './support/expectAccessible';
 import { expect, test } from './support/fixtures';
 import {
   getButton,
+  getGroup,
   getRadio,
   getVisibleText,
   openTab,
+  submitDialog,
 } from './support/locators';
+import { selectPlace } from './support/plannerActions';
 import {
   createItem,
   createSignedInRider,
-  getGroup,
   getPaymentButton,
   REDUCED_MOTION,
-  submitDialog,
 } from './support/ticketing';
 
 test.use(REDUCED_MOTION);
@@ -27,17 +28,8 @@ test('a ticket is planned, bought in 4 taps and shown by roles and labels alone,
 }) => {
   await createSignedInRider(phone, backend);
   await phone.launchApp();
-  for (const [field, stopName] of [
-    [/^From/, 'Mill Bridge'],
-    [/^To\b/, 'Hospital Gate'],
-  ]) {
-    await getButton(page, field).click();
-    await page
-      .getByRole('searchbox')
-      .or(page.getByRole('textbox'))
-      .fill(stopName);
-    await page.getByRole('button', { name: stopName }).first().click();
-  }
+  await selectPlace(page, 'From', 'Mill Bridge');
+  await selectPlace(page, 'To', 'Hospital Gate');
   await getButton(page, 'Search').click();
   await getButton(page, /2 zones, €3.76$/)
     .nth(1)

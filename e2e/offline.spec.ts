@@ -87,8 +87,10 @@ test('the app starts and keeps its favorites when every other stored value is co
 }) => {
   await phone.launchApp({ link: 'taktline://stop/central' });
   await getButton(page, 'Add to favorites').click();
+  await expect
+    .poll(async () => Object.keys(await phone.readStorage('storage')))
+    .toEqual(expect.arrayContaining(['favorites', 'query-cache']));
   const { favorites, ...otherValues } = await phone.readStorage('storage');
-  expect(otherValues).toHaveProperty('query-cache');
   const truncatedEntries = Object.entries(otherValues).map(([key, value]) => [
     key,
     value.slice(0, value.length / 2),

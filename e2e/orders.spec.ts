@@ -2,17 +2,17 @@ import { expectAccessible } from './support/expectAccessible';
 import { expect, test } from './support/fixtures';
 import {
   getButton,
+  getGroup,
   getHeading,
   getRadio,
   getVisibleText,
+  submitDialog,
 } from './support/locators';
 import {
   createItem,
   createSignedInRider,
-  getGroup,
   payCart,
   REDUCED_MOTION,
-  submitDialog,
 } from './support/ticketing';
 
 test.use(REDUCED_MOTION);

@@ -6,12 +6,7 @@ import { getButton, getHeading, getVisibleText } from './support/locators';
 const TRAM_TRIP = { tripId: 'T4-1-0828', serviceDate: '2027-01-07' };
 const BUS_TRIP = { tripId: '31-0-0828', serviceDate: '2027-01-07' };
 
-test.beforeEach(async ({ backend }) => {
-  await backend.callFakes('/realtime/reset', {
-    seededDelays: false,
-    seededAlerts: false,
-  });
-});
+test.beforeEach(({ backend }) => backend.clearRealtimeFeed());
 
 test('results and detail show realtime changes while visible and on foreground', async ({
   backend,

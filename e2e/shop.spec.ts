@@ -2,12 +2,14 @@ import { expectAccessible } from './support/expectAccessible';
 import { expect, test } from './support/fixtures';
 import {
   getButton,
+  getGroup,
   getHeading,
   getRadio,
   getVisibleText,
   openTab,
+  submitDialog,
 } from './support/locators';
-import { getGroup, launchWithCart, submitDialog } from './support/ticketing';
+import { launchWithCart } from './support/ticketing';
 
 test('acceptance check 4: the mobile price is shown and the regular price is crossed out', async ({
   page,

@@ -1,6 +1,6 @@
 import { fetchJson } from '../../dev/preview/fetchJson';
 import type { ProxyTargets } from '../../dev/preview/proxyPaths';
-import type { Departure, Place } from '@taktline/core';
+import type { Place } from '@taktline/core';
 
 /** Direct access to the API and the fakes, to arrange a test and to compute what it expects. */
 export class Backend {
@@ -16,11 +16,21 @@ export class Backend {
     return fetchJson<Result>(this.urls.fakesUrl + path, body);
   }
 
-  /** Newest first. */
-  getEmails(to: string) {
-    return this.callFakes<{ subject: string; text: string }[]>(
-      `/emails?to=${encodeURIComponent(to)}`,
+  /** The code in the newest sign-in email to `address`. */
+  async getSignInCode(address: string) {
+    const emails = await this.callFakes<{ subject: string; text: string }[]>(
+      `/emails?to=${encodeURIComponent(address)}`,
     );
+    const email = emails.find(({ subject }) => /code/i.test(subject));
+    return /\d{6}/.exec(email!.text)![0];
+  }
+
+  /** Removes the seeded delays and alerts, so that every trip runs as scheduled. */
+  clearRealtimeFeed() {
+    return this.callFakes('/realtime/reset', {
+      seededDelays: false,
+      seededAlerts: false,
+    });
   }
 
   async findStop(name: string) {
@@ -28,12 +38,5 @@ export class Backend {
       `/places?type=stop&q=${encodeURIComponent(name)}`,
     );
     return places[0];
-  }
-
-  async getDepartures(stopId: string) {
-    const { departures } = await this.callApi<{ departures: Departure[] }>(
-      `/departures?stop=${encodeURIComponent(stopId)}`,
-    );
-    return departures;
   }
 }

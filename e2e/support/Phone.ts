@@ -1,9 +1,6 @@
 import { expect, type Page } from '@playwright/test';
-import {
-  findWidgetEntry,
-  isDelivered,
-  type PhoneState,
-} from '../../dev/fakes/app/phoneStore';
+import { findWidgetEntry } from '../../apps/mobile/src/platform/widgetService';
+import { isDelivered, type PhoneState } from '../../dev/fakes/app/phoneStore';
 import { FAKES_PATH } from '../../dev/preview/proxyPaths';
 import { STORAGE_PREFIXES } from '../../dev/preview/storagePrefixes';
 

@@ -5,7 +5,7 @@ import { Backend } from './Backend';
 import { Phone } from './Phone';
 
 /** A Thursday, 08:00 in the demo region. Every test starts at this instant. */
-export const START_TIME = '2027-01-07T08:00:00+01:00';
+const START_TIME = '2027-01-07T08:00:00+01:00';
 
 /** Chromium logs this for each refused request, which the app handles. A 5xx still fails the test. */
 const CLIENT_ERROR_LOG = /^Failed to load resource: .* status of 4\d\d/;

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 export const getButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
@@ -18,3 +18,15 @@ export const openTab = (page: Page, name: string) =>
 
 export const getDepartureRows = (page: Page) =>
   getButton(page, /, planned \d\d:\d\d/);
+
+export const getGroup = (page: Page, name: string) =>
+  page.getByRole('group', { name, exact: true });
+
+/** Presses a button of the open sheet or confirmation and waits until that has closed. */
+export async function submitDialog(page: Page, name: string | RegExp) {
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name, exact: true })
+    .click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { createRiderClient } from '../../dev/ticketing/createRiderClient';
 import type { Backend } from './Backend';
-import { getButton, getHeading } from './locators';
+import { getButton, getHeading, submitDialog } from './locators';
 import type { Phone } from './Phone';
 
 /** For `test.use`. Rendering the sheets' transitions and the ticket's stripes takes much of a test's time. */
@@ -37,23 +37,11 @@ export const createItem = (
   validFrom: string | null = null,
 ) => ({ productId, quantity: 1, validFrom });
 
-export const getGroup = (page: Page, name: string) =>
-  page.getByRole('group', { name, exact: true });
-
 export const getPaymentButton = (page: Page, name: string) =>
   page
     .getByTitle('Web view')
     .contentFrame()
     .getByRole('button', { name, exact: true });
-
-/** Presses a button of the open sheet or confirmation and waits until that has closed. */
-export async function submitDialog(page: Page, name: string | RegExp) {
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name, exact: true })
-    .click();
-  await expect(page.getByRole('dialog')).toBeHidden();
-}
 
 /** Launches the app through the product's link, as the widget does, and ends in the cart. */
 export async function launchWithCart(

@@ -1,7 +1,7 @@
 import { notifyNewAlerts } from './features/favorites/utils/notifyNewAlerts';
 import { refreshTrackedJourney } from './features/planner/tracking/refreshTrackedJourney';
 import { syncAccount } from './features/tickets/sync/syncAccount';
-import { syncTicketReminders } from './features/tickets/sync/ticketNotifications';
+import { syncTicketReminders } from './features/tickets/sync/syncTicketReminders';
 import { updateWidget } from './features/widget/updateWidget';
 import type { AppServices } from './services/createAppServices';
 

@@ -66,12 +66,3 @@ export function isDelivered(
 ): boolean {
   return triggerTimeMs === null || triggerTimeMs <= deviceTimeMs;
 }
-
-export function findWidgetEntry(
-  timeline: WidgetEntry[],
-  deviceTimeMs: number,
-): WidgetEntry | undefined {
-  return (
-    timeline.findLast(entry => entry.startTimeMs <= deviceTimeMs) ?? timeline[0]
-  );
-}

@@ -1,4 +1,4 @@
-import { findWidgetEntry } from '../../fakes/app/phoneStore';
+import { findWidgetEntry } from '../../../apps/mobile/src/platform/widgetService';
 import { getPhoneControls } from './appFrame';
 import { Panel } from './Panel';
 import { usePreview } from './PreviewContext';

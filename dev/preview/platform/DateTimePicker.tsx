@@ -1,9 +1,7 @@
 import { getLocalTime, resolveLocalTime } from '@taktline/core';
 import { useState, type ChangeEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { useRegion } from '../../../apps/mobile/src/hooks/useRegion';
-import { createFormatter } from '../../../apps/mobile/src/i18n/createFormatter';
+import { useFormatter } from '../../../apps/mobile/src/hooks/useFormatter';
 import type { DateTimePickerProps } from '../../../apps/mobile/src/platform/platformComponents';
 import { useTheme, type Theme } from '../../../apps/mobile/src/theme';
 
@@ -46,18 +44,13 @@ export function DateTimePicker({
   language,
   onChange,
 }: DateTimePickerProps) {
+  const { formatDateWithYear, formatTime } = useFormatter();
   const style = createInputStyle(useTheme(), useWindowDimensions().fontScale);
   // Typing passes through values that are incomplete or out of range.
   const [draftText, setDraftText] = useState<string>();
   const [isFocused, setIsFocused] = useState(false);
   const localTime = getLocalTime(valueMs, timeZone);
-  const timeText = [localTime.hours, localTime.minutes]
-    .map(part => String(part).padStart(2, '0'))
-    .join(':');
-  const dateText = createFormatter(useTranslation().t, language, {
-    ...useRegion(),
-    timeZone,
-  }).formatDateWithYear(valueMs);
+  const timeText = formatTime(valueMs);
   const formatLimit = (limitMs?: number) =>
     mode === 'date' && limitMs !== undefined
       ? getLocalTime(limitMs, timeZone).date
@@ -100,7 +93,7 @@ export function DateTimePicker({
       />
       {!isFocused && (
         <span aria-hidden style={{ ...style, ...COVER_STYLE }}>
-          {mode === 'date' ? dateText : timeText}
+          {mode === 'date' ? formatDateWithYear(valueMs) : timeText}
         </span>
       )}
     </div>

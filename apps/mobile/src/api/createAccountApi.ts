@@ -4,7 +4,8 @@ import {
   type ProfileUpdate,
 } from '@taktline/core';
 import * as v from 'valibot';
-import { createAuthorizationHeader, type ApiClient } from './createApiClient';
+import { createAuthorizationHeader } from './authorizeApiClient';
+import type { ApiClient } from './createApiClient';
 
 export function createAccountApi({ request }: ApiClient) {
   return {

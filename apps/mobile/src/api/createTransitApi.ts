@@ -42,7 +42,6 @@ interface DepartureParameters {
   stop: string;
   /** A `lineId`. */
   line?: string;
-  time?: string;
 }
 
 export interface TripReference {
@@ -66,9 +65,8 @@ export function createTransitApi(client: ApiClient) {
     findPlaces: async (parameters: PlaceParameters, signal?: AbortSignal) =>
       (await getResource(PlacesResponseSchema, '/places', parameters, signal))
         .places,
-    findNearestStops: async ({ lat, lon }: Coordinates, signal?: AbortSignal) =>
-      (await getResource(StopsResponseSchema, '/stops', { lat, lon }, signal))
-        .stops,
+    findNearestStops: async ({ lat, lon }: Coordinates) =>
+      (await getResource(StopsResponseSchema, '/stops', { lat, lon })).stops,
     findStopsInBounds: async (bounds: Bounds, signal?: AbortSignal) =>
       (
         await getResource(
@@ -92,16 +90,11 @@ export function createTransitApi(client: ApiClient) {
           `/stops/${encodeURIComponent(stopId)}/plan`,
         )
       ).plan,
-    findJourneys: (
-      { modes, ...parameters }: JourneyParameters,
-      signal?: AbortSignal,
-    ) =>
-      getResource(
-        JourneysResponseSchema,
-        '/journeys',
-        { ...parameters, modes: modes?.join() },
-        signal,
-      ),
+    findJourneys: ({ modes, ...parameters }: JourneyParameters) =>
+      getResource(JourneysResponseSchema, '/journeys', {
+        ...parameters,
+        modes: modes?.join(),
+      }),
     getJourney: async (journeyId: string, parameters?: { trim: string }) =>
       (
         await getResource(
@@ -110,8 +103,8 @@ export function createTransitApi(client: ApiClient) {
           parameters,
         )
       ).journey,
-    getDepartures: (parameters: DepartureParameters, signal?: AbortSignal) =>
-      getResource(DeparturesResponseSchema, '/departures', parameters, signal),
+    getDepartures: (parameters: DepartureParameters) =>
+      getResource(DeparturesResponseSchema, '/departures', parameters),
     getTrip: async ({
       tripId,
       serviceDate,

@@ -1,4 +1,9 @@
-import type { Coordinates, JourneysResponse, Place } from '@taktline/core';
+import type {
+  Coordinates,
+  Journey,
+  JourneysResponse,
+  Place,
+} from '@taktline/core';
 import {
   infiniteQueryOptions,
   queryOptions,
@@ -101,4 +106,15 @@ export function getJourneyQuery(transitApi: TransitApi, journeyId: string) {
     queryKey: ['journey', journeyId],
     queryFn: () => transitApi.getJourney(journeyId),
   });
+}
+
+const getDepartureMs = (journey: Journey) =>
+  Date.parse(journey.departRealtime ?? journey.departPlanned);
+
+/** Pages continue by arrival, and a delay between two requests can put a journey on both. */
+export function selectJourneys({ pages }: JourneyPages) {
+  const journeys = pages.flatMap(page => page.journeys);
+  return [
+    ...new Map(journeys.map(journey => [journey.id, journey])).values(),
+  ].sort((first, second) => getDepartureMs(first) - getDepartureMs(second));
 }

@@ -1,5 +1,6 @@
 import type { Coordinates } from '@taktline/core';
 import { queryOptions, skipToken } from '@tanstack/react-query';
+import { roundCoordinates } from '../utils/roundCoordinates';
 import {
   requestWithStopRecovery,
   type StopRecoveryServices,
@@ -12,10 +13,8 @@ export function getNearestStopsQuery(
   { api }: StopRecoveryServices,
   position: Coordinates | undefined,
 ) {
-  const roundedPosition = position && {
-    lat: Number(position.lat.toFixed(POSITION_DIGITS)),
-    lon: Number(position.lon.toFixed(POSITION_DIGITS)),
-  };
+  const roundedPosition =
+    position && roundCoordinates(position, POSITION_DIGITS);
   return queryOptions({
     queryKey: ['nearestStops', roundedPosition],
     queryFn: roundedPosition

@@ -1,4 +1,3 @@
-import type { Journey } from '@taktline/core';
 import { hashKey, useInfiniteQuery } from '@tanstack/react-query';
 import { useEffectEvent, useLayoutEffect } from 'react';
 import { useStore } from 'zustand';
@@ -6,6 +5,7 @@ import { getJourneyParameters } from '../api/getJourneyParameters';
 import {
   getInitialPage,
   getJourneySearchQuery,
+  selectJourneys,
   type JourneyPages,
 } from '../api/journeyQueries';
 import { fetchPosition } from '../api/locationQueries';
@@ -13,17 +13,6 @@ import type { JourneySearch } from '../utils/journeySearch';
 import { useAppServices } from './useAppServices';
 import { useRefreshWhileFocused } from './useRefreshWhileFocused';
 import { useRegion } from './useRegion';
-
-const getDepartureMs = (journey: Journey) =>
-  Date.parse(journey.departRealtime ?? journey.departPlanned);
-
-/** Pages continue by arrival, and a delay between two requests can put a journey on both. */
-function selectJourneys({ pages }: JourneyPages) {
-  const journeys = pages.flatMap(page => page.journeys);
-  return [
-    ...new Map(journeys.map(journey => [journey.id, journey])).values(),
-  ].sort((first, second) => getDepartureMs(first) - getDepartureMs(second));
-}
 
 /** The query options for a search with the rider's routing options. */
 export function useJourneySearchQuery({

@@ -1,11 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../components/modals';
 import { usePlatform } from '../platform/usePlatform';
+import { usePermissionToast } from './usePermissionToast';
 
 export function useNotificationPermission() {
   const { t } = useTranslation();
-  const { links, notifications } = usePlatform();
+  const showPermissionToast = usePermissionToast();
+  const { notifications } = usePlatform();
   const { data: permission, refetch: refetchPermission } = useQuery({
     queryKey: ['device', 'notificationPermission'],
     queryFn: () => notifications.getPermission(),
@@ -19,10 +20,7 @@ export function useNotificationPermission() {
     const isGranted = (await notifications.requestPermission()) === 'granted';
     await refetchPermission();
     if (!isGranted) {
-      showToast(t('settings.notificationsDenied'), {
-        label: t('common.openSettings'),
-        onPress: () => links.openSettings(),
-      });
+      showPermissionToast(t('settings.notificationsDenied'));
     }
     return isGranted;
   }

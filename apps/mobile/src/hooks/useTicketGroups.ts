@@ -9,5 +9,7 @@ export function useTicketGroups(intervalMs?: number) {
   const tickets = useStore(stores.tickets, stored => stored.tickets);
   // The last tick can precede the start of a ticket that has just been issued.
   const nowMs = Math.max(useServerTime(intervalMs), clock.getTimeMs());
-  return { groups: groupTickets(tickets, nowMs), tickets, nowMs };
+  const groups = groupTickets(tickets, nowMs);
+  const unexpiredTickets = [...groups.valid, ...groups.upcoming];
+  return { groups, tickets, unexpiredTickets, nowMs };
 }

@@ -81,18 +81,21 @@ export function createFormatter(
         });
   }
 
+  /** `08:04`; seconds are dropped. */
+  function formatTime(instant: Instant) {
+    const { hours, minutes } = convertToLocalTime(instant);
+    return `${padDigits(hours)}:${padDigits(minutes)}`;
+  }
+
   return {
     language,
-    /** `08:04`; seconds are dropped. */
-    formatTime(instant: Instant) {
-      const { hours, minutes } = convertToLocalTime(instant);
-      return `${padDigits(hours)}:${padDigits(minutes)}`;
-    },
-    /** `7 Jan`. */
-    formatDate: (instant: Instant) => formatLocalDate(instant, {}),
+    formatTime,
     /** `7 Jan 2027`. */
     formatDateWithYear: (instant: Instant) =>
       formatLocalDate(instant, { year: 'numeric' }),
+    /** `7 Jan, 09:31` or `7 Jan 2027, 09:31`. */
+    formatDateAndTime: (instant: Instant, { hasYear = false } = {}) =>
+      `${formatLocalDate(instant, hasYear ? { year: 'numeric' } : {})}, ${formatTime(instant)}`,
     /** `Today`, `Tomorrow`, `Yesterday` or `Thu 7 Jan`. */
     formatDay(instant: Instant, nowMs: number) {
       const key = RELATIVE_DAY_KEYS[countDaysFrom(nowMs, instant) + 1];

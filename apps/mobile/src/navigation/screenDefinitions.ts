@@ -1,4 +1,3 @@
-import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import type { IconComponent } from '../components/ui';
 import type {
@@ -10,7 +9,6 @@ import type {
 
 interface ScreenDefinition<Name extends ScreenName> {
   component: ComponentType<ScreenProps<Name>>;
-  options?: NativeStackNavigationOptions;
 }
 
 export type TabRootScreens = {

@@ -34,7 +34,7 @@ import { TicketScreen } from '../features/tickets/screens/TicketScreen';
 import { TicketsScreen } from '../features/tickets/screens/TicketsScreen';
 import type { SharedScreens, TabRootScreens } from './screenDefinitions';
 
-/** In the order of the tab bar: Planner, Departures, Map, Shop, Tickets. */
+/** In the order of the tab bar. */
 export const TAB_ROOT_SCREENS: TabRootScreens = {
   Planner: { component: PlannerScreen, icon: Route },
   Departures: { component: DeparturesScreen, icon: Clock },

@@ -14,19 +14,15 @@ export const STACK_OPTIONS: NativeStackNavigationOptions = {
   fullScreenGestureEnabled: false,
 };
 
-type ScreenEntry = [
-  name: string,
-  definition: { component: unknown; options?: NativeStackNavigationOptions },
-];
+type ScreenEntry = [name: string, definition: { component: unknown }];
 
 /** `Object.entries` loses the pairing of name and props, which the types in `screens.ts` enforce. */
-export function renderStackScreen([name, { component, options }]: ScreenEntry) {
+export function renderStackScreen([name, { component }]: ScreenEntry) {
   return (
     <Stack.Screen
       key={name}
       name={name as ScreenName}
       component={component as ComponentType}
-      options={options}
     />
   );
 }

@@ -1,5 +1,5 @@
 /** Texts are localized. Other apps can read a widget, so it holds no holder name or barcode. */
-export interface WidgetItem {
+interface WidgetItem {
   title: string;
   subtitle: string;
   /** Deep link opened by a tap. */
@@ -17,4 +17,13 @@ export interface WidgetEntry {
 export interface WidgetService {
   /** `entries` ascend by `startTimeMs`; the first applies immediately. */
   setWidgetTimeline(entries: WidgetEntry[]): Promise<void>;
+}
+
+export function findWidgetEntry(
+  timeline: WidgetEntry[],
+  deviceTimeMs: number,
+): WidgetEntry | undefined {
+  return (
+    timeline.findLast(entry => entry.startTimeMs <= deviceTimeMs) ?? timeline[0]
+  );
 }

@@ -78,7 +78,6 @@ export function createAppServices(
     queryPersistence,
     stores,
     ticketing: createTicketingServices({ api, clock, stores }),
-    getRegion,
     getFormatter: () => createFormatter(i18n.t, getLanguage(), getRegion()),
     /** Await it before reading a store. It never rejects, and a later call repeats failed reads. */
     async hydrateStores() {

@@ -1,23 +1,10 @@
-import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand';
-import { persist, type PersistStorage } from 'zustand/middleware';
-import type { KeyValueStorage, Unsubscribe } from '../platform/deviceServices';
-
-const StoredValueSchema = v.pipe(
-  v.string(),
-  v.parseJson(),
-  v.object({ state: v.unknown(), version: v.number() }),
-);
-
-interface PersistedStoreOptions<State> {
-  storage: KeyValueStorage;
-  key: string;
-  version: number;
-  schema: v.GenericSchema<unknown, State>;
-  initialState: NoInfer<State>;
-  /** Converts the state of another version; `schema` validates the result. */
-  migrateState?(storedState: unknown, storedVersion: number): unknown;
-}
+import { persist } from 'zustand/middleware';
+import type { Unsubscribe } from '../platform/deviceServices';
+import {
+  createGuardedStorage,
+  type PersistedStoreOptions,
+} from './createGuardedStorage';
 
 /** Must be pure: it runs again on the stored state if that is read later. */
 type StateUpdate<State> = (state: State) => Partial<State>;
@@ -31,51 +18,6 @@ export interface PersistedStore<State> extends Omit<
   /** Applies `update` synchronously and resolves to whether it was written. */
   updateState(update: StateUpdate<State>): Promise<boolean>;
   subscribeToWriteFailures(listener: () => void): Unsubscribe;
-}
-
-function parseStoredState<State>(
-  text: string,
-  { schema, version, migrateState }: PersistedStoreOptions<State>,
-) {
-  const stored = v.parse(StoredValueSchema, text);
-  return v.parse(
-    schema,
-    stored.version === version
-      ? stored.state
-      : migrateState?.(stored.state, stored.version),
-  );
-}
-
-/** Refuses to write before a successful read, and copies an invalid value to `<key>.invalid`. */
-function createGuardedStorage<State>(
-  options: PersistedStoreOptions<State>,
-  canWrite: () => boolean,
-): PersistStorage<State> {
-  const { storage, version } = options;
-  let lastWrite = Promise.resolve();
-  return {
-    async getItem(key) {
-      const text = await storage.getItem(key);
-      if (text === null) {
-        return null;
-      }
-      try {
-        return { state: parseStoredState(text, options), version };
-      } catch {
-        await storage.setItem(`${key}.invalid`, text);
-        return null;
-      }
-    },
-    async setItem(key, value) {
-      if (canWrite()) {
-        // The Android keychain runs calls on a thread pool, where an older state could finish last.
-        const writeValue = () => storage.setItem(key, JSON.stringify(value));
-        lastWrite = lastWrite.then(writeValue, writeValue);
-        await lastWrite;
-      }
-    },
-    removeItem: key => storage.removeItem(key),
-  };
 }
 
 export function createPersistedStore<State extends object>(

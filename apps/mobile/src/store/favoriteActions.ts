@@ -1,4 +1,4 @@
-import { getEndpointKey, type JourneyEndpoint } from '../utils/journeyEndpoint';
+import { isSameEndpoint, type JourneyEndpoint } from '../utils/journeyEndpoint';
 import type { Favorite, FavoriteKind, Favorites } from './favoritesStore';
 
 export const MAX_FAVORITE_COUNT = 50;
@@ -10,15 +10,11 @@ export function findFavoriteJourney(
 ) {
   return favorites.journeys.find(
     ({ fromPlace, toPlace }) =>
-      getEndpointKey(fromPlace) === getEndpointKey(from) &&
-      getEndpointKey(toPlace) === getEndpointKey(to),
+      isSameEndpoint(fromPlace, from) && isSameEndpoint(toPlace, to),
   );
 }
 
-export function findFavoriteStation(
-  favorites: Favorites,
-  stopId: string | undefined,
-) {
+export function findFavoriteStation(favorites: Favorites, stopId: string) {
   return favorites.stations.find(station => station.stopId === stopId);
 }
 

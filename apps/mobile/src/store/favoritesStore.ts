@@ -7,6 +7,7 @@ import * as v from 'valibot';
 import type { KeyValueStorage } from '../platform/deviceServices';
 import { JourneyEndpointSchema } from '../utils/journeyEndpoint';
 import { ServedLineSchema } from '../utils/servedLines';
+import { createLenientArraySchema } from './createLenientArraySchema';
 import { createPersistedStore } from './createPersistedStore';
 
 const SHARED_ENTRIES = {
@@ -36,21 +37,16 @@ const FavoriteStationSchema = v.object({
   ...CoordinatesSchema.entries,
 });
 
-/** One invalid item is dropped and leaves the others. */
-function createLenientListSchema<Item>(itemSchema: v.GenericSchema<Item>) {
+function createFavoriteListSchema<Item>(itemSchema: v.GenericSchema<Item>) {
   return v.pipe(
-    v.array(v.unknown()),
-    v.transform(items =>
-      items
-        .filter(item => v.is(itemSchema, item))
-        .map((item, sortIndex) => ({ ...item, sortIndex })),
-    ),
+    createLenientArraySchema(itemSchema),
+    v.mapItems((item, sortIndex) => ({ ...item, sortIndex })),
   );
 }
 
 const FavoritesSchema = v.object({
-  journeys: createLenientListSchema(FavoriteJourneySchema),
-  stations: createLenientListSchema(FavoriteStationSchema),
+  journeys: createFavoriteListSchema(FavoriteJourneySchema),
+  stations: createFavoriteListSchema(FavoriteStationSchema),
 });
 
 export type FavoriteJourney = v.InferOutput<typeof FavoriteJourneySchema>;

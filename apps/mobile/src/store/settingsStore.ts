@@ -1,11 +1,11 @@
-import { LANGUAGES } from '@taktline/core';
 import * as v from 'valibot';
+import { LANGUAGE_SETTINGS, THEME_SETTINGS } from '../constants/appearance';
 import type { KeyValueStorage } from '../platform/deviceServices';
 import { createPersistedStore } from './createPersistedStore';
 
 const SettingsSchema = v.object({
-  language: v.picklist(['system', ...LANGUAGES]),
-  theme: v.picklist(['system', 'light', 'dark']),
+  language: v.picklist(LANGUAGE_SETTINGS),
+  theme: v.picklist(THEME_SETTINGS),
   hasTicketNotifications: v.boolean(),
 });
 export type Settings = v.InferOutput<typeof SettingsSchema>;

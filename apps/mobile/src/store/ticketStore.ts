@@ -6,6 +6,7 @@ import {
 } from '@taktline/core';
 import * as v from 'valibot';
 import type { KeyValueStorage } from '../platform/deviceServices';
+import { createLenientArraySchema } from './createLenientArraySchema';
 import { createPersistedStore } from './createPersistedStore';
 
 /** Bounds the size of the keychain item. */
@@ -14,11 +15,7 @@ const MAX_ENDED_TICKET_COUNT = 50;
 const StoredTicketsSchema = v.object({
   /** The account that owns the tickets. */
   userId: v.fallback(v.nullable(v.string()), null),
-  // One invalid entry must not cost the other tickets.
-  tickets: v.pipe(
-    v.array(v.unknown()),
-    v.transform(entries => entries.filter(entry => v.is(TicketSchema, entry))),
-  ),
+  tickets: createLenientArraySchema(TicketSchema),
   /** By ticket id: the direction for which a single was bought on this device. */
   directions: v.fallback(v.record(v.string(), TravelDirectionSchema), {}),
 });

@@ -86,7 +86,6 @@ const sharedTokens = {
     headline: { fontSize: 18, lineHeight: 24 },
     title: { fontSize: 20, lineHeight: 26 },
     largeTitle: { fontSize: 24, lineHeight: 30 },
-    display: { fontSize: 32, lineHeight: 40 },
   },
   iconStroke: { regular: 1.8, active: 2.3 },
   /** A `boxShadow` value for sheets, toasts and map buttons. */

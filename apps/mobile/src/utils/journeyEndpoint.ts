@@ -49,14 +49,11 @@ export function getEndpointName(
     : endpoint.name || t('transit.mapPoint');
 }
 
-export function createCoordinatePlace(
-  { lat, lon }: Coordinates,
-  name = '',
-): Place {
+export function createCoordinatePlace({ lat, lon }: Coordinates): Place {
   return {
     id: formatGeoParameter({ lat, lon }),
     type: 'address',
-    name,
+    name: '',
     lat,
     lon,
     locality: null,

@@ -10,7 +10,7 @@ import { getTransitLegs } from './transitLeg';
 export type NextDeparture = Line & Pick<Departure, 'planned' | 'realtime'>;
 
 /** A departure reads "now" for the rest of its minute. */
-const hasDeparted = (instant: string, nowMs: number) =>
+const isMinutePast = (instant: string, nowMs: number) =>
   Math.floor(Date.parse(instant) / MINUTE_MS) < Math.floor(nowMs / MINUTE_MS);
 
 export function findStationDeparture(
@@ -19,7 +19,7 @@ export function findStationDeparture(
 ): NextDeparture | undefined {
   return (nextDeparture ? [nextDeparture] : departures).find(
     ({ cancelled, planned, realtime }) =>
-      !cancelled && !hasDeparted(realtime ?? planned, nowMs),
+      !cancelled && !isMinutePast(realtime ?? planned, nowMs),
   );
 }
 
@@ -31,7 +31,7 @@ export function findJourneyDeparture(
   const [leg] = journeys
     .filter(
       ({ departPlanned, departRealtime, legs }) =>
-        !hasDeparted(departRealtime ?? departPlanned, nowMs) &&
+        !isMinutePast(departRealtime ?? departPlanned, nowMs) &&
         !legs.some(({ cancelled }) => cancelled),
     )
     .flatMap(getTransitLegs);

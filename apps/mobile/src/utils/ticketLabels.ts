@@ -43,9 +43,7 @@ export function createTicketLabels(t: TFunction, formatter: Formatter) {
     describeZones,
     describeProduct,
     formatDayAndTime,
-    /** `7 Jan, 09:31`. */
-    formatDateAndTime: (instant: number | string) =>
-      `${formatter.formatDate(instant)}, ${formatter.formatTime(instant)}`,
+
     /** `2 × Single · 1 zone`. */
     describeItem: (item: NamedProduct & { quantity: number }) =>
       `${item.quantity} × ${describeProduct(item)}`,

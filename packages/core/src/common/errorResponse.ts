@@ -3,4 +3,3 @@ import * as v from 'valibot';
 export const ErrorResponseSchema = v.object({
   error: v.looseObject({ code: v.string(), message: v.string() }),
 });
-export type ErrorResponse = v.InferOutput<typeof ErrorResponseSchema>;

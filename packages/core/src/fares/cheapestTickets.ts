@@ -1,10 +1,7 @@
 import { type Passenger, PASSENGERS, type Product } from '../ticketing';
 import type { TravelPeriod } from './fareTrip';
-import {
-  createTicketOffer,
-  type PurchaseTime,
-  type TicketOffer,
-} from './ticketOffer';
+import { createTicketOffer, type TicketOffer } from './ticketOffer';
+import type { PurchaseTime } from './validity';
 
 export interface TicketSearch extends PurchaseTime {
   products: readonly Product[];

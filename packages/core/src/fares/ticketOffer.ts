@@ -4,6 +4,7 @@ import type { TravelPeriod } from './fareTrip';
 import {
   calculateValidity,
   findValidityStartError,
+  type PurchaseTime,
   type ValidityTerms,
 } from './validity';
 
@@ -11,11 +12,6 @@ import {
 const START_LEAD_MS = 5 * MINUTE_MS;
 /** A rider this close to boarding may take an earlier vehicle, so the ticket starts now. */
 const IMMEDIATE_START_MS = 30 * MINUTE_MS;
-
-export interface PurchaseTime {
-  nowMs: number;
-  timeZone: string;
-}
 
 export interface TicketOffer {
   product: Product;

@@ -7,15 +7,18 @@ import {
 } from './serviceDay';
 
 export const DEFAULT_SINGLE_DURATION_MINUTES = 90;
-export const MAX_ADVANCE_DAYS = 30;
+const MAX_ADVANCE_DAYS = 30;
 
 export type ValidityTerms = Pick<Product, 'kind' | 'durationMinutes'>;
 
-export interface ValidityRequest {
-  /** The start that the rider chose; null means "now". */
-  requestedStartMs: number | null;
+export interface PurchaseTime {
   nowMs: number;
   timeZone: string;
+}
+
+export interface ValidityRequest extends PurchaseTime {
+  /** The start that the rider chose; null means "now". */
+  requestedStartMs: number | null;
 }
 
 export interface ValidityPeriod {

@@ -56,6 +56,5 @@ const CartSchema = v.object({
   currency: v.string(),
   updatedAt: InstantSchema,
 });
-export type Cart = v.InferOutput<typeof CartSchema>;
 
 export const CartResponseSchema = v.object({ cart: CartSchema });

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { CalendarDateSchema, InstantSchema } from '../common';
 import { LineSchema } from './line';
 
-export const DepartureSchema = v.object({
+const DepartureSchema = v.object({
   /** GTFS `stop_id` of the platform. */
   stopId: v.string(),
   ...LineSchema.entries,

@@ -14,7 +14,7 @@ const LegEndpointSchema = v.object({
   ...CoordinatesSchema.entries,
 });
 
-export const LegSchema = v.object({
+const LegSchema = v.object({
   mode: LegModeSchema,
   line: v.nullable(v.string()),
   lineId: v.nullable(v.string()),

@@ -1,6 +1,7 @@
 import axios from 'axios';
 import * as v from 'valibot';
-import { authorizeApiClient, createApiClient } from '../createApiClient';
+import { authorizeApiClient } from '../authorizeApiClient';
+import { createApiClient } from '../createApiClient';
 
 const CountSchema = v.object({ count: v.number() });
 

@@ -12,7 +12,7 @@ export interface AlertBannerProps {
 /** Names the first of `alerts` and counts the others. */
 export function AlertBanner({ alerts, onPress }: AlertBannerProps) {
   const { t } = useTranslation();
-  const { formatDate, formatTime } = useFormatter();
+  const { formatDateAndTime } = useFormatter();
   const [alert, ...otherAlerts] = alerts;
   if (!alert) {
     return null;
@@ -21,7 +21,7 @@ export function AlertBanner({ alerts, onPress }: AlertBannerProps) {
     [
       alert.status === 'upcoming' &&
         t('disruptions.from', {
-          start: `${formatDate(alert.activeFrom)}, ${formatTime(alert.activeFrom)}`,
+          start: formatDateAndTime(alert.activeFrom),
         }),
       otherAlerts.length > 0 &&
         t('disruptions.more', { count: otherAlerts.length }),

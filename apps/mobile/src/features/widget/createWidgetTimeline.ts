@@ -32,7 +32,7 @@ function createTicketContent(
     items: validTickets.slice(0, MAX_TICKET_COUNT).map(ticket => ({
       title: labels.describeProduct(ticket),
       subtitle: t('widget.until', {
-        time: labels.formatDateAndTime(ticket.validTo),
+        time: formatter.formatDateAndTime(ticket.validTo),
       }),
       url: createDeepLink('ticket', ticket.id),
     })),

@@ -1,6 +1,5 @@
 export const transit = {
   modes: {
-    walk: 'Fußweg',
     bus: 'Bus',
     tram: 'Tram',
     suburban: 'S-Bahn',

@@ -1,6 +1,5 @@
 export const transit = {
   modes: {
-    walk: 'Walk',
     bus: 'Bus',
     tram: 'Tram',
     suburban: 'Suburban',

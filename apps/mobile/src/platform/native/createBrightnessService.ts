@@ -1,4 +1,5 @@
 import type DeviceBrightness from '@adrianso/react-native-device-brightness';
+import { createSerialQueue } from '../../utils/createSerialQueue';
 import type { BrightnessService } from '../deviceServices';
 
 export type BrightnessLibrary = Pick<
@@ -13,7 +14,8 @@ export function createBrightnessService(
 ): BrightnessService {
   // On Android the saved level is -1, which follows the system setting.
   let savedLevel: number | null = null;
-  let lastChange = Promise.resolve();
+  // A restore must not run before `savedLevel` has been read.
+  const enqueueChange = createSerialQueue();
 
   async function applyBrightness(isEnabled: boolean): Promise<void> {
     if (isEnabled) {
@@ -26,11 +28,7 @@ export function createBrightnessService(
   }
 
   return {
-    setMaxBrightness(isEnabled) {
-      // Changes run in sequence, so that a restore cannot overtake the read of the level.
-      const runChange = () => applyBrightness(isEnabled);
-      lastChange = lastChange.then(runChange, runChange);
-      return lastChange;
-    },
+    setMaxBrightness: isEnabled =>
+      enqueueChange(() => applyBrightness(isEnabled)),
   };
 }

@@ -3,6 +3,7 @@ import { ApiError, getErrorCode } from '../../api/ApiError';
 import { STORAGE_UNAVAILABLE } from '../../constants/errorCodes';
 import { getCartItems } from '../../store/cartLines';
 import type { CheckoutAttempt } from '../../store/checkoutStore';
+import { createSerialQueue } from '../../utils/createSerialQueue';
 import { createUuid } from '../../utils/createUuid';
 import { hasUsableTickets } from '../../utils/orderOutcome';
 import type { OrderTracker } from './createOrderTracker';
@@ -30,13 +31,7 @@ export function createCheckout(
   { api, clock, stores }: TicketingContext,
   tracker: OrderTracker,
 ) {
-  let lastOperation: Promise<unknown> = Promise.resolve();
-
-  function runExclusively(operation: () => Promise<OrderResponse>) {
-    const result = lastOperation.then(operation, operation);
-    lastOperation = result;
-    return result;
-  }
+  const enqueueOperation = createSerialQueue();
 
   const saveAttempt = (attempt: CheckoutAttempt) =>
     stores.checkout.updateState(() => ({ attempt }));
@@ -133,15 +128,15 @@ export function createCheckout(
     submitOrder(request: OrderRequest) {
       // A queued operation may find this attempt paid, and `request` would then order its cart again.
       const { attempt } = stores.checkout.getState();
-      return runExclusively(() => submitOrder(request, attempt));
+      return enqueueOperation(() => submitOrder(request, attempt));
     },
     abortPayment: (orderId: string) =>
-      runExclusively(() => cancelUnapprovedOrder(orderId)),
+      enqueueOperation(() => cancelUnapprovedOrder(orderId)),
     /** Orders again only if `orderId` has ended without tickets. `request` defaults to that order's content. */
     retryOrder: (orderId: string, request?: OrderRequest) =>
-      runExclusively(() => retryOrder(orderId, request)),
+      enqueueOperation(() => retryOrder(orderId, request)),
     /** Orders again although the capture of `orderId` is unresolved. */
     supersedeOrder: (orderId: string, request?: OrderRequest) =>
-      runExclusively(() => supersedeOrder(orderId, request)),
+      enqueueOperation(() => supersedeOrder(orderId, request)),
   };
 }

@@ -1,6 +1,7 @@
 import { ApiError } from '../../api/ApiError';
+import { authorizeApiClient } from '../../api/authorizeApiClient';
 import { createAccountApi } from '../../api/createAccountApi';
-import { authorizeApiClient, type ApiClient } from '../../api/createApiClient';
+import type { ApiClient } from '../../api/createApiClient';
 import { createOrderApi } from '../../api/createOrderApi';
 import { createShopApi } from '../../api/createShopApi';
 import { createTicketApi } from '../../api/createTicketApi';

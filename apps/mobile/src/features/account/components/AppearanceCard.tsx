@@ -1,13 +1,13 @@
-import { LANGUAGES } from '@taktline/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, SegmentedControl, Text } from '../../../components/ui';
+import {
+  LANGUAGE_SETTINGS,
+  THEME_SETTINGS,
+} from '../../../constants/appearance';
 import type { Settings } from '../../../store/settingsStore';
 import { useStyles } from '../../../theme';
 import { createStyles } from './accountCard.styles';
-
-const LANGUAGE_SETTINGS = ['system', ...LANGUAGES] as const;
-const THEME_SETTINGS = ['system', 'light', 'dark'] as const;
 
 export type AppearanceSettings = Pick<Settings, 'language' | 'theme'>;
 

@@ -24,7 +24,7 @@ export function OrderCard({
   onRepeatOrder(): void;
 }) {
   const { t } = useTranslation();
-  const { formatDateWithYear, formatPrice, formatTime } = useFormatter();
+  const { formatDateAndTime, formatPrice } = useFormatter();
   const styles = useStyles(createStyles);
   const itemLabels = order.items.map(useTicketLabels().describeItem);
   const notes = joinLabels(
@@ -41,7 +41,7 @@ export function OrderCard({
       <View accessible style={styles.group}>
         <Row isSpread canWrap>
           <Text size="label" color="textSecondary">
-            {`${formatDateWithYear(order.createdAt)}, ${formatTime(order.createdAt)}`}
+            {formatDateAndTime(order.createdAt, { hasYear: true })}
           </Text>
           <Badge
             tone={STATUS_TONES[order.status]}

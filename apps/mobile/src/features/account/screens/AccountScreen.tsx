@@ -6,11 +6,11 @@ import { AccountView } from './AccountScreen.view';
 
 export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
   const { account } = useAppServices().ticketing;
-  const { groups } = useTicketGroups();
+  const { unexpiredTickets } = useTicketGroups();
   return (
     <AccountView
       {...useSession()}
-      unexpiredTicketCount={groups.valid.length + groups.upcoming.length}
+      unexpiredTicketCount={unexpiredTickets.length}
       onBack={navigation.goBack}
       onDeleteAccount={account.deleteAccount}
       onOpenOrders={() => navigation.navigate('OrderHistory')}

@@ -15,7 +15,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation();
   const { api, ticketing } = useAppServices();
   const storedEmail = useSession().profile?.email;
-  const { groups } = useTicketGroups();
+  const { unexpiredTickets } = useTicketGroups();
   const [email, setEmail] = useState(storedEmail ?? '');
   const [code, setCode] = useState('');
   const [recipient, setRecipient] = useState<string | null>(null);
@@ -66,8 +66,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
   }
 
   const removesTickets =
-    recipient !== storedEmail &&
-    groups.valid.length + groups.upcoming.length > 0;
+    recipient !== storedEmail && unexpiredTickets.length > 0;
 
   return (
     <SignInView

@@ -28,18 +28,18 @@ export function describePeriod(
 ) {
   const isDistant = (instant: string) =>
     Math.abs(Date.parse(instant) - nowMs) > MAX_YEARLESS_DISTANCE_MS;
-  const formatInstant = (instant: string) =>
-    `${isDistant(instant) ? formatter.formatDateWithYear(instant) : formatter.formatDate(instant)}, ${formatter.formatTime(instant)}`;
+  const formatBoundary = (instant: string) =>
+    formatter.formatDateAndTime(instant, { hasYear: isDistant(instant) });
 
   if (end === null) {
     return start === null
       ? t('disruptions.openEnded')
-      : t('disruptions.fromOpenEnded', { start: formatInstant(start) });
+      : t('disruptions.fromOpenEnded', { start: formatBoundary(start) });
   }
   if (start === null) {
-    return t('disruptions.until', { end: formatInstant(end) });
+    return t('disruptions.until', { end: formatBoundary(end) });
   }
   return formatter.isSameDay(start, Date.parse(end)) && !isDistant(start)
     ? `${formatter.formatDay(start, nowMs)}, ${formatter.formatTime(start)} – ${formatter.formatTime(end)}`
-    : `${formatInstant(start)} – ${formatInstant(end)}`;
+    : `${formatBoundary(start)} – ${formatBoundary(end)}`;
 }

@@ -31,20 +31,20 @@ test('a leg follows its polyline, and runs straight without one', () => {
   expect(getLegPath({ ...leg, polyline: '' })).toEqual([leg.from, leg.to]);
 });
 
-test('a journey labels its endpoints and each station once', () => {
+test('a journey labels its endpoints and each station once, in the layer for its half of the route', () => {
   const { features } = createRouteOverlay(
     THEMES.light,
     createJourneyRoute(SAMPLE_JOURNEYS.onTime),
   );
   const labels = features
-    .filter(({ properties }) => properties.kind === 'label')
-    .map(({ properties }) => properties.name);
+    .filter(({ properties }) => properties.kind.endsWith('label'))
+    .map(({ properties }) => `${properties.kind} ${properties.name}`);
   expect(labels).toEqual([
-    SAMPLE_JOURNEYS.onTime.from.name,
-    'Mill Bridge',
-    'Central',
-    'Hospital Gate',
-    'University Hospital',
+    'west-label Mill Street 12',
+    'west-label Mill Bridge',
+    'west-label Central',
+    'east-label Hospital Gate',
+    'east-label University Hospital',
   ]);
 });
 

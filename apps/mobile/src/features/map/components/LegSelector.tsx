@@ -4,7 +4,11 @@ import { View } from 'react-native';
 import { ChipScroller } from '../../../components/common/ChipScroller';
 import { Chip, MODE_ICONS, Text } from '../../../components/ui';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { getArrivalTime, getDepartureTime } from '../../../utils/eventTime';
+import {
+  getJourneyTimes,
+  getLegArrival,
+  getLegDeparture,
+} from '../../../utils/journeyTimes';
 import { describeLine } from '../../../utils/transitLabels';
 import { isTransitLeg } from '../../../utils/transitLeg';
 
@@ -19,20 +23,17 @@ export function LegSelector({ journey, legIndex, onSelect }: LegSelectorProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const selectedLeg = legIndex === null ? undefined : journey.legs[legIndex];
-  const eventTimes = selectedLeg
-    ? [
-        getDepartureTime(selectedLeg.plannedStart, selectedLeg.realtimeStart),
-        getArrivalTime(selectedLeg.plannedEnd, selectedLeg.realtimeEnd),
-      ]
-    : [
-        getDepartureTime(journey.departPlanned, journey.departRealtime),
-        getArrivalTime(journey.arrivePlanned, journey.arriveRealtime),
-      ];
+  const { departure, arrival } = selectedLeg
+    ? {
+        departure: getLegDeparture(selectedLeg),
+        arrival: getLegArrival(selectedLeg),
+      }
+    : getJourneyTimes(journey);
   return (
     <>
       <View accessible aria-live="polite">
         <Text weight="bold" isTabular>
-          {eventTimes
+          {[departure, arrival]
             .map(({ timeMs }) => formatter.formatTime(timeMs))
             .join(' – ')}
         </Text>

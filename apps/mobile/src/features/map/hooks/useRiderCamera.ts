@@ -5,6 +5,7 @@ import { getPositionQuery } from '../../../api/locationQueries';
 import { showToast } from '../../../components/modals';
 import { useAppServices } from '../../../hooks/useAppServices';
 import { useLocationPermission } from '../../../hooks/useLocationPermission';
+import { usePermissionToast } from '../../../hooks/usePermissionToast';
 import { useRegion } from '../../../hooks/useRegion';
 import type { MapCamera } from '../../../platform/mapServices';
 import { isInBounds } from '../utils/isInBounds';
@@ -16,6 +17,7 @@ const RECENTER_ZOOM = 14.5;
 /** Starts at the region's center and moves to the first `position` inside the region. */
 export function useRiderCamera(position: Coordinates | null) {
   const { t } = useTranslation();
+  const showPermissionToast = usePermissionToast();
   const { platform, queryClient } = useAppServices();
   const region = useRegion();
   const { requestPermission } = useLocationPermission();
@@ -30,10 +32,7 @@ export function useRiderCamera(position: Coordinates | null) {
 
   async function recenterCamera() {
     if ((await requestPermission()) !== 'granted') {
-      showToast(t('common.locationOff'), {
-        label: t('common.openSettings'),
-        onPress: () => platform.links.openSettings(),
-      });
+      showPermissionToast(t('common.locationOff'));
       return;
     }
     const center =

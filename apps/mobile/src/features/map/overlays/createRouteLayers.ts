@@ -2,7 +2,12 @@ import type { SymbolLayerSpecification } from '@maplibre/maplibre-gl-style-spec'
 import type { MapOverlay } from '../../../platform/mapServices';
 import type { Theme } from '../../../theme/tokens';
 import { createLabelPaint } from '../style/expressions';
-import { createBadgeLayer, matchKind, NAME_LAYOUT } from './overlayParts';
+import {
+  createBadgeLayer,
+  matchKind,
+  NAME_LAYOUT,
+  SIDE_ANCHORS,
+} from './overlayParts';
 
 export const ROUTE_SOURCE = 'route';
 const source = ROUTE_SOURCE;
@@ -28,6 +33,30 @@ function createObstacleLayer(
       'icon-allow-overlap': true,
     },
     paint: { 'icon-opacity': 0 },
+  };
+}
+
+/** Label placement ignores the viewport's edges, so the anchors that extend a label outward come last. */
+function createNameLayer(
+  theme: Theme,
+  half: 'west' | 'east',
+): SymbolLayerSpecification {
+  const isOutward = (anchor: string) =>
+    anchor.endsWith(half === 'west' ? 'right' : 'left');
+  return {
+    id: `route-${half}-label`,
+    type: 'symbol',
+    source,
+    filter: matchKind(`${half}-label`),
+    layout: {
+      ...NAME_LAYOUT,
+      'text-size': 13,
+      'text-variable-anchor': [
+        ...SIDE_ANCHORS.filter(anchor => !isOutward(anchor)),
+        ...SIDE_ANCHORS.filter(isOutward),
+      ],
+    },
+    paint: createLabelPaint(theme),
   };
 }
 
@@ -84,14 +113,8 @@ export function createRouteLayers(theme: Theme): MapOverlay['layers'] {
       layout: { ...NAME_LAYOUT, 'text-radial-offset': 0.7 },
       paint: createLabelPaint(theme, colors.textSecondary),
     },
-    {
-      id: 'route-label',
-      type: 'symbol',
-      source,
-      filter: matchKind('label'),
-      layout: { ...NAME_LAYOUT, 'text-size': 13 },
-      paint: createLabelPaint(theme),
-    },
+    createNameLayer(theme, 'west'),
+    createNameLayer(theme, 'east'),
     createObstacleLayer('line', ['transit', 'walk'], 0.15),
     createObstacleLayer('point', ['transfer', 'origin', 'destination'], 0.55),
     createBadgeLayer(source),

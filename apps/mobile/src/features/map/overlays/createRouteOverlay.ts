@@ -1,3 +1,4 @@
+import { getBounds } from '@taktline/core';
 import type { Feature } from 'geojson';
 import type { MapOverlay } from '../../../platform/mapServices';
 import { getLineColors, getLineStrokeColor } from '../../../theme/lineColors';
@@ -57,12 +58,16 @@ export function createRouteOverlay(
   const labels = namedPoints.filter(
     ({ name }, index) => name !== namedPoints[index + 1]?.name,
   );
+  const [west, , east] = getBounds(segments.flatMap(({ path }) => path));
   return {
     id: ROUTE_SOURCE,
     features: [
       ...segments.flatMap(segment => createSegmentFeatures(theme, segment)),
       ...labels.map(point =>
-        createPointFeature(point, { kind: 'label', name: point.name }),
+        createPointFeature(point, {
+          kind: point.lon < (west + east) / 2 ? 'west-label' : 'east-label',
+          name: point.name,
+        }),
       ),
       ...(origin
         ? [

@@ -1,26 +1,21 @@
-import Check from 'lucide-react-native/icons/check';
-import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge, Row, Text } from '../../../components/ui';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useTicketLabels } from '../../../hooks/useTicketLabels';
-import { describeCoverage, type JourneyFare } from '../utils/journeyFare';
+import { describeCoverage } from '../utils/fareLabels';
+import type { JourneyFare } from '../utils/journeyFare';
+import { getCoverageAppearance } from './getCoverageAppearance';
 
 export function FareHint({ fare }: { fare: JourneyFare }) {
   const { t } = useTranslation();
   const { formatDuration, formatPrice } = useFormatter();
   const { describeZones } = useTicketLabels();
   const coverageLabel = describeCoverage(t, fare, formatDuration);
-  const isCovered = fare.coverage?.uncoveredMinutes === 0;
   if (coverageLabel) {
     return (
       <Row style={styles.hint}>
-        <Badge
-          label={coverageLabel}
-          tone={isCovered ? 'primary' : 'warning'}
-          icon={isCovered ? Check : Clock}
-        />
+        <Badge label={coverageLabel} {...getCoverageAppearance(fare)} />
       </Row>
     );
   }

@@ -7,19 +7,20 @@ import { RealtimeBadge } from '../../../components/common/RealtimeBadge';
 import { Badge, Card, Row, Text } from '../../../components/ui';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useStyles, type Theme } from '../../../theme';
+import { getBadgeTime, getJourneyTimes } from '../../../utils/journeyTimes';
 import {
   describeRealtimeStatus,
   joinLabels,
 } from '../../../utils/transitLabels';
+import { describeFare } from '../utils/fareLabels';
 import { findInterruption } from '../utils/interruption';
-import { describeFare, type JourneyFare } from '../utils/journeyFare';
+import type { JourneyFare } from '../utils/journeyFare';
 import {
   describeJourney,
   describeTransfers,
   formatTimeRange,
 } from '../utils/journeyLabels';
 import { getJourneyNotes } from '../utils/journeyNotes';
-import { getBadgeTime, getJourneyTimes } from '../utils/journeyTimes';
 import { FareHint } from './FareHint';
 import { LegSummary } from './LegSummary';
 import { NoteBadge } from './NoteBadge';

@@ -1,10 +1,12 @@
-import { NETWORK_ZONES, type Journey } from '@taktline/core';
+import type { Journey } from '@taktline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TimeZoneNote } from '../../../components/common/TimeZoneNote';
 import { Row, Text } from '../../../components/ui';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useTicketLabels } from '../../../hooks/useTicketLabels';
+import { getJourneyTimes } from '../../../utils/journeyTimes';
 import { joinLabels } from '../../../utils/transitLabels';
 import { findInterruption } from '../utils/interruption';
 import {
@@ -12,7 +14,6 @@ import {
   describeTransfers,
   formatTimeRange,
 } from '../utils/journeyLabels';
-import { getJourneyTimes } from '../utils/journeyTimes';
 
 interface JourneyHeaderProps {
   journey: Journey;
@@ -28,17 +29,13 @@ export function JourneyHeader({
 }: JourneyHeaderProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const { describeZones } = useTicketLabels();
   const { departure, durationMinutes } = getJourneyTimes(journey);
   const isInterrupted = findInterruption(journey) !== null;
-  const { zones } = journey;
   const dayLabel =
     !formatter.isSameDay(departure.timeMs, nowMs) &&
     formatter.formatDay(departure.timeMs, nowMs);
-  const zoneLabel =
-    zones !== null &&
-    (zones === NETWORK_ZONES
-      ? t('journey.network')
-      : t('journey.zones', { count: zones }));
+  const zoneLabel = journey.zones !== null && describeZones(journey.zones);
   return (
     <Row isSpread canWrap>
       <View style={styles.summary}>

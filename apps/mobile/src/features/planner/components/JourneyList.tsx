@@ -5,9 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Button, SectionHeader } from '../../../components/ui';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useStyles, type Theme } from '../../../theme';
-import { getTransitLegs } from '../../../utils/transitLeg';
+import { getJourneyTimes, hasDeparted } from '../../../utils/journeyTimes';
 import type { JourneyFare } from '../utils/journeyFare';
-import { getJourneyTimes, getLegStartMs } from '../utils/journeyTimes';
 import { JourneyCard } from './JourneyCard';
 
 /** Null when the direction has no further page. */
@@ -24,15 +23,6 @@ export interface JourneyListProps {
   nextPage: PageControl;
   getFare?(journey: Journey): JourneyFare | null;
   onOpenJourney(journey: Journey): void;
-}
-
-function hasDeparted(journey: Journey, nowMs: number) {
-  const [firstLeg] = getTransitLegs(journey);
-  return (
-    firstLeg !== undefined &&
-    !firstLeg.cancelled &&
-    getLegStartMs(firstLeg) < nowMs
-  );
 }
 
 export function JourneyList({

@@ -3,8 +3,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 import { Icon, LineBadge, MODE_ICONS, Row, Text } from '../../../components/ui';
 import { getLineStrokeColor, useTheme } from '../../../theme';
+import { getLegMinutes } from '../../../utils/journeyTimes';
 import { isTransitLeg } from '../../../utils/transitLeg';
-import { getLegMinutes } from '../utils/journeyTimes';
 
 /** Shorter walks between two vehicles are left out of the badge row. */
 const MIN_LISTED_TRANSFER_WALK_MINUTES = 4;

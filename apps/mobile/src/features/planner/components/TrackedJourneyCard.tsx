@@ -3,7 +3,7 @@ import { useServerTime } from '../../../hooks/useServerTime';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useJourneyTracking } from '../hooks/useJourneyTracking';
 import { hasTrackingExpired } from '../tracking/refreshTrackedJourney';
-import { getAlternativeSearch } from '../utils/interruption';
+import { getAlternativeSearch } from '../utils/getAlternativeSearch';
 import { TrackedJourneyCardView } from './TrackedJourneyCard.view';
 
 export function TrackedJourneyCard() {

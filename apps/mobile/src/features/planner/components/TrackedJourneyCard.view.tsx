@@ -16,18 +16,15 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import type { TrackedJourney } from '../../../store/trackedJourneyStore';
 import { useStyles, type Theme } from '../../../theme';
 import { getEndpointName } from '../../../utils/journeyEndpoint';
+import { getJourneyTimes } from '../../../utils/journeyTimes';
 import {
   describeLine,
   describeRealtimeStatus,
   joinLabels,
 } from '../../../utils/transitLabels';
-import {
-  describeBoarding,
-  describeStep,
-  getJourneySteps,
-} from '../tracking/journeySteps';
+import { getJourneySteps } from '../tracking/journeySteps';
+import { describeBoarding, describeStep } from '../tracking/stepLabels';
 import { findInterruption, type Interruption } from '../utils/interruption';
-import { getJourneyTimes } from '../utils/journeyTimes';
 import { InterruptionBanner } from './InterruptionBanner';
 
 /** Three missed refreshes. */

@@ -2,11 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { showToast } from '../../../components/modals';
 import { useAppServices } from '../../../hooks/useAppServices';
+import { usePermissionToast } from '../../../hooks/usePermissionToast';
 import type { TrackedJourney } from '../../../store/trackedJourneyStore';
 import { syncJourneyNotifications } from '../tracking/syncJourneyNotifications';
 
 export function useJourneyTracking() {
   const { t } = useTranslation();
+  const showPermissionToast = usePermissionToast();
   const services = useAppServices();
   const { clock, platform, stores } = services;
   const { tracked } = useStore(stores.trackedJourney);
@@ -31,10 +33,7 @@ export function useJourneyTracking() {
       if (permission === 'granted') {
         showToast(t('tracking.started'));
       } else {
-        showToast(t('tracking.startedWithoutReminders'), {
-          label: t('common.openSettings'),
-          onPress: () => platform.links.openSettings(),
-        });
+        showPermissionToast(t('tracking.startedWithoutReminders'));
       }
     },
     async stopTracking() {

@@ -5,11 +5,12 @@ import { useDebounce } from 'use-debounce';
 import { getQueryErrorCode } from '../../../api/getQueryErrorCode';
 import { useAppServices } from '../../../hooks/useAppServices';
 import { useCurrentPosition } from '../../../hooks/useCurrentPosition';
+import { roundCoordinates } from '../../../utils/roundCoordinates';
 
 const DEBOUNCE_MS = 120;
 
 /** About one kilometer: enough to rank by distance, and too coarse to identify a home. */
-const roundCoordinate = (degrees: number) => Number(degrees.toFixed(2));
+const POSITION_DIGITS = 2;
 
 /** After `submitText`, `onMatch` receives the first result for exactly that text once it has arrived. */
 export function usePlaceSearch(
@@ -24,10 +25,8 @@ export function usePlaceSearch(
   const position = useCurrentPosition().data;
   const trimmedText = text.trim();
   const [queryText] = useDebounce(trimmedText, DEBOUNCE_MS);
-  const coarsePosition = position && {
-    lat: roundCoordinate(position.lat),
-    lon: roundCoordinate(position.lon),
-  };
+  const coarsePosition =
+    position && roundCoordinates(position, POSITION_DIGITS);
   const query = useQuery({
     // The key omits the position, so that a new fix never reorders the visible list.
     queryKey: ['places', queryText, type],

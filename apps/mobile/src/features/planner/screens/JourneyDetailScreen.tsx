@@ -11,18 +11,16 @@ import { useDataStatus } from '../../../hooks/useDataStatus';
 import { useServerTime } from '../../../hooks/useServerTime';
 import type { ScreenProps } from '../../../navigation/types';
 import { getEndpointName } from '../../../utils/journeyEndpoint';
-import {
-  CheapestTicketsLink,
-  CoverageBanner,
-  JourneyTicketButton,
-} from '../components/JourneyTicketActions';
+import { CheapestTicketsLink } from '../components/CheapestTicketsLink';
+import { CoverageBanner } from '../components/CoverageBanner';
+import { JourneyTicketButton } from '../components/JourneyTicketButton';
 import { TransferPlanLink } from '../components/TransferPlanLink';
 import { useJourneyDetail } from '../hooks/useJourneyDetail';
 import { useJourneyFares } from '../hooks/useJourneyFares';
 import { useJourneyTracking } from '../hooks/useJourneyTracking';
 import { useShareLink } from '../hooks/useShareLink';
 import { formatShareText } from '../utils/formatShareText';
-import { getAlternativeSearch } from '../utils/interruption';
+import { getAlternativeSearch } from '../utils/getAlternativeSearch';
 import { JourneyDetailView } from './JourneyDetailScreen.view';
 
 export function JourneyDetailScreen({

@@ -2,6 +2,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, Screen } from '../../../components/ui';
+import { getJourneyTimes } from '../../../utils/journeyTimes';
 import { InterruptionBanner } from '../components/InterruptionBanner';
 import { JourneyHeader } from '../components/JourneyHeader';
 import {
@@ -10,7 +11,6 @@ import {
 } from '../components/timeline/JourneyTimeline';
 import { TrackingChip } from '../components/TrackingChip';
 import { findInterruption, type Interruption } from '../utils/interruption';
-import { getJourneyTimes } from '../utils/journeyTimes';
 
 interface JourneyDetailViewProps extends JourneyTimelineProps {
   nowMs: number;

@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import { showToast } from '../../../components/modals';
 import { useAppServices } from '../../../hooks/useAppServices';
 import { useLocationPermission } from '../../../hooks/useLocationPermission';
+import { usePermissionToast } from '../../../hooks/usePermissionToast';
 import { openTab } from '../../../navigation/openTab';
 import type { ScreenProps } from '../../../navigation/types';
 import { addRecentPlace } from '../../../store/recentPlacesStore';
@@ -23,7 +24,8 @@ export function PlaceSearchScreen({
 }: ScreenProps<'PlaceSearch'>) {
   const { target } = route.params;
   const { t } = useTranslation();
-  const { platform, stores } = useAppServices();
+  const showPermissionToast = usePermissionToast();
+  const { stores } = useAppServices();
   const { requestPermission } = useLocationPermission();
   const recentPlaces = useStore(stores.recentPlaces, state => state.places);
   const favoriteStations = useStore(stores.favorites, state => state.stations);
@@ -50,10 +52,7 @@ export function PlaceSearchScreen({
     if ((await requestPermission()) === 'granted') {
       openTab(navigation, 'Planner', { [target]: CURRENT_LOCATION });
     } else {
-      showToast(t('common.locationOff'), {
-        label: t('common.openSettings'),
-        onPress: () => platform.links.openSettings(),
-      });
+      showPermissionToast(t('common.locationOff'));
     }
   }
 

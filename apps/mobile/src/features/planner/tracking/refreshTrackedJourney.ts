@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@taktline/core';
 import { getJourneyQuery } from '../../../api/journeyQueries';
 import type { AppServices } from '../../../services/createAppServices';
 import type { TrackedJourney } from '../../../store/trackedJourneyStore';
-import { getLegEndMs } from '../utils/journeyTimes';
+import { getLegEndMs } from '../../../utils/journeyTimes';
 import { syncJourneyNotifications } from './syncJourneyNotifications';
 
 /** Covers a delay that an offline device has not received. */

@@ -2,15 +2,13 @@ import type { LocalNotification } from '../../../platform/notificationService';
 import type { AppServices } from '../../../services/createAppServices';
 import type { TrackedJourney } from '../../../store/trackedJourneyStore';
 import { getEndpointName } from '../../../utils/journeyEndpoint';
+import { listObsoleteNotificationIds } from '../../../utils/listObsoleteNotificationIds';
 import { describeLine, joinLabels } from '../../../utils/transitLabels';
 import { createJourneyLink } from '../utils/createJourneyLink';
 import { describeInterruption, findInterruption } from '../utils/interruption';
 import { getJourneyReminders, REMINDER_ID_PREFIX } from './journeyReminders';
-import {
-  describeBoarding,
-  describeStep,
-  getJourneySteps,
-} from './journeySteps';
+import { getJourneySteps } from './journeySteps';
+import { describeBoarding, describeStep } from './stepLabels';
 
 type NotificationContent = Omit<LocalNotification, 'channel' | 'url'>;
 
@@ -98,10 +96,10 @@ export async function syncJourneyNotifications(
         id => isNewJourney || scheduledIds.includes(id),
       )
     : [];
-  const obsoleteIds = scheduledIds.filter(
-    id =>
-      id.startsWith(REMINDER_ID_PREFIX) &&
-      !reminders.some(reminder => reminder.id === id),
+  const obsoleteIds = listObsoleteNotificationIds(
+    scheduledIds,
+    REMINDER_ID_PREFIX,
+    reminders,
   );
   await Promise.all([
     ...obsoleteIds.map(id => notifications.cancelNotification(id)),

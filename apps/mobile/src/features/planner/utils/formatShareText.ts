@@ -6,6 +6,7 @@ import {
   type JourneyEndpoint,
 } from '../../../utils/journeyEndpoint';
 import type { JourneyEndpoints } from '../../../utils/journeySearch';
+import { getJourneyTimes } from '../../../utils/journeyTimes';
 import {
   describeLine,
   describePlatform,
@@ -13,7 +14,6 @@ import {
 } from '../../../utils/transitLabels';
 import { describeInterruption, findInterruption } from './interruption';
 import { formatTimeRange } from './journeyLabels';
-import { getJourneyTimes } from './journeyTimes';
 import { buildTimeline, type TimelineSegment } from './timeline';
 
 function describeSegment(
@@ -37,7 +37,7 @@ function describeSegment(
   return t(
     segment.type === 'transfer' && segment.nextLeg.inSeatTransfer
       ? 'journey.inSeatTransfer'
-      : 'journey.samePlatformTransfer',
+      : 'journey.transferWithoutWalk',
   );
 }
 

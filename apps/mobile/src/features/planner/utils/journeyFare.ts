@@ -10,14 +10,13 @@ import {
   type TicketCoverage,
   type TravelDirection,
 } from '@taktline/core';
-import type { TFunction } from 'i18next';
-import type { Formatter } from '../../../i18n/createFormatter';
-import { createTicketLabels } from '../../../utils/ticketLabels';
 
 export interface JourneyFare {
   trip: FareTrip;
   hasKnownZones: boolean;
   coverage: TicketCoverage | null;
+  /** `coverage` lasts until the arrival. */
+  isCovered: boolean;
   /** The cheapest ticket for one adult; null without a zone count or a matching product. */
   priceCents: number | null;
   canBuy: boolean;
@@ -54,38 +53,8 @@ export function getJourneyFare(
     trip,
     hasKnownZones,
     coverage,
+    isCovered: coverage?.uncoveredMinutes === 0,
     priceCents: combination?.totalCents ?? null,
     canBuy,
   };
-}
-
-/** `Your ticket covers this`, `Your ticket ends 12 min before you arrive`, or null without a matching ticket. */
-export function describeCoverage(
-  t: TFunction,
-  { coverage }: JourneyFare,
-  formatDuration: (minutes: number) => string,
-) {
-  if (!coverage) {
-    return null;
-  }
-  return coverage.uncoveredMinutes === 0
-    ? t(`fares.covered.${coverage.ticket.passenger}`)
-    : t('fares.endsEarly', {
-        duration: formatDuration(coverage.uncoveredMinutes),
-      });
-}
-
-/** The fare hint for screen readers. */
-export function describeFare(
-  t: TFunction,
-  formatter: Formatter,
-  fare: JourneyFare,
-) {
-  const price =
-    fare.priceCents === null ? null : formatter.formatPrice(fare.priceCents);
-  const zones = createTicketLabels(t, formatter).describeZones(fare.trip.zones);
-  return (
-    describeCoverage(t, fare, formatter.formatSpokenDuration) ??
-    (price && `${zones}, ${price}`)
-  );
 }

@@ -1,9 +1,9 @@
 import type { Journey } from '@taktline/core';
 import type { TFunction } from 'i18next';
 import type { Formatter } from '../../../i18n/createFormatter';
+import { getJourneyTimes, getLegMinutes } from '../../../utils/journeyTimes';
 import { describeLine, joinLabels } from '../../../utils/transitLabels';
 import { isTransitLeg } from '../../../utils/transitLeg';
-import { getJourneyTimes, getLegMinutes } from './journeyTimes';
 
 /** `08:04 – 08:31`. */
 export function formatTimeRange({ formatTime }: Formatter, journey: Journey) {

@@ -1,7 +1,7 @@
 import type { Journey, Leg } from '@taktline/core';
 import type { TimelinePoint } from '../../../components/common/TimelineRow';
+import { getLegArrival, getLegDeparture } from '../../../utils/journeyTimes';
 import { isTransitLeg, type TransitLeg } from '../../../utils/transitLeg';
-import { getLegArrival, getLegDeparture } from './journeyTimes';
 
 export type TimelineSegment =
   | { type: 'transit'; leg: TransitLeg }

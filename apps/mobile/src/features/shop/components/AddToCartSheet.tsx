@@ -14,9 +14,9 @@ import { useTicketLabels } from '../../../hooks/useTicketLabels';
 import { useTripPeriodLabel } from '../hooks/useTripPeriodLabel';
 import {
   findPassengerVariant,
-  findTripMismatch,
   type PurchaseDraft,
 } from '../utils/purchaseDraft';
+import { findTripMismatch } from '../utils/validityWarnings';
 import { LabeledStepper } from './LabeledStepper';
 import { PassengerControl } from './PassengerControl';
 import { ValidityStartFields } from './ValidityStartFields';

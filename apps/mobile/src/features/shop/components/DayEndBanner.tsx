@@ -3,7 +3,7 @@ import Moon from 'lucide-react-native/icons/moon';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/ui';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { getRemainingNightMinutes } from '../utils/purchaseDraft';
+import { getRemainingNightMinutes } from '../utils/validityWarnings';
 
 interface DayEndBannerProps {
   purchaseTime: PurchaseTime;

@@ -11,7 +11,7 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { useTicketLabels } from '../../../hooks/useTicketLabels';
 import { useStyles, type Theme } from '../../../theme';
 import { joinLabels } from '../../../utils/transitLabels';
-import { getRemainingNightMinutes } from '../utils/purchaseDraft';
+import { getRemainingNightMinutes } from '../utils/validityWarnings';
 
 interface ProductRowProps {
   product: Product;

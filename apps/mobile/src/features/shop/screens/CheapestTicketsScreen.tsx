@@ -8,7 +8,7 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useProducts } from '../../../hooks/useProducts';
 import type { ScreenProps } from '../../../navigation/types';
 import { usePurchaseTime } from '../hooks/usePurchaseTime';
-import { isOfferActive } from '../utils/deferredOffers';
+import { mergeDeferredPurchases } from '../utils/deferredOffers';
 import {
   getTicketRecommendation,
   type PurchasePlan,
@@ -36,15 +36,12 @@ export function CheapestTicketsScreen({
     if (!addToCart(cartLines)) {
       return;
     }
-    const replacedStarts = deferredPurchases.map(({ startMs }) => startMs);
     void stores.cart.updateState(cart => ({
-      deferredPurchases: cart.deferredPurchases
-        .filter(
-          purchase =>
-            isOfferActive(purchase, purchaseTime.nowMs) &&
-            !replacedStarts.includes(purchase.startMs),
-        )
-        .concat(deferredPurchases),
+      deferredPurchases: mergeDeferredPurchases(
+        cart.deferredPurchases,
+        deferredPurchases,
+        purchaseTime.nowMs,
+      ),
     }));
     if (cartLines.length > 0) {
       navigation.replace('Cart');

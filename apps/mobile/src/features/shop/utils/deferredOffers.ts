@@ -9,11 +9,23 @@ export interface DeferredOffer {
   items: (Product & { quantity: number })[];
 }
 
-export function isOfferActive(
-  { startMs }: DeferredPurchase,
-  nowMs: number,
-): boolean {
+function isOfferActive({ startMs }: DeferredPurchase, nowMs: number): boolean {
   return nowMs < startMs + OFFER_RETENTION_MS;
+}
+
+/** An added purchase replaces a stored one with the same `startMs`. Expired ones are dropped. */
+export function mergeDeferredPurchases(
+  storedPurchases: DeferredPurchase[],
+  addedPurchases: DeferredPurchase[],
+  nowMs: number,
+): DeferredPurchase[] {
+  return storedPurchases
+    .filter(
+      purchase =>
+        isOfferActive(purchase, nowMs) &&
+        !addedPurchases.some(({ startMs }) => startMs === purchase.startMs),
+    )
+    .concat(addedPurchases);
 }
 
 export function getDeferredOffers(

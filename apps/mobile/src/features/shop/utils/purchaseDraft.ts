@@ -1,16 +1,10 @@
 import {
   calculateValidity,
   formatInstant,
-  getLocalTime,
-  getServiceDate,
-  getServiceDayEndMs,
-  MINUTE_MS,
   type Passenger,
   type Product,
   type PurchaseTime,
   type TravelDirection,
-  type TravelPeriod,
-  type ValidityPeriod,
 } from '@taktline/core';
 import type { CartLine } from '../../../store/cartStore';
 
@@ -57,29 +51,4 @@ export function findPassengerVariant(
   return (
     variants.find(other => other.names.en === product.names.en) ?? variants[0]
   );
-}
-
-/** Between midnight and 03:00, the minutes left of the service day; otherwise null. */
-export function getRemainingNightMinutes({
-  nowMs,
-  timeZone,
-}: PurchaseTime): number | null {
-  const isAfterMidnight =
-    getServiceDate(nowMs, timeZone) !== getLocalTime(nowMs, timeZone).date;
-  return isAfterMidnight
-    ? Math.ceil((getServiceDayEndMs(nowMs, timeZone) - nowMs) / MINUTE_MS)
-    : null;
-}
-
-export function findTripMismatch(
-  { validFromMs, validToMs }: ValidityPeriod,
-  trip: TravelPeriod,
-  nowMs: number,
-) {
-  if (validToMs < trip.endMs) {
-    return 'endsBeforeArrival';
-  }
-  return validFromMs > Math.max(trip.startMs, nowMs)
-    ? 'startsAfterBoarding'
-    : null;
 }

@@ -2,6 +2,7 @@ import type { Ticket } from '@taktline/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../../../components/ui';
+import { useFormatter } from '../../../hooks/useFormatter';
 import { useTicketLabels } from '../../../hooks/useTicketLabels';
 import { useStyles } from '../../../theme';
 import { createStyles } from './ticketBand.styles';
@@ -19,7 +20,8 @@ interface InactiveBandProps {
 
 export function InactiveBand({ ticket, state, nowMs }: InactiveBandProps) {
   const { t } = useTranslation();
-  const { describePeriod, formatDateAndTime } = useTicketLabels();
+  const { formatDateAndTime } = useFormatter();
+  const { describePeriod } = useTicketLabels();
   const styles = useStyles(createStyles);
   const { titleKey, color } = APPEARANCES[state];
   return (

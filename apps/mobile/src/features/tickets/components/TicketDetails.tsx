@@ -9,8 +9,8 @@ import { useStyles, type Theme } from '../../../theme';
 
 export function TicketDetails({ ticket }: { ticket: Ticket }) {
   const { t } = useTranslation();
-  const { formatPrice } = useFormatter();
-  const { formatDateAndTime, getProductName } = useTicketLabels();
+  const { formatDateAndTime, formatPrice } = useFormatter();
+  const { getProductName } = useTicketLabels();
   const isLargeText = useIsLargeText();
   const styles = useStyles(createStyles);
   const name = getProductName(ticket);

@@ -7,7 +7,7 @@ import { useTicketDataEffect } from '../../../hooks/useTicketDataEffect';
 import { useTicketNotificationSetting } from '../../../hooks/useTicketNotificationSetting';
 import { isOutcomeOpen } from '../../../utils/orderOutcome';
 import { getAccountSyncQuery } from '../sync/getAccountSyncQuery';
-import { syncTicketReminders } from '../sync/ticketNotifications';
+import { syncTicketReminders } from '../sync/syncTicketReminders';
 
 const OPEN_ORDER_INTERVAL_MS = 10 * SECOND_MS;
 

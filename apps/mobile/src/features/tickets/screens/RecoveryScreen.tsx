@@ -9,13 +9,13 @@ import { RecoveryView } from './RecoveryScreen.view';
 /** The error boundary's fallback. It uses no navigator and no query, since either may have caused the error. */
 export function RecoveryScreen({ resetErrorBoundary }: FallbackProps) {
   const { clock, queryPersistence } = useAppServices();
-  const { groups, tickets, nowMs } = useTicketGroups(SECOND_MS);
+  const { unexpiredTickets, tickets, nowMs } = useTicketGroups(SECOND_MS);
   const [openTicketId, setOpenTicketId] = useState<string | null>(null);
   useMaxBrightness(openTicketId !== null);
 
   return (
     <RecoveryView
-      tickets={[...groups.valid, ...groups.upcoming]}
+      tickets={unexpiredTickets}
       openTicket={tickets.find(({ id }) => id === openTicketId)}
       nowMs={nowMs}
       isClockRolledBack={clock.isRolledBack()}

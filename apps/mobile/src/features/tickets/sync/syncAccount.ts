@@ -1,5 +1,5 @@
 import type { AppServices } from '../../../services/createAppServices';
-import { announceOrderOutcome } from './ticketNotifications';
+import { announceOrderOutcome } from './announceOrderOutcome';
 
 async function announceResolvedOrders(
   services: AppServices,

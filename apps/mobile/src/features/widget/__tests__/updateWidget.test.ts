@@ -1,6 +1,5 @@
 import { MINUTE_MS } from '@taktline/core';
 import { createFakeApp } from '../../../../../../dev/fakes/app/createFakeApp';
-import { findWidgetEntry } from '../../../../../../dev/fakes/app/phoneStore';
 import {
   createSampleTicket,
   SAMPLE_PRODUCTS,
@@ -9,6 +8,7 @@ import {
   getSampleInstant,
   SAMPLE_TIME_MS,
 } from '../../../../../../dev/fakes/app/samples/sampleTime';
+import { findWidgetEntry } from '../../../platform/widgetService';
 import { updateWidget } from '../updateWidget';
 
 async function publishTimeline(tickets, options) {

@@ -1,4 +1,5 @@
 import type BlobUtil from 'react-native-blob-util';
+import { createSerialQueue } from '../../../utils/createSerialQueue';
 import type { FileCache } from '../../mapServices';
 
 const DOWNLOAD_TIMEOUT_MS = 15_000;
@@ -18,7 +19,8 @@ export function createFileCache(
   // The system may empty `CacheDir`, so it holds only what can be restored offline.
   const downloadDirectory = `${fs.dirs.DocumentDir}/map-files`;
   const copyDirectory = `${fs.dirs.CacheDir}/bundled-map-files`;
-  let lastCopy: Promise<unknown> = Promise.resolve();
+  // Two concurrent copies of one file would share a temporary path.
+  const enqueueCopy = createSerialQueue();
 
   const listDirectory = async (directory: string): Promise<string[]> =>
     (await fs.exists(directory)) ? fs.ls(directory) : [];
@@ -56,19 +58,12 @@ export function createFileCache(
     return `${copyDirectory}/${fileName}`;
   }
 
-  /** Copies run in sequence, because two copies of one file would share a temporary path. */
-  function enqueueCopy(fileName: string) {
-    const copy = lastCopy.then(() => copyBundledFile(fileName));
-    lastCopy = copy.catch(() => undefined);
-    return copy;
-  }
-
   async function getFilePath(fileName: string) {
     if (!bundledFileNames.includes(fileName)) {
       return `${downloadDirectory}/${fileName}`;
     }
     return isBundleArchived
-      ? enqueueCopy(fileName)
+      ? enqueueCopy(() => copyBundledFile(fileName))
       : `${fs.dirs.MainBundleDir}/region/files/${fileName}`;
   }
 

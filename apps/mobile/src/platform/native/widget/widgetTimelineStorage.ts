@@ -1,5 +1,5 @@
 import type { KeyValueStorage } from '../../deviceServices';
-import type { WidgetEntry } from '../../widgetService';
+import { findWidgetEntry, type WidgetEntry } from '../../widgetService';
 
 const STORAGE_KEY = 'widgetTimeline.v1';
 
@@ -18,5 +18,5 @@ export async function loadWidgetEntry(
   const entries: WidgetEntry[] = JSON.parse(
     (await storage.getItem(STORAGE_KEY)) ?? '[]',
   );
-  return entries.findLast(entry => entry.startTimeMs <= timeMs) ?? entries[0];
+  return findWidgetEntry(entries, timeMs);
 }

@@ -15,10 +15,10 @@ import {
 } from '../../../../components/ui';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import { useStyles, type Theme } from '../../../../theme';
+import { getLegDeparture, getLegMinutes } from '../../../../utils/journeyTimes';
 import { describeLine, joinLabels } from '../../../../utils/transitLabels';
 import type { TransitLeg } from '../../../../utils/transitLeg';
 import { getStepFreeNote } from '../../utils/journeyNotes';
-import { getLegDeparture, getLegMinutes } from '../../utils/journeyTimes';
 import { NoteBadge } from '../NoteBadge';
 import { IntermediateStops } from './IntermediateStops';
 

@@ -5,9 +5,9 @@ import { StyleSheet } from 'react-native';
 import { Row, Text } from '../../../../components/ui';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import { useStyles, type Theme } from '../../../../theme';
+import { getLegMinutes } from '../../../../utils/journeyTimes';
 import { joinLabels } from '../../../../utils/transitLabels';
 import { getStepFreeNote } from '../../utils/journeyNotes';
-import { getLegMinutes } from '../../utils/journeyTimes';
 import { getTransferStatus } from '../../utils/transferStatus';
 import { NoteBadge } from '../NoteBadge';
 
@@ -45,7 +45,7 @@ export function WalkSegment({
           t(
             transferStatus === 'inSeat'
               ? 'journey.inSeatTransfer'
-              : 'journey.samePlatformTransfer',
+              : 'journey.transferWithoutWalk',
           ),
         ];
 

@@ -1,11 +1,12 @@
 import { MINUTE_MS } from '@taktline/core';
 import {
-  changeStopTime,
   createTransferJourney,
   SAMPLE_JOURNEYS,
 } from '../../../../../../../dev/fakes/app/samples/sampleJourneys';
+import { changeStopTime } from '../../../../../../../dev/fakes/app/samples/sampleLegs';
 import { SAMPLE_TIME_MS } from '../../../../../../../dev/fakes/app/samples/sampleTime';
-import { findInterruption, getAlternativeSearch } from '../interruption';
+import { getAlternativeSearch } from '../getAlternativeSearch';
+import { findInterruption } from '../interruption';
 
 const cancelLeg = leg => ({ ...leg, cancelled: true });
 const skipStop = stopIndex => leg =>

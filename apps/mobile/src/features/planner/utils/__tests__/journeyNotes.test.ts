@@ -8,9 +8,9 @@ import {
   getSampleInstant,
   SAMPLE_TIME_MS,
 } from '../../../../../../../dev/fakes/app/samples/sampleTime';
+import { getBadgeTime } from '../../../../utils/journeyTimes';
 import { findLastJourney } from '../findLastJourney';
 import { getJourneyNotes } from '../journeyNotes';
-import { getBadgeTime } from '../journeyTimes';
 
 const getNotes = (journey, isStepFree = false) =>
   getJourneyNotes(journey, { isLastJourney: false, isStepFree });

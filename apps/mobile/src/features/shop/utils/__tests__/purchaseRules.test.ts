@@ -9,12 +9,12 @@ import {
   SAMPLE_TIME_MS,
 } from '../../../../../../../dev/fakes/app/samples/sampleTime';
 import { priceCart } from '../priceCart';
+import { createCartLine } from '../purchaseDraft';
+import { getTicketRecommendation } from '../ticketRecommendation';
 import {
-  createCartLine,
   findTripMismatch,
   getRemainingNightMinutes,
-} from '../purchaseDraft';
-import { getTicketRecommendation } from '../ticketRecommendation';
+} from '../validityWarnings';
 
 const DAY_TICKET = SAMPLE_PRODUCTS.find(({ id }) => id === 'day-adult');
 

@@ -4,10 +4,8 @@ import {
   SAMPLE_REFUNDED_ORDER,
 } from '../../../../../../../dev/fakes/app/samples/sampleTicketing';
 import { getSampleInstant } from '../../../../../../../dev/fakes/app/samples/sampleTime';
-import {
-  announceOrderOutcome,
-  syncTicketReminders,
-} from '../ticketNotifications';
+import { announceOrderOutcome } from '../announceOrderOutcome';
+import { syncTicketReminders } from '../syncTicketReminders';
 
 let app;
 beforeEach(async () => {
@@ -18,12 +16,12 @@ beforeEach(async () => {
 async function scheduleReminders(tickets) {
   await app.services.stores.tickets.updateState(() => ({ tickets }));
   await syncTicketReminders(app.services);
-  const { formatDate, formatTime } = app.services.getFormatter();
+  const { formatDateAndTime } = app.services.getFormatter();
   return app.phone
     .getState()
     .notifications.map(
       ({ triggerTimeMs, title }) =>
-        `${formatDate(triggerTimeMs)} ${formatTime(triggerTimeMs)}: ${title}`,
+        `${formatDateAndTime(triggerTimeMs)}: ${title}`,
     );
 }
 
@@ -31,22 +29,22 @@ test.each([
   [
     'a single 10 minutes ahead',
     createSampleTicket(0, 90),
-    '7 Jan 09:20: Your ticket ends today, 09:30',
+    '7 Jan, 09:20: Your ticket ends today, 09:30',
   ],
   [
     'a day ticket in the evening',
     createSampleTicket(0, 19 * 60, { kind: 'day' }),
-    '7 Jan 21:00: Your ticket ends tomorrow, 03:00',
+    '7 Jan, 21:00: Your ticket ends tomorrow, 03:00',
   ],
   [
     'a day ticket bought at 22:00 at midnight',
     createSampleTicket(14 * 60, 19 * 60, { kind: 'day' }),
-    '8 Jan 00:00: Your ticket ends today, 03:00',
+    '8 Jan, 00:00: Your ticket ends today, 03:00',
   ],
   [
     'a weekly ticket one day ahead',
     createSampleTicket(0, 7 * 24 * 60, { kind: 'time' }),
-    '13 Jan 08:00: Your ticket ends tomorrow, 08:00',
+    '13 Jan, 08:00: Your ticket ends tomorrow, 08:00',
   ],
 ])('reminds of %s', async (_case, ticket, expected) => {
   expect(await scheduleReminders([ticket])).toEqual([expected]);

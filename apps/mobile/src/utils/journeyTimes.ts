@@ -1,10 +1,6 @@
 import { MINUTE_MS, type Journey, type Leg } from '@taktline/core';
-import {
-  getArrivalTime,
-  getDepartureTime,
-  type EventTime,
-} from '../../../utils/eventTime';
-import { getTransitLegs } from '../../../utils/transitLeg';
+import { getArrivalTime, getDepartureTime, type EventTime } from './eventTime';
+import { getTransitLegs } from './transitLeg';
 
 export const getLegStartMs = (leg: Leg) =>
   Date.parse(leg.realtimeStart ?? leg.plannedStart);
@@ -57,4 +53,14 @@ export function getBadgeTime(journey: Journey) {
   return departure.delayMinutes === 0 && arrival.status === 'late'
     ? { time: arrival, isArrival: true }
     : { time: departure, isArrival: false };
+}
+
+/** True once the first transit leg has left. Always false for a walk and for a cancelled first leg. */
+export function hasDeparted(journey: Journey, nowMs: number) {
+  const [firstLeg] = getTransitLegs(journey);
+  return (
+    firstLeg !== undefined &&
+    !firstLeg.cancelled &&
+    getLegStartMs(firstLeg) < nowMs
+  );
 }
