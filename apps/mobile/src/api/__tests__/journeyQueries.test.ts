@@ -1,10 +1,11 @@
 import { QueryClient } from '@tanstack/react-query';
+import { SAMPLE_JOURNEYS } from '../../../../../dev/fakes/app/samples/sampleJourneys';
 import { SAMPLE_STOPS } from '../../../../../dev/fakes/app/samples/samplePlaces';
 import { CURRENT_LOCATION } from '../../utils/journeyEndpoint';
 import { DEFAULT_ROUTING_OPTIONS } from '../../utils/routingOptions';
 import { ApiError } from '../ApiError';
 import { getJourneyParameters } from '../getJourneyParameters';
-import { getJourneySearchQuery } from '../journeyQueries';
+import { getJourneySearchQuery, selectJourneys } from '../journeyQueries';
 
 const { central, millBridge } = SAMPLE_STOPS;
 
@@ -68,4 +69,10 @@ test("exclusions that cover all of the region's modes are ignored", () => {
   expect(
     getJourneyParameters({ type: 'now' }, options, ['bus']).modes,
   ).toBeUndefined();
+});
+
+test('a journey on two pages is listed once, in the order of the predicted departures', () => {
+  const { onTime, missedTransfer: delayed, scheduled } = SAMPLE_JOURNEYS;
+  const pages = [{ journeys: [onTime, scheduled] }, { journeys: [delayed] }];
+  expect(selectJourneys({ pages })).toEqual([scheduled, delayed]);
 });

@@ -115,6 +115,15 @@ test('a delay can move the arrival past the end of validity', () => {
   ).toBe(5);
 });
 
+test('a ticket that starts between the planned and the predicted departure does not cover', () => {
+  const journey = {
+    legs: [{ ...TRAM, realtimeStart: createInstant('08:10') }],
+  };
+  expect(
+    findCoverage([createTicket('08:05', '09:00')], { journey }),
+  ).toBeNull();
+});
+
 test('only a network ticket covers an unknown zone count', () => {
   const findCoverageWithZones = zones =>
     findCoverage([createTicket('07:00', '09:00', { zones })], {

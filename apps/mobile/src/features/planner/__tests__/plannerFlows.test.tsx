@@ -106,3 +106,20 @@ test('a second journey replaces the tracked one only after a confirmation', asyn
   await pressElement('button', 'Follow this one');
   expect(getTrackedId()).toBe('second');
 });
+
+test('a place search sends the position rounded to 2 fraction digits', async () => {
+  const { requests } = await launchApp(undefined, {
+    position: { lat: 50.12345, lon: 10.06789 },
+  });
+  await pressElement('button', /^To: /);
+  fireEvent.changeText(
+    screen.getByLabelText('Stop, address or place'),
+    'Hospital',
+  );
+  await screen.findByText('University Hospital');
+  expect(requests.find(({ url }) => url === '/places').params).toEqual({
+    q: 'Hospital',
+    lat: 50.12,
+    lon: 10.07,
+  });
+});
