@@ -1,5 +1,4 @@
 import { expect, type Page } from '@playwright/test';
-import { findWidgetEntry } from '../../apps/mobile/src/platform/widgetService';
 import { isDelivered, type PhoneState } from '../../dev/fakes/app/phoneStore';
 import { FAKES_PATH } from '../../dev/preview/proxyPaths';
 import { STORAGE_PREFIXES } from '../../dev/preview/storagePrefixes';
@@ -79,16 +78,15 @@ export class Phone {
   }
 
   async getDeliveredNotifications() {
-    const timeMs = await this.getDeviceTimeMs();
+    const timeMs = await this.page.evaluate(() => Date.now());
     const { notifications } = await this.getState();
     return notifications.filter(notification =>
       isDelivered(notification, timeMs),
     );
   }
 
-  async getWidgetEntry() {
-    const { widgetTimeline } = await this.getState();
-    return findWidgetEntry(widgetTimeline, await this.getDeviceTimeMs());
+  getWidgetEntry() {
+    return this.page.evaluate(() => window.phoneControls!.getWidgetEntry());
   }
 
   readStorage(storageName: StorageName): Promise<Record<string, string>> {
@@ -123,9 +121,5 @@ export class Phone {
         entries: Object.entries(values),
       },
     );
-  }
-
-  private getDeviceTimeMs() {
-    return this.page.evaluate(() => Date.now());
   }
 }

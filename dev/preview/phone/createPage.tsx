@@ -1,5 +1,6 @@
 import type { Region } from '@taktline/core';
 import { App } from '../../../apps/mobile/App';
+import { findWidgetEntry } from '../../../apps/mobile/src/platform/widgetService';
 import { runBackgroundFetch } from '../../../apps/mobile/src/runBackgroundFetch';
 import { createAppServices } from '../../../apps/mobile/src/services/createAppServices';
 import { createFakePlatform } from '../../fakes/app/createFakePlatform';
@@ -34,6 +35,8 @@ export async function createPage(region: Region, store: PhoneStore) {
   });
   window.phoneControls = {
     getState: store.getState,
+    getWidgetEntry: () =>
+      findWidgetEntry(store.getState().widgetTimeline, Date.now()),
     openLink,
     setForeground,
     synchronizeClock,

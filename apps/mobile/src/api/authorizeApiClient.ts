@@ -1,4 +1,3 @@
-import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { ApiError } from './ApiError';
 import type { ApiClient } from './createApiClient';
 
