@@ -51,6 +51,8 @@ function createNameLayer(
     layout: {
       ...NAME_LAYOUT,
       'text-size': 13,
+      // In ems; a wrapped label beside its marker then fits `MAP_FIT_PADDING`.
+      'text-max-width': 5,
       'text-variable-anchor': [
         ...SIDE_ANCHORS.filter(anchor => !isOutward(anchor)),
         ...SIDE_ANCHORS.filter(isOutward),
