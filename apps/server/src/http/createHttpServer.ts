@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import helmet from '@fastify/helmet';
+
 import rateLimit from '@fastify/rate-limit';
 import { MINUTE_MS, SERVER_TIME_HEADER } from '@taktline/core';
 import fastify, { LogController, type FastifyBaseLogger } from 'fastify';
+import helmet from 'helmet';
 import * as v from 'valibot';
 import type { ServerContext } from '../ServerContext';
 import { ApiError } from './ApiError';
@@ -38,11 +39,13 @@ export async function createHttpServer({
     trustProxy: settings.TRUSTED_PROXIES ?? false,
   }).withTypeProvider<ValibotTypeProvider>();
 
+  // @fastify/helmet would create this middleware again for every request.
+  const setSecurityHeaders = helmet();
   app.addHook('onRequest', (request, reply, done) => {
     reply
       .header('x-request-id', request.id)
       .header('cache-control', 'no-store');
-    done();
+    setSecurityHeaders(request.raw, reply.raw, () => done());
   });
   app.addHook('onSend', (_request, reply, _payload, done) => {
     reply.header(SERVER_TIME_HEADER, clock.getTimeMs());
@@ -51,7 +54,7 @@ export async function createHttpServer({
   registerConnectionDraining(app);
   registerErrorHandlers(app);
   registerRequestTelemetry(app, metrics);
-  await app.register(helmet);
+
   await app.register(rateLimit, {
     max: settings.REQUESTS_PER_IP_PER_MINUTE,
     timeWindow: MINUTE_MS,
