@@ -17,11 +17,9 @@ function createService(canScheduleExactAlarms: boolean) {
     createChannel: jest.fn(),
     createTriggerNotification: jest.fn(),
     displayNotification: jest.fn(),
-    getNotificationSettings: jest
-      .fn()
-      .mockResolvedValue({
-        android: { alarm: Number(canScheduleExactAlarms) },
-      }),
+    getNotificationSettings: jest.fn().mockResolvedValue({
+      android: { alarm: Number(canScheduleExactAlarms) },
+    }),
     getTriggerNotificationIds: jest.fn(),
   } satisfies NotifeeLibrary['default'];
   const enums = {
