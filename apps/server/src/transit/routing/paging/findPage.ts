@@ -3,9 +3,10 @@ import type { RealtimeNetworks } from '../network/DayNetwork';
 import type { Network } from '../network/Network';
 import { FORWARD } from '../network/Sign';
 import type { RoutingOptions } from '../RoutingOptions';
-import { iterateJourneys, type FoundJourney } from '../search/iterateJourneys';
+import { iterateJourneys } from '../search/iterateJourneys';
 import type { TracedLeg } from '../search/JourneyTracer';
 import type { JourneySummary, RangeQuery } from '../search/RangeQuery';
+import type { FoundJourney } from '../search/RangeSearch';
 import type { StopWalk } from '../search/SearchSpace';
 import type { TransitLeg } from '../TransitLeg';
 import {
@@ -116,7 +117,11 @@ function findCancelledEntries(
     return entries;
   }
   const options = { ...rangeQuery.options, maxChanges: 0 };
-  for (const journey of iterateJourneys(network, { ...rangeQuery, options })) {
+  for (const journey of iterateJourneys(
+    network,
+    { ...rangeQuery, options },
+    pageSize,
+  )) {
     const isDominated = directJourneys.some(
       ({ startTime, endTime }) =>
         startTime >= journey.startTime && endTime <= journey.endTime,
@@ -141,7 +146,7 @@ export function findPage(
   const rangeQuery = createRangeQuery(running, query);
   const runningEntries: PageEntry[] = [];
   const directJourneys: JourneySummary[] = [];
-  for (const journey of iterateJourneys(running, rangeQuery)) {
+  for (const journey of iterateJourneys(running, rangeQuery, pageSize)) {
     if (journey.round === 1) {
       directJourneys.push(journey);
     }

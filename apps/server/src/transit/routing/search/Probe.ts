@@ -3,7 +3,7 @@ import { ROUND_COUNT } from '../network/StopLabels';
 import type { RangeQuery } from './RangeQuery';
 import { RaptorSearch } from './RaptorSearch';
 import type { SearchSpace } from './SearchSpace';
-import { SearchState } from './SearchState';
+import type { SearchState } from './SearchState';
 
 /** Budgets in scanned stops, relative to the network's stop count. They affect speed only. */
 const FIRST_PROBE_BUDGET = 0.005;
@@ -16,7 +16,6 @@ const MAX_RANGE_SEARCH_STOP_COUNT = 20_000;
  * one follows whenever the range search has done more work than it would cost.
  */
 export class Probe {
-  readonly state: SearchState;
   /** By round: no journey that is still to be found ends earlier. */
   private readonly minEndTimes = new Int32Array(ROUND_COUNT).fill(-UNREACHABLE);
   private startTime = 0;
@@ -25,11 +24,12 @@ export class Probe {
 
   constructor(
     private readonly space: SearchSpace,
+    private readonly state: SearchState,
     private readonly query: RangeQuery,
     startTime: number,
   ) {
     const stopCount = space.network.timetable.stops.lats.length;
-    this.state = new SearchState(space, null);
+
     this.runSearch(startTime, 1, Math.ceil(stopCount * FIRST_PROBE_BUDGET));
     this.refreshStopCount = Math.min(
       stopCount * RANGE_SEARCH_BUDGET,

@@ -1,145 +1,79 @@
-import FlatQueue from 'flatqueue';
-import { UNREACHABLE } from '../getTransferSeconds';
+import { HOUR_SECONDS } from '../../timetable/serviceDays';
 import type { Network } from '../network/Network';
-import { invertSign, selectDirected } from '../network/Sign';
-import { computeLowerBounds } from './computeLowerBounds';
-import { JourneyTracer, type TracedLeg } from './JourneyTracer';
-import { Probe } from './Probe';
-import type { JourneySummary, RangeQuery } from './RangeQuery';
-import { RaptorSearch } from './RaptorSearch';
+import { selectDirected } from '../network/Sign';
+import { countEvents, findNextStartTime } from './eventTimes';
+import { iterateJourneysByWindow } from './iterateJourneysByWindow';
+import type { RangeQuery } from './RangeQuery';
+import { RangeSearch, type FoundJourney } from './RangeSearch';
 import { SearchSpace, type StopWalk } from './SearchSpace';
-import { SearchState } from './SearchState';
 
-export interface FoundJourney extends JourneySummary {
-  /** Valid until the iteration continues. */
-  traceLegs(): TracedLeg | null;
-}
-
-/** Yields `firstTime` with all targets, then each later time at which a journey can end, with its targets. */
-function* iterateEndTimes(
-  space: SearchSpace,
-  { targets, maxEndTime }: RangeQuery,
-  firstTime: number,
-): Generator<[number, StopWalk[]]> {
-  const queue = new FlatQueue<StopWalk>();
-  let endTime = firstTime;
-  let dueTargets = targets;
-  while (endTime <= maxEndTime) {
-    yield [endTime, dueTargets];
-    for (const target of dueTargets) {
-      const minTime = endTime - target.seconds + 1;
-      queue.push(
-        target,
-        space.findNextEventTime('alighting', target.stopIndex, minTime) +
-          target.seconds,
-      );
-    }
-    endTime = queue.peekValue()!;
-    dueTargets = [];
-    while (queue.peekValue() === endTime) {
-      dueTargets.push(queue.pop()!);
-    }
-  }
-}
-
-function findNextStartTime(
-  space: SearchSpace,
-  sources: StopWalk[],
-  minStartTime: number,
-): number {
-  return sources.reduce(
-    (startTime, { stopIndex, seconds }) =>
-      Math.min(
-        startTime,
-        space.findNextEventTime('boarding', stopIndex, minStartTime + seconds) -
-          seconds,
-      ),
-    UNREACHABLE,
-  );
-}
+const SAMPLE_SECONDS = 3 * HOUR_SECONDS;
+/** Windows repeat some work, so they need the sources to have this many times less service. */
+const MIN_SERVICE_RATIO = 1.3;
 
 /**
- * Yields the Pareto-optimal journeys of `query` by end time, then by round.
- *
- * Range RAPTOR runs from the targets back to the sources, once per end time.
- * Whatever dominates a journey ends no later, so each result is final at once
- * and the caller can stop at any point. Journeys that end before `minEndTime`
- * are represented by their best one per round, with `endTime` just below it.
+ * Yields the journeys of `query` as `RangeSearch.iterateJourneys` does. Lower
+ * bounds ignore waiting, so a search prunes far more if it meets the long waits
+ * first: it runs from the endpoint with less service. `expectedCount` affects speed only.
  */
 export function* iterateJourneys(
   network: Network,
   unfilteredQuery: RangeQuery,
+  expectedCount: number,
 ): Generator<FoundJourney> {
-  const { sign, options } = unfilteredQuery;
+  const { sign, options, minStartTime, minEndTime, maxEndTime } =
+    unfilteredQuery;
   const space = new SearchSpace(selectDirected(network, sign), options);
   const isUsable = (walk: StopWalk) => space.isStopUsable(walk.stopIndex);
   const sources = unfilteredQuery.sources.filter(isUsable);
+  const targets = unfilteredQuery.targets.filter(isUsable);
+  const startTime = findNextStartTime(space, sources, minStartTime);
+  if (startTime > maxEndTime || targets.length === 0) {
+    return;
+  }
   const query = {
     ...unfilteredQuery,
     sources,
-    targets: unfilteredQuery.targets.filter(isUsable),
+    targets,
+    minStartTime: startTime,
   };
-  const firstStartTime = findNextStartTime(space, sources, query.minStartTime);
-  if (firstStartTime > query.maxEndTime || query.targets.length === 0) {
-    return;
-  }
-  const probe = new Probe(space, query, firstStartTime);
-  const rangeSpace = new SearchSpace(
-    selectDirected(network, invertSign(sign)),
-    options,
-  );
-  const state = new SearchState(rangeSpace, probe.state);
-  const search = new RaptorSearch(
-    rangeSpace,
-    state,
-    sources,
-    0 - firstStartTime,
-  );
-  const minDurationSeconds = computeLowerBounds(
-    space.network,
-    query,
-    state.remainingSeconds,
-  );
 
-  const firstEndTime = Math.max(
-    firstStartTime + minDurationSeconds,
-    probe.getMinEndTime(),
-    query.minEndTime - 1,
-  );
-  for (const [endTime, targets] of iterateEndTimes(
-    space,
-    query,
-    firstEndTime,
-  )) {
-    state.lowerTargetLimits(0, query.maxDurationSeconds - endTime);
-    const minRound = probe.prepareLabels(
-      endTime,
-      state.targetLimits,
-      search.scannedStopCount,
+  let coveredEndTime = -Infinity;
+  // On a later page, windows would search the earlier pages again.
+  if (minEndTime <= startTime) {
+    const sampleEndTime = startTime + SAMPLE_SECONDS;
+    const boardings = countEvents(
+      space,
+      'boarding',
+      sources,
+      startTime,
+      sampleEndTime,
     );
-    if (probe.getMinEndTime() > query.maxEndTime) {
-      return;
-    }
-    if (minRound === null) {
-      continue;
-    }
-    state.minTargetRound = minRound;
-    for (const round of search.runRounds(targets, 0 - endTime)) {
-      const summary = {
-        startTime: 0 - state.targetTimes[round],
-        endTime,
-        round,
-      };
-      yield {
-        ...summary,
-        traceLegs: () =>
-          new JourneyTracer(space, state, query, summary).traceLegs(),
-      };
-      // A better journey has to start with a later run, which may be much later.
-      state.lowerTargetLimits(
-        round,
-        0 - findNextStartTime(space, sources, summary.startTime + 1),
+    const alightings = countEvents(
+      space,
+      'alighting',
+      targets,
+      startTime,
+      sampleEndTime,
+    );
+    if (MIN_SERVICE_RATIO * boardings.totalCount < alightings.totalCount) {
+      coveredEndTime = yield* iterateJourneysByWindow(
+        network,
+        query,
+        expectedCount,
+        SAMPLE_SECONDS / boardings.maxStopCount,
       );
+    }
+  }
+  if (coveredEndTime < maxEndTime) {
+    const search = new RangeSearch(network, query);
+    for (const journey of search.iterateJourneys(
+      startTime,
+      Math.max(minEndTime, coveredEndTime + 1),
+    )) {
+      if (journey.endTime > coveredEndTime) {
+        yield journey;
+      }
     }
   }
 }
