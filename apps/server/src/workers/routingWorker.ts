@@ -1,6 +1,7 @@
 import { workerData } from 'node:worker_threads';
 import { ApiError } from '../http/ApiError';
 import { JourneyPlanner } from '../transit/journeys/JourneyPlanner';
+import { compactJourney } from '../transit/journeys/records/compactJourney';
 import type {
   RoutingRequest,
   RoutingResult,
@@ -16,10 +17,14 @@ function handleRequest(request: RoutingRequest): object {
     case 'prepare':
       planner.prepareRoutes(request.time);
       return {};
-    case 'plan':
-      return planner.planJourneys(request.query);
+    case 'plan': {
+      const page = planner.planJourneys(request.query);
+      return { ...page, journeys: page.journeys.map(compactJourney) };
+    }
     case 'refresh':
-      return { journey: planner.refreshJourney(request.reference) };
+      return {
+        journey: compactJourney(planner.refreshJourney(request.reference)),
+      };
   }
 }
 

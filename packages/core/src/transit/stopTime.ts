@@ -7,11 +7,11 @@ export const StopTimeSchema = v.object({
   name: v.string(),
   platform: v.nullable(v.string()),
   /** The timetable's platform; null unless a realtime update changed it. */
-  plannedPlatform: v.nullable(v.string()),
+  plannedPlatform: v.nullish(v.string(), null),
   plannedArrival: InstantSchema,
   plannedDeparture: InstantSchema,
-  realtimeArrival: v.nullable(InstantSchema),
-  realtimeDeparture: v.nullable(InstantSchema),
-  cancelled: v.boolean(),
+  realtimeArrival: v.nullish(InstantSchema, null),
+  realtimeDeparture: v.nullish(InstantSchema, null),
+  cancelled: v.optional(v.boolean(), false),
 });
 export type StopTime = v.InferOutput<typeof StopTimeSchema>;

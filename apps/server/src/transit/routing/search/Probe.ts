@@ -7,7 +7,7 @@ import type { SearchState } from './SearchState';
 
 /** Budgets in scanned stops, relative to the network's stop count. They affect speed only. */
 const FIRST_PROBE_BUDGET = 0.005;
-const RANGE_SEARCH_BUDGET = 2;
+const RANGE_SEARCH_BUDGET = 3;
 const MAX_RANGE_SEARCH_STOP_COUNT = 20_000;
 
 /**
