@@ -1,5 +1,6 @@
 import { workerData } from 'node:worker_threads';
 import { ApiError } from '../http/ApiError';
+import { iterateWarmUpQueries } from '../transit/journeys/iterateWarmUpQueries';
 import { JourneyPlanner } from '../transit/journeys/JourneyPlanner';
 import { compactJourney } from '../transit/journeys/records/compactJourney';
 import type {
@@ -16,6 +17,12 @@ function handleRequest(request: RoutingRequest): object {
   switch (request.type) {
     case 'prepare':
       planner.prepareRoutes(request.time);
+      for (const query of iterateWarmUpQueries(
+        workerData.timetable,
+        request.time,
+      )) {
+        handleRequest({ type: 'plan', query });
+      }
       return {};
     case 'plan': {
       const page = planner.planJourneys(request.query);

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import type { TransitLeg } from '../routing/TransitLeg';
 import { DAY_SECONDS } from '../timetable/serviceDays';
-import { getString } from '../timetable/stringTable';
+import { getStopTexts } from '../timetable/getStopTexts';
 import type { Itinerary } from './Itinerary';
 import type { JourneyContext } from './JourneyContext';
 import { createTokenSchema, encodeToken } from './opaqueTokens';
@@ -90,11 +90,11 @@ export function encodeJourneyId(
       trip.tripId,
       trip.serviceDay,
       [
-        getString(timetable.stops.ids, boarding.plannedStopIndex),
+        getStopTexts(timetable, boarding.plannedStopIndex).stopId,
         boarding.plannedDeparture,
       ],
       [
-        getString(timetable.stops.ids, alighting.plannedStopIndex),
+        getStopTexts(timetable, alighting.plannedStopIndex).stopId,
         alighting.plannedArrival,
       ],
       leg.inSeatTransfer,

@@ -5,7 +5,7 @@ import {
   formatPrediction,
 } from '../../timetable/formatEpochSeconds';
 import { getStopName } from '../../timetable/stationRecords';
-import { getString } from '../../timetable/stringTable';
+import { getStopTexts } from '../../timetable/getStopTexts';
 import type { Timetable } from '../../timetable/Timetable';
 import { getEndpointCoordinates, type WalkPath } from '../walks/walkPaths';
 import { shiftEvent, type LegEvent } from './legEvents';
@@ -29,7 +29,7 @@ export function createWalkLeg(
 ): Leg {
   const getStopId = (endpoint: WalkEndpoint) =>
     typeof endpoint === 'number'
-      ? getString(timetable.stops.ids, endpoint)
+      ? getStopTexts(timetable, endpoint).stopId
       : null;
   const end = shiftEvent(start, walk.seconds);
   return {

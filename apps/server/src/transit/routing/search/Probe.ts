@@ -6,7 +6,7 @@ import type { SearchSpace } from './SearchSpace';
 import type { SearchState } from './SearchState';
 
 /** Budgets in scanned stops, relative to the network's stop count. They affect speed only. */
-const FIRST_PROBE_BUDGET = 0.005;
+const FIRST_PROBE_BUDGET = 0.01;
 const RANGE_SEARCH_BUDGET = 3;
 const MAX_RANGE_SEARCH_STOP_COUNT = 20_000;
 
@@ -30,7 +30,11 @@ export class Probe {
   ) {
     const stopCount = space.network.timetable.stops.lats.length;
 
-    this.runSearch(startTime, 1, Math.ceil(stopCount * FIRST_PROBE_BUDGET));
+    this.runSearch(
+      startTime,
+      1,
+      query.sources.length + Math.ceil(stopCount * FIRST_PROBE_BUDGET),
+    );
     this.refreshStopCount = Math.min(
       stopCount * RANGE_SEARCH_BUDGET,
       MAX_RANGE_SEARCH_STOP_COUNT,

@@ -1,16 +1,13 @@
-import FlatQueue from 'flatqueue';
 import { UNREACHABLE } from '../getTransferSeconds';
 import type { DirectedNetwork } from '../network/Network';
 import type { RangeQuery } from './RangeQuery';
 
-/** For stations this much farther than the target, an exact bound prunes no better. */
-const RADIUS_MARGIN_SECONDS = 300;
-
-const queue = new FlatQueue<number>();
+/** Stations are visited in buckets of this width, which is faster than a heap's exact order. */
+const BUCKET_SECONDS = 128;
 
 /**
  * Fills `secondsByStop` with lower bounds of the travel time from the query's
- * sources (Dijkstra's algorithm, without waiting). Returns the bound for the targets.
+ * sources (delta-stepping, without waiting). Returns the bound for the targets.
  */
 export function computeLowerBounds(
   { timetable, stationGraphs, memory }: DirectedNetwork,
@@ -19,13 +16,15 @@ export function computeLowerBounds(
 ): number {
   const { stationIndexes } = timetable.stops;
   const secondsByStation = memory.stationSeconds.fill(UNREACHABLE);
+  /** Each bucket holds pairs of station and seconds. */
+  const buckets: number[][] = [];
   function relaxStation(station: number, seconds: number): void {
     if (seconds < secondsByStation[station]) {
       secondsByStation[station] = seconds;
-      queue.push(station, seconds);
+      (buckets[(seconds / BUCKET_SECONDS) | 0] ??= []).push(station, seconds);
     }
   }
-  queue.clear();
+
   for (const { stopIndex, seconds } of sources) {
     relaxStation(stationIndexes[stopIndex], seconds);
   }
@@ -34,23 +33,33 @@ export function computeLowerBounds(
   );
   const targetStation = stationIndexes[nearestTarget.stopIndex];
   let radiusSeconds = UNREACHABLE;
-  while (queue.length > 0 && queue.peekValue()! < radiusSeconds) {
-    const stationSeconds = queue.peekValue()!;
-    const station = queue.pop()!;
-    if (stationSeconds > secondsByStation[station]) {
-      continue;
-    }
-    if (station === targetStation) {
-      radiusSeconds = stationSeconds + RADIUS_MARGIN_SECONDS;
-    }
-    for (let layer = 0; layer < stationGraphs.length; layer++) {
-      const { offsets, targets: neighbors, seconds } = stationGraphs[layer];
-      const endEdge = offsets[station + 1];
-      for (let edge = offsets[station]; edge < endEdge; edge++) {
-        relaxStation(neighbors[edge], stationSeconds + seconds[edge]);
+  for (
+    let bucketIndex = 0;
+    bucketIndex < buckets.length &&
+    bucketIndex * BUCKET_SECONDS < radiusSeconds;
+    bucketIndex++
+  ) {
+    const bucket = buckets[bucketIndex] ?? [];
+    for (let index = 0; index < bucket.length; index += 2) {
+      const station = bucket[index];
+      const stationSeconds = bucket[index + 1];
+      if (stationSeconds > secondsByStation[station]) {
+        continue;
+      }
+      if (station === targetStation) {
+        // Beyond the target, an exact bound prunes no better.
+        radiusSeconds = stationSeconds;
+      }
+      for (let layer = 0; layer < stationGraphs.length; layer++) {
+        const { offsets, targets: neighbors, seconds } = stationGraphs[layer];
+        const endEdge = offsets[station + 1];
+        for (let edge = offsets[station]; edge < endEdge; edge++) {
+          relaxStation(neighbors[edge], stationSeconds + seconds[edge]);
+        }
       }
     }
   }
+
   for (let stop = 0; stop < stationIndexes.length; stop++) {
     secondsByStop[stop] = Math.min(
       secondsByStation[stationIndexes[stop]],
