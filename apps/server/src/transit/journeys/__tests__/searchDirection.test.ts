@@ -34,17 +34,18 @@ async function planSummaries(trips, time, arriveBy) {
   const planner = await createTestPlanner(
     Object.fromEntries(trips.map((trip, index) => [`T1-${index}`, trip])),
   );
-  const { journeys, ...cursors } = planner.planPage('A', 'D', time, {
-    arriveBy,
-  });
-  return {
-    ...cursors,
-    journeys: journeys.map(journey => [
+  const firstPage = planner.planPage('A', 'D', time, { arriveBy });
+  const cursor = arriveBy ? firstPage.previousCursor : firstPage.nextCursor;
+  return [
+    firstPage,
+    planner.planPage('A', 'D', time, { arriveBy, cursor }),
+  ].flatMap(page =>
+    page.journeys.map(journey => [
       journey.departPlanned,
       journey.arrivePlanned,
       journey.changes,
     ]),
-  };
+  );
 }
 
 test.each([
@@ -63,7 +64,7 @@ test.each([
         async randomTrips => {
           const trips = ['A 10:00, B 10:30, C 11:00, D 11:30', ...randomTrips];
           const expected = await planSummaries(trips, time, arriveBy);
-          expect(expected.journeys).not.toEqual([]);
+          expect(expected).not.toEqual([]);
           expect(
             await planSummaries([...trips, ...unrelatedTrips], time, arriveBy),
           ).toEqual(expected);

@@ -38,33 +38,31 @@ export function* iterateJourneys(
     minStartTime: startTime,
   };
 
-  let coveredEndTime = -Infinity;
-  // On a later page, windows would search the earlier pages again.
-  if (minEndTime <= startTime) {
-    const sampleEndTime = startTime + SAMPLE_SECONDS;
-    const boardings = countEvents(
-      space,
-      'boarding',
-      sources,
-      startTime,
-      sampleEndTime,
-    );
-    const alightings = countEvents(
-      space,
-      'alighting',
-      targets,
-      startTime,
-      sampleEndTime,
-    );
-    if (MIN_SERVICE_RATIO * boardings.totalCount < alightings.totalCount) {
-      coveredEndTime = yield* iterateJourneysByWindow(
-        network,
-        query,
-        expectedCount,
-        SAMPLE_SECONDS / boardings.maxStopCount,
-      );
-    }
-  }
+  const sampleEndTime = Math.max(startTime, minEndTime) + SAMPLE_SECONDS;
+  const sampleStartTime = sampleEndTime - SAMPLE_SECONDS;
+  const boardings = countEvents(
+    space,
+    'boarding',
+    sources,
+    sampleStartTime,
+    sampleEndTime,
+  );
+  const alightings = countEvents(
+    space,
+    'alighting',
+    targets,
+    sampleStartTime,
+    sampleEndTime,
+  );
+  const coveredEndTime =
+    MIN_SERVICE_RATIO * boardings.totalCount < alightings.totalCount
+      ? yield* iterateJourneysByWindow(
+          network,
+          query,
+          expectedCount,
+          SAMPLE_SECONDS / Math.max(1, boardings.maxStopCount),
+        )
+      : -Infinity;
   if (coveredEndTime < maxEndTime) {
     const search = new RangeSearch(network, query);
     for (const journey of search.iterateJourneys(

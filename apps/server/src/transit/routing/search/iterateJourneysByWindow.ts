@@ -53,17 +53,36 @@ export function* iterateJourneysByWindow(
   expectedCount: number,
   headwaySeconds: number,
 ): Generator<FoundJourney, number> {
+  const { minStartTime, minEndTime } = query;
+  const earlierJourneys: JourneySummary[] = [];
+  // On a later page, the best journeys of the earlier pages keep the windows from finding those again.
+  if (minStartTime < minEndTime) {
+    const earlierSearch = new RangeSearch(network, {
+      ...query,
+      maxEndTime: minEndTime - 1,
+    });
+    for (const journey of earlierSearch.iterateJourneys(
+      minStartTime,
+      minEndTime,
+    )) {
+      earlierJourneys.push(journey);
+      yield journey;
+    }
+  }
+
   const search = new RangeSearch(network, {
     ...query,
     sign: invertSign(query.sign),
     sources: query.targets,
     targets: query.sources,
-    maxEndTime: 0 - query.minStartTime,
+    maxEndTime: 0 - minStartTime,
   });
   const journeys: JourneySummary[] = [];
-  let endTime = query.minStartTime;
+  const expectedFirstEndTime =
+    minStartTime + DURATION_TO_LOWER_BOUND_RATIO * search.minDurationSeconds;
+  let endTime = Math.max(minStartTime, minEndTime);
   let windowSeconds =
-    DURATION_TO_LOWER_BOUND_RATIO * search.minDurationSeconds +
+    Math.max(0, expectedFirstEndTime - endTime) +
     FIRST_WINDOW_HEADWAY_COUNT * headwaySeconds;
   let emptyWindowCount = 0;
   do {
@@ -72,7 +91,7 @@ export function* iterateJourneysByWindow(
       search.iterateJourneys(
         0 - endTime,
         0 - endTime,
-        journeys.map(invertSummary),
+        [...earlierJourneys, ...journeys].map(invertSummary),
       ),
       invertJourney,
     ).sort(
