@@ -19,7 +19,7 @@ export function getDistanceMeters(
   return Math.sqrt(deltaX * deltaX + deltaY * deltaY) * METERS_PER_DEGREE;
 }
 
-export function getDistanceBetween(from: Coordinates, to: Coordinates): number {
+export function getMetersBetween(from: Coordinates, to: Coordinates): number {
   return getDistanceMeters(from.lat, from.lon, to.lat, to.lon);
 }
 

@@ -1,8 +1,4 @@
-import {
-  getDistanceBetween,
-  type Coordinates,
-  type Place,
-} from '@taktline/core';
+import { getMetersBetween, type Coordinates, type Place } from '@taktline/core';
 import { ApiError } from '../../http/ApiError';
 import { getStationIndex } from '../stops/getStationIndex';
 import type { WalkEndpoint } from '../streets/createWalkLocator';
@@ -74,7 +70,7 @@ export class Endpoint {
   /** The served platform nearest to `position`, else the endpoint's own position. */
   findNearestAnchor(position: Coordinates): WalkEndpoint {
     const getMeters = (anchor: WalkEndpoint) =>
-      getDistanceBetween(
+      getMetersBetween(
         position,
         getEndpointCoordinates(this.context.timetable, anchor),
       );

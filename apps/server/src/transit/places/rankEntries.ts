@@ -1,8 +1,4 @@
-import {
-  getDistanceBetween,
-  type Coordinates,
-  type Place,
-} from '@taktline/core';
+import { getMetersBetween, type Coordinates, type Place } from '@taktline/core';
 import FlatQueue from 'flatqueue';
 import { analyzeText } from './analyzeText';
 import type { PlaceIndex } from './createPlaceIndex';
@@ -35,7 +31,7 @@ export interface RankedEntry {
 }
 
 function getDistancePenalty(entry: PlaceEntry, position: Coordinates): number {
-  const meters = getDistanceBetween(position, entry);
+  const meters = getMetersBetween(position, entry);
   // `meters` is NaN for a station without coordinates.
   const boundedMeters =
     meters < MAX_DISTANCE_METERS ? meters : MAX_DISTANCE_METERS;

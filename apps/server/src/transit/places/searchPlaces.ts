@@ -1,8 +1,4 @@
-import {
-  getDistanceBetween,
-  type Coordinates,
-  type Place,
-} from '@taktline/core';
+import { getMetersBetween, type Coordinates, type Place } from '@taktline/core';
 import { getPoint } from '../geometry/PointArrays';
 import type { Snapshot } from '../snapshot/Snapshot';
 import { createStationPlace } from '../timetable/stationRecords';
@@ -30,7 +26,7 @@ function getLocality(name: string, locality: string): string | null {
 function isDuplicate(place: Place, earlierPlace: Place): boolean {
   return (
     place.type !== 'stop' &&
-    getDistanceBetween(place, earlierPlace) < DUPLICATE_RADIUS_METERS &&
+    getMetersBetween(place, earlierPlace) < DUPLICATE_RADIUS_METERS &&
     splitIntoTokens(place.name).join('') ===
       splitIntoTokens(earlierPlace.name).join('')
   );

@@ -1,5 +1,5 @@
 import {
-  getDistanceBetween,
+  getMetersBetween,
   type Bounds,
   type Coordinates,
 } from '@taktline/core';
@@ -46,7 +46,7 @@ export function createStationFinder(snapshot: Snapshot) {
       nearestRank === undefined
         ? Infinity
         : importances[stationIndex] ** 2 *
-          getDistanceBetween(
+          getMetersBetween(
             point,
             getPoint(stations, stationsByImportance[nearestRank]),
           );

@@ -1,5 +1,5 @@
 import {
-  getDistanceBetween,
+  getMetersBetween,
   StopResponseSchema,
   StopsResponseSchema,
   type Stop,
@@ -63,7 +63,7 @@ export function registerStopRoutes(
         .map(readStop)
         .map(stop => ({
           ...stop,
-          distanceMeters: Math.round(getDistanceBetween(position, stop)),
+          distanceMeters: Math.round(getMetersBetween(position, stop)),
         }));
     }
     throw createParameterError(

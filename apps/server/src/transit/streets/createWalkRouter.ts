@@ -1,4 +1,4 @@
-import { getDistanceBetween, type Coordinates } from '@taktline/core';
+import { getMetersBetween, type Coordinates } from '@taktline/core';
 import { createPointIndex } from '../geometry/createPointIndex';
 import {
   createWalkLocator,
@@ -59,7 +59,7 @@ function createWalkPoints(points: Coordinates[]): Coordinates[] {
     .filter(
       (point, index) =>
         index === 0 ||
-        getDistanceBetween(points[index - 1], point) > MIN_POINT_SPACING_METERS,
+        getMetersBetween(points[index - 1], point) > MIN_POINT_SPACING_METERS,
     )
     .map(({ lat, lon }) => ({ lat, lon }));
 }
@@ -106,7 +106,7 @@ export function createWalkRouter(network: StreetNetwork): WalkRouter {
       const locateEndpoint = avoidSteps ? locateStepFree : locateWithSteps;
       const origin = locateEndpoint(originEndpoint);
       const destination = locateEndpoint(destinationEndpoint);
-      const straightMeters = getDistanceBetween(origin, destination);
+      const straightMeters = getMetersBetween(origin, destination);
       if (!search || isUnmapped(origin, destination, straightMeters)) {
         const meters = estimateWalkMeters(origin, destination);
         return meters <= maxMeters

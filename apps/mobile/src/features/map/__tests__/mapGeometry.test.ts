@@ -1,4 +1,4 @@
-import { getDistanceBetween } from '@taktline/core';
+import { getMetersBetween } from '@taktline/core';
 import { SAMPLE_JOURNEYS } from '../../../../../../dev/fakes/app/samples/sampleJourneys';
 import { SAMPLE_STATION_PLAN } from '../../../../../../dev/fakes/app/samples/sampleMaps';
 import { SAMPLE_STOPS } from '../../../../../../dev/fakes/app/samples/samplePlaces';
@@ -57,7 +57,7 @@ test('the midpoint of a path is measured by length, not by point count', () => {
 test('a camera fitted to one point shows its surroundings', () => {
   const [lon, south, , north] = fitCamera([SAMPLE_STOPS.central]).bounds;
   expect(
-    getDistanceBetween({ lat: south, lon }, { lat: north, lon }),
+    getMetersBetween({ lat: south, lon }, { lat: north, lon }),
   ).toBeGreaterThan(50);
 });
 

@@ -1,9 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import {
-  getDistanceBetween,
-  type Coordinates,
-  type Stop,
-} from '@taktline/core';
+import { getMetersBetween, type Coordinates, type Stop } from '@taktline/core';
 import Signpost from 'lucide-react-native/icons/signpost';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -42,7 +38,7 @@ export function StopList({
   const rows = stops
     ?.map(stop => ({
       stop,
-      meters: position ? getDistanceBetween(position, stop) : 0,
+      meters: position ? getMetersBetween(position, stop) : 0,
     }))
     .sort((first, second) => first.meters - second.meters);
   const renderHint = (text: string) => (

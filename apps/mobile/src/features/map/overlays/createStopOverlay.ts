@@ -1,4 +1,4 @@
-import { getDistanceBetween, type Stop } from '@taktline/core';
+import { getMetersBetween, type Stop } from '@taktline/core';
 import type { MapOverlay } from '../../../platform/mapServices';
 import { MODE_COLORS, type Theme } from '../../../theme/tokens';
 import { createLabelPaint, interpolateByZoom } from '../style/expressions';
@@ -59,8 +59,8 @@ export function createStopOverlay(
         )
         .sort(
           (first, second) =>
-            getDistanceBetween(first, position) -
-            getDistanceBetween(second, position),
+            getMetersBetween(first, position) -
+            getMetersBetween(second, position),
         );
       if (nearestStop) {
         onStopPress(nearestStop);

@@ -1,4 +1,4 @@
-import { getDistanceBetween } from '@taktline/core';
+import { getMetersBetween } from '@taktline/core';
 import { createPointIndex } from '../../geometry/createPointIndex';
 import { createPointArrays } from '../../geometry/PointArrays';
 import { getOrCreate, groupBy } from '../../grouping';
@@ -74,8 +74,7 @@ export function groupStopsIntoStations(stops: GtfsStops): GtfsStop[][] {
       firstCluster !== secondCluster &&
       firstCluster.every(stop =>
         secondCluster.every(
-          other =>
-            getDistanceBetween(stop, other) <= MAX_MERGED_DIAMETER_METERS,
+          other => getMetersBetween(stop, other) <= MAX_MERGED_DIAMETER_METERS,
         ),
       );
     if (canMerge) {

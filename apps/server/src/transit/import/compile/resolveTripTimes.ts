@@ -1,4 +1,4 @@
-import { getDistanceBetween, type Coordinates } from '@taktline/core';
+import { getMetersBetween, type Coordinates } from '@taktline/core';
 import { DAY_SECONDS } from '../../timetable/serviceDays';
 import { NO_TIME, type StopTimeRows } from '../gtfs/readStopTimes';
 
@@ -21,7 +21,7 @@ function getSegmentWeights(
         (from, to) => rows.shapeDistances[to] - rows.shapeDistances[from],
       ),
       measureSegments((from, to) =>
-        getDistanceBetween(
+        getMetersBetween(
           stops[rows.stopIndexes[from]],
           stops[rows.stopIndexes[to]],
         ),

@@ -1,4 +1,4 @@
-import { getBounds, getDistanceBetween } from '@taktline/core';
+import { getBounds, getMetersBetween } from '@taktline/core';
 import Flatbush from 'flatbush';
 import { OperatorError } from '../../../OperatorError';
 import { createPointArrays } from '../../geometry/PointArrays';
@@ -55,7 +55,7 @@ export function buildStreetGraph(extract: OsmExtract): StreetGraph {
     positions.forEach((position, index) => {
       points.lats[pointOffsets[edgeIndex] + index] = position.lat;
       points.lons[pointOffsets[edgeIndex] + index] = position.lon;
-      edgeMeters += index && getDistanceBetween(positions[index - 1], position);
+      edgeMeters += index && getMetersBetween(positions[index - 1], position);
     });
     meters[edgeIndex] = edgeMeters;
     endNodes[2 * edgeIndex] = getGraphNode(nodeIndexes[0]);

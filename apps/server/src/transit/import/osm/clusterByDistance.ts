@@ -1,4 +1,4 @@
-import { getDistanceBetween, type Coordinates } from '@taktline/core';
+import { getMetersBetween, type Coordinates } from '@taktline/core';
 
 /** Single linkage: a point joins a cluster if it is within `maxMeters` of any member. */
 export function clusterByDistance<Point extends Coordinates>(
@@ -12,7 +12,7 @@ export function clusterByDistance<Point extends Coordinates>(
     unassignedPoints.delete(seed);
     for (const member of cluster) {
       for (const point of unassignedPoints) {
-        if (getDistanceBetween(member, point) <= maxMeters) {
+        if (getMetersBetween(member, point) <= maxMeters) {
           unassignedPoints.delete(point);
           cluster.push(point);
         }

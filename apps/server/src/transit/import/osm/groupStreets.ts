@@ -1,4 +1,4 @@
-import { getDistanceBetween, type Coordinates } from '@taktline/core';
+import { getMetersBetween, type Coordinates } from '@taktline/core';
 import { compareNaturally } from '../../compareNaturally';
 import { getCentroid } from '../../geometry/getCentroid';
 import { groupBy } from '../../grouping';
@@ -22,8 +22,7 @@ function findNearestFeature(
   position: Coordinates,
 ): StreetFeature {
   return features.reduce((nearest, feature) =>
-    getDistanceBetween(feature, position) <
-    getDistanceBetween(nearest, position)
+    getMetersBetween(feature, position) < getMetersBetween(nearest, position)
       ? feature
       : nearest,
   );

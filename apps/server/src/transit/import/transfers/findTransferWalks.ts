@@ -1,4 +1,4 @@
-import { getDistanceBetween } from '@taktline/core';
+import { getMetersBetween } from '@taktline/core';
 import { groupBy } from '../../grouping';
 import { createWalkRouter } from '../../streets/createWalkRouter';
 import { estimateWalkMeters } from '../../streets/estimateWalkMeters';
@@ -37,7 +37,7 @@ export function findTransferWalks(
       { maxMeters: MAX_TRANSFER_WALK_METERS, avoidSteps },
       (stopIndex, meters) => {
         if (
-          getDistanceBetween(from, stops[stopIndex]) <= TRANSFER_RADIUS_METERS
+          getMetersBetween(from, stops[stopIndex]) <= TRANSFER_RADIUS_METERS
         ) {
           metersByStop.set(stopIndex, meters);
         }
@@ -45,7 +45,7 @@ export function findTransferWalks(
     );
     // OSM rarely has the passages between the platforms of one station.
     for (const sibling of stopsByParentId.get(from.parentId) ?? []) {
-      if (!(getDistanceBetween(from, sibling) > TRANSFER_RADIUS_METERS)) {
+      if (!(getMetersBetween(from, sibling) > TRANSFER_RADIUS_METERS)) {
         metersByStop.set(
           sibling.index,
           Math.min(

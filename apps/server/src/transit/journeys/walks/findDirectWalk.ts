@@ -1,4 +1,4 @@
-import { getDistanceBetween } from '@taktline/core';
+import { getMetersBetween } from '@taktline/core';
 import type { Endpoint } from '../Endpoint';
 import type { JourneyContext } from '../JourneyContext';
 import {
@@ -22,7 +22,7 @@ export function findDirectWalk(
   const origin = from.findNearestAnchor(to.place);
   const originPosition = getEndpointCoordinates(timetable, origin);
   const destination = to.findNearestAnchor(originPosition);
-  const straightMeters = getDistanceBetween(
+  const straightMeters = getMetersBetween(
     originPosition,
     getEndpointCoordinates(timetable, destination),
   );

@@ -1,4 +1,4 @@
-import { getDistanceBetween, type Coordinates } from '@taktline/core';
+import { getMetersBetween, type Coordinates } from '@taktline/core';
 import { getPoint } from '../../geometry/PointArrays';
 import { getWalkSeconds } from '../../routing/RoutingOptions';
 import type { StopWalk } from '../../routing/search/SearchSpace';
@@ -120,7 +120,7 @@ export function findStationWalks(
       const stopIndex = stopIndexes[edge];
       if (
         meters[edge] < (walks.get(stopIndex)?.meters ?? NO_WALK) &&
-        getDistanceBetween(
+        getMetersBetween(
           getPoint(stops, platform),
           getPoint(stops, stopIndex),
         ) <= NEARBY_STOP_METERS

@@ -1,4 +1,4 @@
-import { getDistanceBetween } from '@taktline/core';
+import { getMetersBetween } from '@taktline/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { compileTestSnapshot } from '../../../../../../dev/testing/compileTestSnapshot';
@@ -226,7 +226,7 @@ test('both searches, both directions and the geometry agree on random networks',
             .slice(1)
             .reduce(
               (sum, point, index) =>
-                sum + getDistanceBetween(walk.points[index], point),
+                sum + getMetersBetween(walk.points[index], point),
               0,
             );
           expect(Math.abs(pathMeters - walk.meters)).toBeLessThan(1);
